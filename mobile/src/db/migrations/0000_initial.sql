@@ -1,0 +1,148 @@
+CREATE TABLE `bookmarks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`page_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`page_id`) REFERENCES `pages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `bookmarks_page` ON `bookmarks` (`page_id`);--> statement-breakpoint
+CREATE TABLE `clips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`page_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`x` real NOT NULL,
+	`y` real NOT NULL,
+	`w` real NOT NULL,
+	`h` real NOT NULL,
+	`image_path` text NOT NULL,
+	`from_doc_id` text NOT NULL,
+	`from_page_id` text NOT NULL,
+	FOREIGN KEY (`page_id`) REFERENCES `pages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `clips_page` ON `clips` (`page_id`);--> statement-breakpoint
+CREATE TABLE `links` (
+	`id` text PRIMARY KEY NOT NULL,
+	`page_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`x` real NOT NULL,
+	`y` real NOT NULL,
+	`w` real NOT NULL,
+	`h` real NOT NULL,
+	`target_doc_id` text NOT NULL,
+	`target_page_id` text NOT NULL,
+	FOREIGN KEY (`page_id`) REFERENCES `pages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `links_page` ON `links` (`page_id`);--> statement-breakpoint
+CREATE TABLE `masks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`page_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`x` real NOT NULL,
+	`y` real NOT NULL,
+	`w` real NOT NULL,
+	`h` real NOT NULL,
+	FOREIGN KEY (`page_id`) REFERENCES `pages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `masks_page` ON `masks` (`page_id`);--> statement-breakpoint
+CREATE TABLE `memos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`page_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`x` real NOT NULL,
+	`y` real NOT NULL,
+	`w` real NOT NULL,
+	`h` real NOT NULL,
+	`text` text NOT NULL,
+	`color` text NOT NULL,
+	`font_size` real NOT NULL,
+	FOREIGN KEY (`page_id`) REFERENCES `pages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `memos_page` ON `memos` (`page_id`);--> statement-breakpoint
+CREATE TABLE `strokes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`page_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`tool` text NOT NULL,
+	`color` text NOT NULL,
+	`width` real NOT NULL,
+	`points` blob NOT NULL,
+	`omr_session_id` text,
+	FOREIGN KEY (`page_id`) REFERENCES `pages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `strokes_page` ON `strokes` (`page_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `lecture_links` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document_id` text NOT NULL,
+	`title` text NOT NULL,
+	`url` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `lecture_links_document` ON `lecture_links` (`document_id`);--> statement-breakpoint
+CREATE TABLE `outline_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document_id` text NOT NULL,
+	`target_page_id` text NOT NULL,
+	`title` text NOT NULL,
+	`depth` integer NOT NULL,
+	`sort_order` integer NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `outline_entries_document` ON `outline_entries` (`document_id`);--> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`folder_id` text,
+	`title` text NOT NULL,
+	`kind` text NOT NULL,
+	`page_count` integer NOT NULL,
+	`file_path` text,
+	`thumb_path` text,
+	`source_paper_id` text,
+	`reading_position` text,
+	`last_opened_at` integer,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer
+);
+--> statement-breakpoint
+CREATE INDEX `documents_folder` ON `documents` (`folder_id`);--> statement-breakpoint
+CREATE TABLE `folders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`parent_id` text,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `pages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document_id` text NOT NULL,
+	`index` integer NOT NULL,
+	`source` text NOT NULL,
+	`source_doc_id` text,
+	`file_path` text,
+	`source_page_index` integer,
+	`template_id` text,
+	`size` text,
+	`width` real NOT NULL,
+	`height` real NOT NULL,
+	`background_color` text NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `pages_document_order` ON `pages` (`document_id`,`index`);--> statement-breakpoint
+CREATE INDEX `pages_file` ON `pages` (`file_path`,`source_page_index`);--> statement-breakpoint
+CREATE TABLE `record_versions` (
+	`kind` text NOT NULL,
+	`record_id` text NOT NULL,
+	`version` integer NOT NULL,
+	PRIMARY KEY(`kind`, `record_id`)
+);

@@ -1,0 +1,32 @@
+import { inArray } from 'drizzle-orm';
+import {
+  ANNOTATION_KINDS,
+  type AnnotationKind,
+  type Annotations,
+  type AnyAnnotation,
+  buildAnnotations,
+} from '../../domain/documentContent';
+import { type DocumentEdit, getRemovedIds } from '../../domain/documentEdit';
+import { deleteRows, selectInBatches, upsertRows } from '../batchStatements';
+import type { Queryable } from '../database';
+import { annotationTables } from '../schema/annotations';
+
+/** Returns every annotation of the pages. Each page's annotations are in stacking order. */
+export async function listAnnotations(database: Queryable, pageIds: readonly string[]): Promise<Annotations> {
+  const recordsByKind = new Map<AnnotationKind, AnyAnnotation[]>();
+  for (const kind of ANNOTATION_KINDS) {
+    const table = annotationTables[kind];
+    const records = await selectInBatches(pageIds, (batch) =>
+      database.select().from(table).where(inArray(table.pageId, batch)).orderBy(table.createdAt, table.id),
+    );
+    recordsByKind.set(kind, records);
+  }
+  return buildAnnotations((kind) => recordsByKind.get(kind) ?? []);
+}
+
+export async function writeAnnotationEdit(transaction: Queryable, { before, after }: DocumentEdit): Promise<void> {
+  for (const kind of ANNOTATION_KINDS) {
+    await deleteRows(transaction, annotationTables[kind], getRemovedIds(before[kind], after[kind]));
+    await upsertRows(transaction, annotationTables[kind], after[kind] ?? []);
+  }
+}

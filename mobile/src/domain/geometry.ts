@@ -1,0 +1,65 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** An axis-aligned rectangle with its origin at the top left. */
+export interface Rect {
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+}
+
+export function clampValue(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function getDistance(first: Point, second: Point): number {
+  'worklet';
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
+export function containsPoint(rect: Rect, point: Point): boolean {
+  'worklet';
+  return point.x >= rect.x && point.x <= rect.x + rect.w && point.y >= rect.y && point.y <= rect.y + rect.h;
+}
+
+export function intersectsRect(first: Rect, second: Rect): boolean {
+  return (
+    first.x <= second.x + second.w &&
+    second.x <= first.x + first.w &&
+    first.y <= second.y + second.h &&
+    second.y <= first.y + first.h
+  );
+}
+
+export function inflateRect(rect: Rect, margin: number): Rect {
+  return { x: rect.x - margin, y: rect.y - margin, w: rect.w + 2 * margin, h: rect.h + 2 * margin };
+}
+
+/** Returns the smallest rectangle that contains `points`, which must not be empty. */
+export function getBoundingRect(points: readonly Point[]): Rect {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const { x, y } of points) {
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
+  }
+  return { x: left, y: top, w: right - left, h: bottom - top };
+}
+
+/** Returns the smallest rectangle that contains `rects`, which must not be empty. */
+export function getUnionRect(rects: readonly Rect[]): Rect {
+  return getBoundingRect(rects.flatMap((rect) => [rect, { x: rect.x + rect.w, y: rect.y + rect.h }]));
+}

@@ -1,0 +1,25 @@
+import type { Database } from '../db/database';
+import type { FileStorage } from '../platform/fileStorage';
+import type { SecureStorage } from '../platform/secureStorage';
+import type { AppEvents } from './appEvents';
+import type { InputActivity } from './inputActivity';
+
+export interface Clock {
+  /** Returns milliseconds since the Unix epoch. */
+  getTime(): number;
+}
+
+/** The dependencies of the use cases. Each use case takes the ones that it needs as its first argument. */
+export interface Services {
+  database: Database;
+  fileStorage: FileStorage;
+  secureStorage: SecureStorage;
+  events: AppEvents;
+  inputActivity: InputActivity;
+  clock: Clock;
+  createId(): string;
+  /** Returns the SHA-256 of `bytes` in lowercase hexadecimal. */
+  hashBytes(bytes: Uint8Array): Promise<string>;
+  /** Logs an error that has no better handler, such as the failure of background work. */
+  reportError(error: unknown): void;
+}
