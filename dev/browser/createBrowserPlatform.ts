@@ -1,0 +1,10 @@
+import type { AppPlatform } from '@galpi/mobile/src/platform/appPlatform';
+import { createBrowserFileStorage } from './browserFileStorage';
+import { createBrowserSecureStorage } from './browserSecureStorage';
+
+export function createBrowserPlatform(): AppPlatform {
+  return {
+    fileStorage: createBrowserFileStorage(),
+    secureStorage: createBrowserSecureStorage(),
+  };
+}

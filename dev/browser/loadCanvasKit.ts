@@ -1,0 +1,4 @@
+export async function loadCanvasKit(): Promise<void> {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
+}

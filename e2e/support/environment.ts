@@ -1,0 +1,23 @@
+import which from 'which';
+
+/** The first of ten consecutive ports that the test servers listen on. */
+export const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 18080);
+
+export const APP_URL = `http://localhost:${BASE_PORT}`;
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export function getLaunchOptions() {
+  return { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader', '--disable-quic'] };
+}
+
+export const TABLET_VIEWPORT = { width: 1194, height: 834 };
+export const PHONE_VIEWPORT = { width: 390, height: 844 };

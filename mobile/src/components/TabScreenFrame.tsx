@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useScreenGutter } from '../hooks/useScreenGutter';
+import { createThemedStyles } from '../theme/appTheme';
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+
+interface TabScreenFrameProps {
+  title: string;
+  /** Controls at the end of the heading row. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The background, safe area and heading of a tab. `children` apply `useScreenGutter` themselves, so that lists scroll edge to edge. */
+export function TabScreenFrame({ title, actions, children }: TabScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const gutter = useScreenGutter();
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <View style={[styles.header, { paddingHorizontal: gutter }]}>
+        <AppText role="heading" variant="display" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        {actions}
+      </View>
+      {children}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { minHeight: 84, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,26 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { AppRuntime } from './appRuntime';
+import { PlatformContext } from './PlatformContext';
+import { PresentationProvider } from './PresentationProvider';
+import { ServicesContext } from './ServicesContext';
+import { SettingsContext } from './SettingsContext';
+
+export function RuntimeProvider({ runtime, children }: { runtime: AppRuntime; children: ReactNode }): ReactNode {
+  const appearance = useStore(runtime.settingsStore, (settings) => settings.appearance);
+  const language = useStore(runtime.settingsStore, (settings) => settings.language);
+  return (
+    <PlatformContext value={runtime.platform}>
+      <ServicesContext value={runtime.services}>
+        <SettingsContext value={runtime.settingsStore}>
+          <QueryClientProvider client={runtime.queryClient}>
+            <PresentationProvider appearance={appearance} language={language}>
+              {children}
+            </PresentationProvider>
+          </QueryClientProvider>
+        </SettingsContext>
+      </ServicesContext>
+    </PlatformContext>
+  );
+}

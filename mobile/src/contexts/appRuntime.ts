@@ -1,0 +1,28 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { QueryClient } from '@tanstack/react-query';
+import { loadAsync as loadFonts } from 'expo-font';
+import type { AppPlatform } from '../platform/appPlatform';
+import { createServices } from '../services/createServices';
+import type { Services } from '../services/services';
+import { createQueryClient } from '../stores/queryClient';
+import { loadSettingsStore, type SettingsStore } from '../stores/settingsStore';
+import { fontAssets } from '../theme/typography';
+
+/** The objects that exist once per launch. */
+export interface AppRuntime {
+  platform: AppPlatform;
+  services: Services;
+  settingsStore: SettingsStore;
+  queryClient: QueryClient;
+}
+
+/** Loads everything that the first screen needs, while the splash screen is visible. */
+export async function loadAppRuntime(platform: AppPlatform): Promise<AppRuntime> {
+  const [services, settingsStore] = await Promise.all([
+    createServices(platform),
+    loadSettingsStore(AsyncStorage),
+    loadFonts({ ...fontAssets, ...MaterialCommunityIcons.font }),
+  ]);
+  return { platform, services, settingsStore, queryClient: createQueryClient(services) };
+}

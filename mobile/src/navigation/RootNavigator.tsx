@@ -1,0 +1,23 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import type { StackRoutes } from '../screens/routes';
+import { type AppTheme, useAppTheme } from '../theme/appTheme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
+  return { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.background } };
+}
+
+export function RootNavigator(): ReactNode {
+  const theme = useAppTheme();
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

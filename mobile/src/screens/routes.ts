@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Library: undefined;
+  PastPapers: undefined;
+  Omr: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Reader: {
+    documentId: string;
+    /** Overrides the last reading position. */
+    pageId?: string;
+    /** The 0–1 position in `pageId` to scroll to. */
+    offsetY?: number;
+    /** Opens a split view with this document in the second pane. */
+    secondDocumentId?: string;
+  };
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+/* eslint-disable @typescript-eslint/no-empty-object-type -- React Navigation types `useNavigation` by this merge. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,48 @@
+export const lightPalette = {
+  background: '#F6F5F2',
+  readerBackground: '#ECEAE5',
+  card: '#FFFFFF',
+  cardMuted: '#F0EEE9',
+  divider: '#E3E1DC',
+  outline: '#17181A',
+  label: '#17181A',
+  secondaryLabel: '#56585A',
+  tertiaryLabel: '#66686B',
+  primary: '#C6FF3D',
+  onPrimary: '#17181A',
+  link: '#4A6212',
+  danger: '#C42B30',
+  dangerContainer: '#FDEBEC',
+  success: '#1F7A33',
+  successContainer: '#E6F6EA',
+  warning: '#8F5600',
+  warningContainer: '#FDF3E3',
+  scrim: 'rgba(23, 24, 26, 0.45)',
+  shadow: 'rgba(23, 24, 26, 0.08)',
+};
+
+export type Palette = typeof lightPalette;
+export type ColorName = keyof Palette;
+
+export const darkPalette: Palette = {
+  background: '#0A0A0A',
+  readerBackground: '#000000',
+  card: '#161618',
+  cardMuted: '#29292B',
+  divider: '#303033',
+  outline: '#F5F4F1',
+  label: '#F5F4F1',
+  secondaryLabel: '#C8C6C1',
+  tertiaryLabel: '#9A9894',
+  primary: '#C6FF3D',
+  onPrimary: '#17181A',
+  link: '#C6FF3D',
+  danger: '#FF7A7A',
+  dangerContainer: '#2B1A1A',
+  success: '#8EF0AC',
+  successContainer: '#18261D',
+  warning: '#FFD166',
+  warningContainer: '#2B2515',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: 'rgba(0, 0, 0, 0.5)',
+};

@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import { APP_URL, BASE_PORT, getLaunchOptions, TABLET_VIEWPORT } from './e2e/support/environment';
+
+/** Set E2E_REUSE_SERVERS to run against servers that are already listening, such as a live Metro bundler. */
+const reuseExistingServer = Boolean(process.env.E2E_REUSE_SERVERS);
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: APP_URL,
+    viewport: TABLET_VIEWPORT,
+    locale: 'en-GB',
+    hasTouch: true,
+    actionTimeout: 60_000,
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: getLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: [
+    {
+      command: `npm run build:preview && npx sirv dist --single --quiet --port ${BASE_PORT}`,
+      cwd: 'dev',
+      port: BASE_PORT,
+      timeout: 900_000,
+      reuseExistingServer,
+    },
+  ],
+});
