@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Clip } from '../src/domain/entities/clip';
 import { createTemplatePage, type TemplateOptions } from '../src/domain/entities/page';
 import { createDocument } from '../src/services/documents/createDocument';
 import type { Services } from '../src/services/services';
@@ -11,6 +12,24 @@ export function buildPage(documentId: string, index: number) {
 
 export function buildMask(pageId: string, createdAt = 1) {
   return { id: randomUUID(), pageId, createdAt, x: 0.1, y: 0.2, w: 0.3, h: 0.05 };
+}
+
+export function buildClip(pageId: string, fields: Partial<Clip> = {}): Clip {
+  return {
+    ...buildMask(pageId),
+    imagePath: `files/${'0'.repeat(64)}.png`,
+    fromDocId: 'source-document',
+    fromPageId: 'source-page',
+    sourceRect: { x: 0.1, y: 0.1, w: 0.4, h: 0.2 },
+    sourceLabel: 'Paper · p. 1',
+    role: 'image',
+    isWide: false,
+    firstClipId: null,
+    passageClipId: null,
+    questionNumber: null,
+    answer: null,
+    ...fields,
+  };
 }
 
 /** Stores a note of blank pages. */

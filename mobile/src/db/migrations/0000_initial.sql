@@ -17,6 +17,14 @@ CREATE TABLE `clips` (
 	`image_path` text NOT NULL,
 	`from_doc_id` text NOT NULL,
 	`from_page_id` text NOT NULL,
+	`source_rect` text NOT NULL,
+	`source_label` text NOT NULL,
+	`role` text NOT NULL,
+	`is_wide` integer NOT NULL,
+	`first_clip_id` text,
+	`passage_clip_id` text,
+	`question_number` integer,
+	`answer` text,
 	FOREIGN KEY (`page_id`) REFERENCES `pages`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

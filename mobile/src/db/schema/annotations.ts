@@ -1,6 +1,8 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { AnnotationKind } from '../../domain/documentContent';
+import { CLIP_ROLES } from '../../domain/entities/clip';
 import { STROKE_TOOLS } from '../../domain/entities/stroke';
+import type { Rect } from '../../domain/geometry';
 import { bytes } from './columns';
 import { pages } from './library';
 
@@ -41,6 +43,14 @@ export const clips = sqliteTable(
     imagePath: text().notNull(),
     fromDocId: text().notNull(),
     fromPageId: text().notNull(),
+    sourceRect: text({ mode: 'json' }).$type<Rect>().notNull(),
+    sourceLabel: text().notNull(),
+    role: text({ enum: CLIP_ROLES }).notNull(),
+    isWide: integer({ mode: 'boolean' }).notNull(),
+    firstClipId: text(),
+    passageClipId: text(),
+    questionNumber: integer(),
+    answer: text(),
   },
   (table) => [index('clips_page').on(table.pageId)],
 );
