@@ -6,5 +6,6 @@ export function createBrowserPlatform(): AppPlatform {
   return {
     fileStorage: createBrowserFileStorage(),
     secureStorage: createBrowserSecureStorage(),
+    PdfPageView: () => null,
   };
 }

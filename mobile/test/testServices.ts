@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createAppEvents } from '../src/services/appEvents';
 import { createInputActivity } from '../src/services/inputActivity';
 import type { Services } from '../src/services/services';
+import { createFakePdfClient } from './fakePdfClient';
 import { createMemoryFileStorage, createMemoryKeyValueStorage, hashBytesSync } from './memoryStorage';
 import { createTestDatabase } from './testDatabase';
 
@@ -17,10 +18,13 @@ export function createTestClock(startTime = Date.UTC(2027, 0, 4, 9)) {
 }
 
 export async function createTestServices<Overrides extends Partial<Services>>(overrides = {} as Overrides) {
+  const fileStorage = overrides.fileStorage ?? createMemoryFileStorage();
+  const secureStorage = overrides.secureStorage ?? createMemoryKeyValueStorage();
   return {
     database: overrides.database ?? (await createTestDatabase()),
-    fileStorage: createMemoryFileStorage(),
-    secureStorage: createMemoryKeyValueStorage(),
+    fileStorage,
+    secureStorage,
+    pdfClient: createFakePdfClient({ fileStorage, secureStorage }),
     events: createAppEvents(),
     inputActivity: createInputActivity(),
     clock: createTestClock(),

@@ -11,6 +11,7 @@ export async function createServices({ fileStorage, secureStorage }: AppPlatform
     database: await openDatabase(),
     fileStorage,
     secureStorage,
+    pdfClient: {} as Services['pdfClient'],
     events: createAppEvents(),
     inputActivity: createInputActivity(),
     clock: { getTime: () => Date.now() },

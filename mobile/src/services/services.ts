@@ -1,4 +1,5 @@
 import type { Database } from '../db/database';
+import type { PdfClient } from '../pdf/pdfClient';
 import type { FileStorage } from '../platform/fileStorage';
 import type { SecureStorage } from '../platform/secureStorage';
 import type { AppEvents } from './appEvents';
@@ -14,6 +15,7 @@ export interface Services {
   database: Database;
   fileStorage: FileStorage;
   secureStorage: SecureStorage;
+  pdfClient: PdfClient;
   events: AppEvents;
   inputActivity: InputActivity;
   clock: Clock;

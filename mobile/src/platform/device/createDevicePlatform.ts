@@ -6,5 +6,6 @@ export function createDevicePlatform(): AppPlatform {
   return {
     fileStorage: createDeviceFileStorage(),
     secureStorage: createDeviceSecureStorage(),
+    PdfPageView: () => null,
   };
 }

@@ -1,0 +1,39 @@
+import type { Locator } from '@playwright/test';
+import { PDFDocument, type PDFFont, type PDFPage, PageSizes, StandardFonts } from 'pdf-lib';
+
+export interface InputFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+interface PdfOptions {
+  pageCount?: number;
+  /** Draws on an A4 page, whose origin is at the bottom left. The default writes "Page N". */
+  drawPage?(page: PDFPage, pageIndex: number, font: PDFFont): void;
+}
+
+function drawPageNumber(page: PDFPage, pageIndex: number, font: PDFFont) {
+  page.drawText(`Page ${pageIndex + 1}`, { x: 72, y: 740, size: 24, font });
+}
+
+export async function buildPdf({ pageCount = 1, drawPage = drawPageNumber }: PdfOptions = {}) {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) drawPage(pdf.addPage(PageSizes.A4), pageIndex, font);
+  return pdf;
+}
+
+export function createInputFile(name: string, bytes: Uint8Array): InputFile {
+  return { name, mimeType: 'application/pdf', buffer: Buffer.from(bytes) };
+}
+
+export async function createPdfFile(name: string, options?: PdfOptions) {
+  return createInputFile(name, await (await buildPdf(options)).save());
+}
+
+/** Presses `button` and answers the file picker that it opens. A string is a path on disk. */
+export async function pickFiles(button: Locator, files: InputFile[] | string[]) {
+  const [fileChooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
+  await fileChooser.setFiles(files);
+}

@@ -1,0 +1,33 @@
+import type { Size } from '../domain/geometry';
+import type { GrayscaleRaster, PositionedText } from '../domain/pageText';
+import type { PdfFileInfo, PdfImageOptions, PdfLink, PdfOutlineItem, PdfPageReference } from '../domain/pdfFile';
+
+/** `visible` is for the page on screen, `normal` for work that the user waits for, `background` for the rest. */
+export type RequestPriority = 'visible' | 'normal' | 'background';
+
+export interface PdfRequestOptions {
+  /** The default is `normal`. */
+  priority?: RequestPriority;
+  /** Aborting it rejects the request with the code `cancelled`. */
+  signal?: AbortSignal;
+  /** Replaces the password that secure storage holds for the file. */
+  password?: string;
+  /** Receives a fraction from 0 to 1 during a request that covers many pages. */
+  onProgress?(fraction: number): void;
+}
+
+/** Reads PDFs in file storage through the PDF worker. Every method rejects with a `PdfError`. */
+export interface PdfClient {
+  getFileInfo(filePath: string, options?: PdfRequestOptions): Promise<PdfFileInfo>;
+  /** Returns the displayed size of every page, in points. */
+  getPageSizes(filePath: string, options?: PdfRequestOptions): Promise<Size[]>;
+  /** Returns the table of contents in reading order. */
+  getOutline(filePath: string, options?: PdfRequestOptions): Promise<PdfOutlineItem[]>;
+  getLinks(page: PdfPageReference, options?: PdfRequestOptions): Promise<PdfLink[]>;
+  /** A scanned page has no runs. */
+  getText(page: PdfPageReference, options?: PdfRequestOptions): Promise<PositionedText>;
+  /** Renders the whole page at `size` pixels. */
+  renderGrayscale(page: PdfPageReference, size: Size, options?: PdfRequestOptions): Promise<GrayscaleRaster>;
+  /** Returns the bytes of an image file. */
+  renderImage(page: PdfPageReference, image: PdfImageOptions, options?: PdfRequestOptions): Promise<Uint8Array>;
+}

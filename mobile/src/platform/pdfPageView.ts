@@ -1,0 +1,17 @@
+import type { PdfPageReference } from '../domain/pdfFile';
+
+/** Android caches about 7 megapixels of tiles per view. Overlay a `renderImage` region to show more detail. */
+export const MAX_PDF_PAGE_VIEW_PIXEL_COUNT = 6_000_000;
+
+/**
+ * Displays one page, ignores touches, and is transparent until the page has loaded. A change of page or size reloads
+ * the file, so transform the parent during a gesture and resize when it settles. Android can crash when the view
+ * unmounts while it renders, so unmount it only after it has been idle for a few seconds.
+ */
+export interface PdfPageViewProps extends PdfPageReference {
+  /** In dp. The size must have the page's aspect ratio. */
+  width: number;
+  height: number;
+  onLoad?(): void;
+  onError?(error: unknown): void;
+}

@@ -1,0 +1,102 @@
+import { getItemAt } from '../src/domain/collections';
+import { createPdfPage, PAPER_DIMENSIONS } from '../src/domain/entities/page';
+import type { Size } from '../src/domain/geometry';
+import type { TextRun } from '../src/domain/pageText';
+import { PdfError } from '../src/domain/pdfError';
+import type { PdfLink, PdfOutlineItem, PdfPageReference } from '../src/domain/pdfFile';
+import type { PdfClient, PdfRequestOptions } from '../src/pdf/pdfClient';
+import { findPassword } from '../src/pdf/pdfPasswords';
+import { createDocument } from '../src/services/documents/createDocument';
+import type { Services } from '../src/services/services';
+import { storeBytes } from '../src/services/storedFiles';
+
+const HEADER = '%PDF-fake\n';
+
+const WHITE_PIXEL_PNG = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGP4DwABAQEAsTj2FAAAAABJRU5ErkJggg==';
+
+export interface FakePdfPage extends Partial<Size> {
+  runs?: TextRun[];
+  links?: PdfLink[];
+}
+
+export interface FakePdf {
+  /** A page is A4 and empty unless it says otherwise. */
+  pages: FakePdfPage[];
+  outline?: PdfOutlineItem[];
+  password?: string;
+}
+
+/** Returns the bytes of a file that only the fake client can read. */
+export function encodeFakePdf(pdf: FakePdf) {
+  return new Uint8Array(Buffer.from(HEADER + JSON.stringify(pdf)));
+}
+
+export function decodeFakePdf(bytes: Uint8Array): FakePdf {
+  try {
+    return JSON.parse(Buffer.from(bytes).toString().slice(HEADER.length));
+  } catch (error) {
+    throw new PdfError('damaged', String(error));
+  }
+}
+
+function getPageSize({ width = PAPER_DIMENSIONS.A4.width, height = PAPER_DIMENSIONS.A4.height }: FakePdfPage) {
+  return { width, height };
+}
+
+/** Reads the files that `encodeFakePdf` makes. Every page renders white. */
+export function createFakePdfClient({
+  fileStorage,
+  secureStorage,
+}: Pick<Services, 'fileStorage' | 'secureStorage'>): PdfClient {
+  async function openFile(filePath: string, options: PdfRequestOptions = {}) {
+    const pdf = decodeFakePdf(await fileStorage.readBytes(filePath));
+    const password = options.password ?? (await findPassword(secureStorage, filePath));
+    if (options.signal?.aborted) throw new PdfError('cancelled', 'signal was aborted');
+    if (pdf.password && pdf.password !== password) throw new PdfError('passwordRequired', `${filePath} is encrypted`);
+    return pdf;
+  }
+
+  async function openPage({ filePath, sourcePageIndex }: PdfPageReference, options?: PdfRequestOptions) {
+    return getItemAt((await openFile(filePath, options)).pages, sourcePageIndex);
+  }
+
+  return {
+    async getFileInfo(filePath, options) {
+      const { pages, password } = await openFile(filePath, options);
+      return { pageCount: pages.length, isEncrypted: password !== undefined };
+    },
+    getPageSizes: async (filePath, options) => (await openFile(filePath, options)).pages.map(getPageSize),
+    getOutline: async (filePath, options) => (await openFile(filePath, options)).outline ?? [],
+    getLinks: async (page, options) => (await openPage(page, options)).links ?? [],
+    async getText(page, options) {
+      const fakePage = await openPage(page, options);
+      return { ...getPageSize(fakePage), runs: fakePage.runs ?? [] };
+    },
+    async renderGrayscale(page, size, options) {
+      await openPage(page, options);
+      const [width, height] = [Math.round(size.width), Math.round(size.height)];
+      return { width, height, pixels: new Uint8Array(width * height).fill(255) };
+    },
+    async renderImage(page, _image, options) {
+      await openPage(page, options);
+      return new Uint8Array(Buffer.from(WHITE_PIXEL_PNG, 'base64'));
+    },
+  };
+}
+
+/** Stores a document whose file the fake client can read. */
+export async function createTestPdfDocument(
+  services: Services,
+  { title = 'Workbook', ...pdf }: FakePdf & { title?: string },
+) {
+  const id = services.createId();
+  const filePath = await storeBytes(services, encodeFakePdf(pdf), 'pdf');
+  const pages = pdf.pages.map((page, index) =>
+    createPdfPage(
+      { id: services.createId(), documentId: id, index },
+      { ...getPageSize(page), filePath, sourcePageIndex: index },
+    ),
+  );
+  const fields = { id, title, folderId: null, kind: 'pdf', filePath, sourcePaperId: null } as const;
+  return { document: await createDocument(services, fields, { pages }), pages, filePath };
+}
