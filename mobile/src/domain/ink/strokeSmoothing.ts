@@ -1,0 +1,88 @@
+import { getDistance, type Point } from '../geometry';
+import type { InkPoint } from './inkPoint';
+
+/** The direction between samples that are closer than this is mostly sensor and rounding noise. */
+const MIN_SAMPLE_SPACING_PT = 0.5;
+/** Samples that are further apart than this describe the shape, and are not averaged. */
+const MAX_JITTER_SPAN_PT = 2.5;
+/** The largest distance between the interpolated curve and the polyline that approximates it. */
+const CURVE_TOLERANCE_PT = 0.04;
+
+/** Drops samples that are too close to their predecessor, keeping both end points and the peak pressure of a dot. */
+function dropCloseSamples(points: readonly InkPoint[]): InkPoint[] {
+  const samples: InkPoint[] = [];
+  let previous: InkPoint | undefined;
+  for (const point of points) {
+    if (!previous || getDistance(previous, point) >= MIN_SAMPLE_SPACING_PT) {
+      previous = point;
+      samples.push(point);
+    } else if (point.p > previous.p) {
+      previous = { x: previous.x, y: previous.y, p: point.p };
+      samples[samples.length - 1] = previous;
+    }
+  }
+  const endPoint = points[points.length - 1];
+  if (endPoint && previous && samples.length > 1) samples[samples.length - 1] = { ...endPoint, p: previous.p };
+  return samples;
+}
+
+function averageJitter(samples: readonly InkPoint[]): InkPoint[] {
+  return samples.map((sample, index) => {
+    const previous = samples[index - 1];
+    const next = samples[index + 1];
+    if (!previous || !next) return sample;
+    const p = (previous.p + 2 * sample.p + next.p) / 4;
+    if (getDistance(previous, sample) + getDistance(sample, next) > MAX_JITTER_SPAN_PT) {
+      return { x: sample.x, y: sample.y, p };
+    }
+    return { x: (previous.x + 2 * sample.x + next.x) / 4, y: (previous.y + 2 * sample.y + next.y) / 4, p };
+  });
+}
+
+/** Returns the curve's direction at `sample`. Its length falls from 1 to 0 as the turn sharpens, which keeps corners. */
+function getTangent(previous: Point, sample: Point, next: Point): Point {
+  const length = getDistance(previous, sample) + getDistance(sample, next) || 1;
+  return { x: (next.x - previous.x) / length, y: (next.y - previous.y) / length };
+}
+
+/** Appends the points of the cubic Hermite curve after `start`, up to and including `end`. */
+function appendCurve(curve: InkPoint[], start: InkPoint, startTangent: Point, end: InkPoint, endTangent: Point): void {
+  const chordX = end.x - start.x;
+  const chordY = end.y - start.y;
+  const length = Math.hypot(chordX, chordY);
+  const startBendX = startTangent.x * length - chordX;
+  const startBendY = startTangent.y * length - chordY;
+  const endBendX = chordX - endTangent.x * length;
+  const endBendY = chordY - endTangent.y * length;
+  const deviation = (Math.hypot(startBendX, startBendY) + Math.hypot(endBendX, endBendY)) / 8;
+  const stepCount = Math.ceil(Math.sqrt(deviation / CURVE_TOLERANCE_PT));
+  for (let step = 1; step < stepCount; step++) {
+    const t = step / stepCount;
+    const startWeight = t * (1 - t) * (1 - t);
+    const endWeight = t * t * (1 - t);
+    curve.push({
+      x: start.x + chordX * t + startBendX * startWeight + endBendX * endWeight,
+      y: start.y + chordY * t + startBendY * startWeight + endBendY * endWeight,
+      p: start.p + (end.p - start.p) * t,
+    });
+  }
+  curve.push(end);
+}
+
+/**
+ * Returns the centre line of a stroke. Dense samples are averaged to remove jitter. Sparse samples, which fast writing
+ * gives because touch events arrive once a frame, are joined by curves that pass through them.
+ */
+export function smoothPoints(points: readonly InkPoint[]): InkPoint[] {
+  const samples = averageJitter(dropCloseSamples(points));
+  const curve: InkPoint[] = [];
+  let startTangent = { x: 0, y: 0 };
+  samples.forEach((sample, index) => {
+    const previous = samples[index - 1];
+    const tangent = getTangent(previous ?? sample, sample, samples[index + 1] ?? sample);
+    if (previous) appendCurve(curve, previous, startTangent, sample, tangent);
+    else curve.push(sample);
+    startTangent = tangent;
+  });
+  return curve;
+}
