@@ -61,6 +61,16 @@ function splitIntoColumns(rect: Rect, leftWidth: number): [Rect, Rect] {
   ];
 }
 
+/** Returns the part of a slot's area that is below its label and inside its padding. */
+export function getClipArea(area: Rect): Rect {
+  return {
+    x: area.x + AREA_PADDING_PT,
+    y: area.y + AREA_LABEL_HEIGHT_PT,
+    w: area.w - 2 * AREA_PADDING_PT,
+    h: area.h - AREA_LABEL_HEIGHT_PT - AREA_PADDING_PT,
+  };
+}
+
 export function getSlotAreas(page: TemplatePage, frame: Rect, isWide: boolean): SlotAreas {
   const fractions = QUESTION_FRACTIONS[page.templateId === 'errorNoteFull' ? 'errorNoteFull' : 'errorNote'];
   const [header, body] = splitIntoRows(frame, HEADER_HEIGHT_PT);
@@ -70,13 +80,7 @@ export function getSlotAreas(page: TemplatePage, frame: Rect, isWide: boolean): 
   const [solution, reason] = isWide
     ? splitIntoColumns(remainder, remainder.w * SOLUTION_FRACTION)
     : splitIntoRows(remainder, remainder.h * SOLUTION_FRACTION);
-  const clipArea = {
-    x: question.x + AREA_PADDING_PT,
-    y: question.y + AREA_LABEL_HEIGHT_PT,
-    w: question.w - 2 * AREA_PADDING_PT,
-    h: question.h - AREA_LABEL_HEIGHT_PT - AREA_PADDING_PT,
-  };
-  return { header, question, clipArea, solution, reason };
+  return { header, question, clipArea: getClipArea(question), solution, reason };
 }
 
 /** Returns the centre of a 0–1 rectangle in page points. */

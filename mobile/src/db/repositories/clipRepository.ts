@@ -1,0 +1,14 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { Clip } from '../../domain/entities/clip';
+import type { Queryable } from '../database';
+import { clips } from '../schema/annotations';
+import { pages } from '../schema/library';
+
+export async function listDocumentClips(database: Queryable, documentId: string): Promise<Clip[]> {
+  return database
+    .select(getTableColumns(clips))
+    .from(clips)
+    .innerJoin(pages, eq(pages.id, clips.pageId))
+    .where(eq(pages.documentId, documentId))
+    .orderBy(pages.index, clips.createdAt);
+}
