@@ -1,0 +1,43 @@
+import { type Annotations, type AnyAnnotation, buildAnnotations } from './documentContent';
+import type { DocumentEdit } from './documentEdit';
+
+/** The order in which the database lists annotations. */
+function compareStackingOrder(first: AnyAnnotation, second: AnyAnnotation): number {
+  return first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
+}
+
+function insertInStackingOrder(records: AnyAnnotation[], record: AnyAnnotation): void {
+  const previousIndex = records.findLastIndex((other) => compareStackingOrder(other, record) < 0);
+  records.splice(previousIndex + 1, 0, record);
+}
+
+/**
+ * Returns the annotations of page `pageId` after an edit. A kind that the edit leaves alone keeps its array, and
+ * applying an edit twice gives the same result as applying it once.
+ */
+export function applyAnnotationEdit(
+  annotations: Annotations,
+  pageId: string,
+  { before, after }: Pick<DocumentEdit, 'before' | 'after'>,
+): Annotations {
+  const filterByPage = (records: readonly AnyAnnotation[] = []): AnyAnnotation[] =>
+    records.filter((record) => record.pageId === pageId);
+
+  return buildAnnotations((kind) => {
+    const records: readonly AnyAnnotation[] = annotations[kind];
+    const savedRecords = filterByPage(after[kind]);
+    const editedIds = new Set([...filterByPage(before[kind]), ...savedRecords].map((record) => record.id));
+    if (editedIds.size === 0) return records;
+    const editedRecords = records.filter((record) => !editedIds.has(record.id));
+    for (const record of savedRecords) insertInStackingOrder(editedRecords, record);
+    return editedRecords;
+  });
+}
+
+/** Keeps the document's own ink and the ink of attempt `omrSessionId`, and drops the ink of other attempts. */
+export function filterByOmrSession(annotations: Annotations, omrSessionId: string | null): Annotations {
+  const strokes = annotations.strokes.filter(
+    (stroke) => stroke.omrSessionId === null || stroke.omrSessionId === omrSessionId,
+  );
+  return strokes.length === annotations.strokes.length ? annotations : { ...annotations, strokes };
+}

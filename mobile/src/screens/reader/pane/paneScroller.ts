@@ -1,0 +1,153 @@
+import type { StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { getItemAt } from '../../../domain/collections';
+import type { ReadingPosition } from '../../../domain/entities/document';
+import type { Page } from '../../../domain/entities/page';
+import type { Rect, Size } from '../../../domain/geometry';
+import type { PageLayout } from '../../../domain/settings';
+import { arrangePages, type PageArrangement } from '../../../domain/viewport/pageArrangement';
+import { clampViewport, INITIAL_VIEWPORT, projectFrame, type Viewport } from '../../../domain/viewport/viewport';
+import {
+  getAnchoredViewport,
+  getCurrentRange,
+  getScrollAnchor,
+  getVisibleRange,
+  type IndexRange,
+  type ScrollAnchor,
+} from '../../../domain/viewport/visiblePages';
+import type { DocumentStore } from '../../../stores/documentStore';
+import type { PaneState } from './paneState';
+import { type SharedViewport, writeViewport } from './sharedViewport';
+
+export const SETTLE_DELAY_MS = 120;
+
+/** Pages within this many pane heights of the pane are mounted. */
+const OVERSCAN_RATIO = 0.75;
+
+/** Keeps the arrangement of the pages and the scroll position on the JavaScript thread. */
+export interface PaneScroller {
+  /** Jumps to a page, with the fraction `offsetY` of it above the viewport. It can be called before the pane loads. */
+  scrollToPage(pageId: string, offsetY?: number): void;
+  getReadingPosition(): ReadingPosition | null;
+  /** Returns the current rectangle of a page in the pane, or null when the pane has no such page. */
+  getPageFrame(pageId: string): Rect | null;
+  /** Called by `ReaderPane`. Arranges the document's pages, and keeps the reading position. */
+  updateArrangement(paneSize: Size, layout: PageLayout): void;
+  /** Called by `ReaderPane` with each viewport that the UI thread displays. */
+  trackViewport(viewport: Viewport, revision: number): void;
+}
+
+export function createPaneScroller(
+  documentStore: DocumentStore,
+  store: StoreApi<PaneState>,
+  shared: SharedViewport,
+  initialPosition?: ReadingPosition,
+): PaneScroller {
+  let pages: readonly Page[] = [];
+  let arrangement = arrangePages(pages, { width: 0, height: 0 }, 1);
+  let viewport = INITIAL_VIEWPORT;
+  /** Only scrolling changes the anchor, so that a layout change and its reversal return to the same position. */
+  let anchor: ScrollAnchor = { pageIndex: 0, offsetY: 0 };
+  let requestedPosition = initialPosition;
+  let revision = 0;
+  let settleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function getFramesById(framedPages: readonly Page[], frameViewport: Viewport): Record<string, Rect> {
+    const { contentFrames } = arrangement;
+    return Object.fromEntries(
+      framedPages.map((page) => [page.id, projectFrame(getItemAt(contentFrames, page.index), frameViewport)]),
+    );
+  }
+
+  function slicePages({ start, end }: IndexRange, previousPages: readonly Page[]): readonly Page[] {
+    const slicedPages = pages.slice(start, end);
+    return shallow<readonly Page[]>(slicedPages, previousPages) ? previousPages : slicedPages;
+  }
+
+  function settleView(): void {
+    clearTimeout(settleTimer);
+    const pageFrames = getFramesById(store.getState().mountedPages, viewport);
+    store.setState({
+      isMoving: false,
+      settledView: { paneSize: arrangement.paneSize, zoom: viewport.zoom, pageFrames },
+    });
+  }
+
+  function publishContentFrames(): void {
+    shared.contentFrames.set(getFramesById(store.getState().mountedPages, INITIAL_VIEWPORT));
+  }
+
+  function publishMovement(): void {
+    const state = store.getState();
+    const overscan = arrangement.paneSize.height * OVERSCAN_RATIO;
+    const nextState = {
+      ...state,
+      currentPages: slicePages(getCurrentRange(arrangement, viewport), state.currentPages),
+      visiblePages: slicePages(getVisibleRange(arrangement, viewport), state.visiblePages),
+      mountedPages: slicePages(getVisibleRange(arrangement, viewport, overscan), state.mountedPages),
+      isMoving: true,
+    };
+    if (!shallow(state, nextState)) store.setState(nextState);
+    if (nextState.mountedPages !== state.mountedPages) publishContentFrames();
+    clearTimeout(settleTimer);
+    settleTimer = setTimeout(settleView, SETTLE_DELAY_MS);
+  }
+
+  function jumpToViewport(targetViewport: Viewport): void {
+    viewport = targetViewport;
+    revision += 1;
+    shared.revision.set(revision);
+    writeViewport(shared, viewport);
+    publishMovement();
+  }
+
+  function getReadingPosition(): ReadingPosition | null {
+    const page = pages[anchor.pageIndex];
+    return page ? { pageId: page.id, offsetY: anchor.offsetY } : null;
+  }
+
+  /** When the page of `position` has been deleted, the page that took its index is the anchor. */
+  function findAnchor(position: ReadingPosition | null | undefined): ScrollAnchor {
+    const pageIndex = position ? pages.findIndex((page) => page.id === position.pageId) : -1;
+    if (position && pageIndex >= 0) return { pageIndex, offsetY: position.offsetY };
+    return { pageIndex: Math.min(anchor.pageIndex, pages.length - 1), offsetY: 0 };
+  }
+
+  return {
+    getReadingPosition,
+    scrollToPage(pageId, offsetY = 0) {
+      requestedPosition = { pageId, offsetY };
+      if (!pages.some((page) => page.id === pageId)) return;
+      anchor = findAnchor(requestedPosition);
+      jumpToViewport(getAnchoredViewport(arrangement, anchor, viewport.zoom));
+    },
+    getPageFrame(pageId) {
+      const hasId = (page: Page): boolean => page.id === pageId;
+      const page = store.getState().mountedPages.find(hasId) ?? pages.find(hasId);
+      return page ? projectFrame(getItemAt(arrangement.contentFrames, page.index), viewport) : null;
+    },
+    updateArrangement(paneSize, layout) {
+      const { document, pages: documentPages } = documentStore.getState();
+      if (documentPages.length === 0) return;
+      const isFirstArrangement = pages.length === 0;
+      const position = getReadingPosition() ?? requestedPosition ?? document?.readingPosition;
+      const zoom = layout === arrangement.pagesPerSpread ? viewport.zoom : 1;
+      const x = isFirstArrangement ? 0 : (viewport.x * paneSize.width) / arrangement.paneSize.width;
+
+      pages = documentPages;
+      arrangement = arrangePages(pages, paneSize, layout);
+      anchor = findAnchor(position);
+      const { contentHeight, minZoom, pagesPerSpread } = arrangement;
+      shared.bounds.set({ paneSize, contentHeight, minZoom, pagesPerSpread });
+      jumpToViewport(clampViewport({ ...getAnchoredViewport(arrangement, anchor, zoom), x }, arrangement));
+      publishContentFrames();
+      if (isFirstArrangement) settleView();
+    },
+    trackViewport(displayedViewport, displayedRevision) {
+      if (pages.length === 0 || displayedRevision !== revision || shallow(displayedViewport, viewport)) return;
+      viewport = displayedViewport;
+      anchor = getScrollAnchor(arrangement, viewport);
+      publishMovement();
+    },
+  };
+}

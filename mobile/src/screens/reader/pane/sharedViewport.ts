@@ -1,0 +1,81 @@
+import {
+  cancelAnimation,
+  Easing,
+  makeMutable,
+  ReduceMotion,
+  type SharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
+import type { Point, Rect } from '../../../domain/geometry';
+import type { ScrollBounds } from '../../../domain/viewport/pageArrangement';
+import { getScrollRanges, getSnapOffset, projectFrame, type Viewport } from '../../../domain/viewport/viewport';
+import { TRANSITION_DURATION_MS } from '../../../theme/tokens';
+
+const SNAP_ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
+/** The viewport as shared values, which gestures change and views follow on the UI thread. */
+export interface SharedViewport {
+  x: SharedValue<number>;
+  y: SharedValue<number>;
+  zoom: SharedValue<number>;
+  bounds: SharedValue<ScrollBounds>;
+  /** The content frames of the mounted pages, by page id. */
+  contentFrames: SharedValue<Record<string, Rect>>;
+  /** Counts the jumps that the JavaScript thread has requested, so that it can discard reports from before one. */
+  revision: SharedValue<number>;
+}
+
+export function createSharedViewport(): SharedViewport {
+  const bounds: ScrollBounds = { paneSize: { width: 0, height: 0 }, contentHeight: 0, minZoom: 1, pagesPerSpread: 1 };
+  return {
+    x: makeMutable(0),
+    y: makeMutable(0),
+    zoom: makeMutable(1),
+    bounds: makeMutable(bounds),
+    contentFrames: makeMutable({}),
+    revision: makeMutable(0),
+  };
+}
+
+export function readViewport(shared: SharedViewport): Viewport {
+  'worklet';
+  return { x: shared.x.get(), y: shared.y.get(), zoom: shared.zoom.get() };
+}
+
+export function writeViewport(shared: SharedViewport, { x, y, zoom }: Viewport): void {
+  'worklet';
+  shared.x.set(x);
+  shared.y.set(y);
+  shared.zoom.set(zoom);
+}
+
+/** Returns the rectangle of a mounted page in the pane, or null for any other page. */
+export function readPageFrame(shared: SharedViewport, pageId: string): Rect | null {
+  'worklet';
+  const contentFrame = shared.contentFrames.get()[pageId];
+  return contentFrame ? projectFrame(contentFrame, readViewport(shared)) : null;
+}
+
+export function stopScrolling(shared: SharedViewport): void {
+  'worklet';
+  cancelAnimation(shared.x);
+  cancelAnimation(shared.y);
+}
+
+/** Continues a drag that ended at `velocity`, in dp per second. Unzoomed spreads snap, and anything else decelerates. */
+export function startFling(shared: SharedViewport, velocity: Point): void {
+  'worklet';
+  const bounds = shared.bounds.get();
+  const { y, zoom } = readViewport(shared);
+  if (bounds.pagesPerSpread > 1 && zoom === 1) {
+    shared.y.set(withTiming(getSnapOffset(y, -velocity.y, bounds), SNAP_ANIMATION));
+    return;
+  }
+  const ranges = getScrollRanges(zoom, bounds);
+  for (const axis of ['x', 'y'] as const) {
+    if (velocity[axis] === 0) continue;
+    // The system's own scroll views keep their inertia under reduced motion.
+    shared[axis].set(withDecay({ velocity: -velocity[axis], clamp: ranges[axis], reduceMotion: ReduceMotion.Never }));
+  }
+}
