@@ -23,6 +23,8 @@ export interface ReaderPaneProps {
   liveLayer?: ReactNode;
   /** Returns Skia elements above the ink of each mounted page, in page points. React context does not reach them. */
   renderPageLayer?(page: Page): ReactNode;
+  /** Displayed under the last page, such as a button that adds a page. */
+  footer?: ReactNode;
   /** Views above the pages, such as a `PageOverlay`. A touch on one of them does not reach the pane. */
   children?: ReactNode;
 }

@@ -5,7 +5,7 @@ import type { ReadingPosition } from '../../../domain/entities/document';
 import type { Page } from '../../../domain/entities/page';
 import type { Rect, Size } from '../../../domain/geometry';
 import type { PageLayout } from '../../../domain/settings';
-import { arrangePages, type PageArrangement } from '../../../domain/viewport/pageArrangement';
+import { arrangePages } from '../../../domain/viewport/pageArrangement';
 import { clampViewport, INITIAL_VIEWPORT, projectFrame, type Viewport } from '../../../domain/viewport/viewport';
 import {
   getAnchoredViewport,
