@@ -10,28 +10,34 @@ interface TabScreenFrameProps {
   title: string;
   /** Controls at the end of the heading row. */
   actions?: ReactNode;
+  /** A column before the heading and the content. */
+  sidebar?: ReactNode;
   children: ReactNode;
 }
 
 /** The background, safe area and heading of a tab. `children` apply `useScreenGutter` themselves, so that lists scroll edge to edge. */
-export function TabScreenFrame({ title, actions, children }: TabScreenFrameProps): ReactNode {
+export function TabScreenFrame({ title, actions, sidebar, children }: TabScreenFrameProps): ReactNode {
   const styles = useStyles();
   const gutter = useScreenGutter();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
-      <View style={[styles.header, { paddingHorizontal: gutter }]}>
-        <AppText role="heading" variant="display" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
-        {actions}
+      {sidebar}
+      <View style={styles.main}>
+        <View style={[styles.header, { paddingHorizontal: gutter }]}>
+          <AppText role="heading" variant="display" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          {actions}
+        </View>
+        {children}
       </View>
-      {children}
     </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  main: { flex: 1 },
   header: { minHeight: 84, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
   title: { flexGrow: 1, flexShrink: 1 },
 }));

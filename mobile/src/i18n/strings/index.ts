@@ -1,2 +1,4 @@
 export { common } from './common';
+export { library } from './library';
+export { settings } from './settings';
 export { templateLabels } from './templateLabels';

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ReadingProgress } from '../../services/library/loadLibraryOverview';
+import { spacing } from '../../theme/tokens';
+import { ShortcutCard } from './ShortcutCard';
+
+function ContinueCard({ document, pageIndex }: ReadingProgress): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ShortcutCard
+      icon="book-open-outline"
+      title={t('library.continue.title', { title: document.title })}
+      description={t('library.continue.position', { pageNumber: pageIndex + 1, pageCount: document.pageCount })}
+      onPress={() => navigation.navigate('Reader', { documentId: document.id })}
+    />
+  );
+}
+
+/** The row of cards above the documents. It has no height while no card applies. */
+export function ShortcutCards({ readingProgress }: { readingProgress: ReadingProgress | null }): ReactNode {
+  return <View style={styles.row}>{readingProgress && <ContinueCard {...readingProgress} />}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+});
