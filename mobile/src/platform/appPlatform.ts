@@ -2,10 +2,12 @@ import type { ComponentType } from 'react';
 import type { FileStorage } from './fileStorage';
 import type { PdfPageViewProps } from './pdfPageView';
 import type { SecureStorage } from './secureStorage';
+import type { WebPageViewProps } from './webPageView';
 
 /** The capabilities that need native code. The entry point passes an implementation to `App`. */
 export interface AppPlatform {
   fileStorage: FileStorage;
   secureStorage: SecureStorage;
   PdfPageView: ComponentType<PdfPageViewProps>;
+  WebPageView: ComponentType<WebPageViewProps>;
 }
