@@ -1,0 +1,9 @@
+import { parsePageNumber } from './pageNumbers';
+
+test.each(['1200', ' 1200 ', '1,200', '01200', '１２００'])('reads %j as page index 1199', (text) => {
+  expect(parsePageNumber(text, 1200)).toBe(1199);
+});
+
+test.each(['', '0', '-1', '1.5', '1e2', '1201', 'ten'])('finds no page numbered %j', (text) => {
+  expect(parsePageNumber(text, 1200)).toBeNull();
+});
