@@ -1,0 +1,37 @@
+import { Skia, type SkCanvas, type SkParagraph } from '@shopify/react-native-skia';
+import type { Memo } from '../domain/entities/memo';
+import type { Size } from '../domain/geometry';
+import { denormalizeRect } from '../domain/pageSpace';
+import { fontFamilies } from '../theme/typography';
+import { layOutParagraph, type PageFonts } from './pageFonts';
+
+/** The line height as a multiple of the font size. */
+export const MEMO_LINE_HEIGHT = 1.4;
+
+type MemoText = Pick<Memo, 'text' | 'color' | 'fontSize'>;
+
+function layOutMemo({ text, color, fontSize }: MemoText, width: number, fonts: PageFonts): SkParagraph {
+  const textStyle = {
+    color: Skia.Color(color),
+    fontFamilies: [fontFamilies.regular],
+    fontSize,
+    heightMultiplier: MEMO_LINE_HEIGHT,
+    halfLeading: true,
+  };
+  return layOutParagraph(text, fonts, { width, textStyle });
+}
+
+/** Returns the height of the text when it wraps at `width`. Both are in page points. */
+export function measureMemoHeight(memo: MemoText, width: number, fonts: PageFonts): number {
+  const paragraph = layOutMemo(memo, width, fonts);
+  const height = paragraph.getHeight();
+  paragraph.dispose();
+  return height;
+}
+
+export function drawMemo(canvas: SkCanvas, memo: Memo, pageSize: Size, fonts: PageFonts): void {
+  const { x, y, w } = denormalizeRect(memo, pageSize);
+  const paragraph = layOutMemo(memo, w, fonts);
+  paragraph.paint(canvas, x, y);
+  paragraph.dispose();
+}
