@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createStore } from 'zustand/vanilla';
+import type { ApiClient } from '../src/api/apiClient';
+import { ApiError } from '../src/api/apiError';
+import { loadSessionStore } from '../src/api/sessionStore';
 import { createAppEvents } from '../src/services/appEvents';
 import { createInputActivity } from '../src/services/inputActivity';
 import type { Services } from '../src/services/services';
@@ -17,6 +21,11 @@ export function createTestClock(startTime = Date.UTC(2027, 0, 4, 9)) {
   };
 }
 
+function createUnreachableApiClient(): ApiClient {
+  const rejectRequest = () => Promise.reject(new ApiError('unreachable', 'test services have no backend'));
+  return { sendRequest: rejectRequest, downloadFile: rejectRequest };
+}
+
 export async function createTestServices<Overrides extends Partial<Services>>(overrides = {} as Overrides) {
   const fileStorage = overrides.fileStorage ?? createMemoryFileStorage();
   const secureStorage = overrides.secureStorage ?? createMemoryKeyValueStorage();
@@ -25,6 +34,9 @@ export async function createTestServices<Overrides extends Partial<Services>>(ov
     fileStorage,
     secureStorage,
     pdfClient: createFakePdfClient({ fileStorage, secureStorage }),
+    apiClient: createUnreachableApiClient(),
+    sessionStore: await loadSessionStore(secureStorage, console.error),
+    connectivityStore: createStore(() => ({ isOnline: true })),
     events: createAppEvents(),
     inputActivity: createInputActivity(),
     clock: createTestClock(),

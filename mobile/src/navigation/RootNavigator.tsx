@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import type { StackRoutes } from '../screens/routes';
 import { type AppTheme, useAppTheme } from '../theme/appTheme';
 import { TabNavigator } from './TabNavigator';
@@ -13,6 +14,7 @@ function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
 
 export function RootNavigator(): ReactNode {
   const theme = useAppTheme();
+  useSessionExpiryToast();
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,12 +1,16 @@
 import type { ComponentType } from 'react';
 import type { FileStorage } from './fileStorage';
+import type { FileTransfer } from './fileTransfer';
 import type { PdfPageViewProps } from './pdfPageView';
 import type { SecureStorage } from './secureStorage';
 import type { WebPageViewProps } from './webPageView';
 
 /** The capabilities that need native code. The entry point passes an implementation to `App`. */
 export interface AppPlatform {
+  /** The server's address. Without one, only the local features work. */
+  apiUrl: string | null;
   fileStorage: FileStorage;
+  fileTransfer: FileTransfer;
   secureStorage: SecureStorage;
   PdfPageView: ComponentType<PdfPageViewProps>;
   WebPageView: ComponentType<WebPageViewProps>;

@@ -9,6 +9,10 @@ type EventPayloads = {
   documentEdited: DocumentEdit;
   /** A document's rows changed without an edit (backup, flattening), so an open copy must reload. */
   documentReplaced: { documentId: string };
+  /** The server refused the token, and the user has been signed out. */
+  sessionExpired: undefined;
+  /** A past-paper download gave up. */
+  downloadFailed: { title: string; error: unknown };
 };
 
 export type AppEvents = Emitter<EventPayloads>;

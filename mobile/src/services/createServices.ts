@@ -1,22 +1,41 @@
 import { randomUUID } from 'expo-crypto';
+import { createApiClient } from '../api/apiClient';
+import { loadSessionStore } from '../api/sessionStore';
 import { openDatabase } from '../db/openDatabase';
 import type { AppPlatform } from '../platform/appPlatform';
 import { createAppEvents } from './appEvents';
+import { createConnectivityStore } from './connectivityStore';
 import { hashBytes } from './hashBytes';
 import { createInputActivity } from './inputActivity';
 import type { Services } from './services';
 
-export async function createServices({ fileStorage, secureStorage }: AppPlatform): Promise<Services> {
+function reportError(error: unknown): void {
+  console.error(error);
+}
+
+export async function createServices(platform: AppPlatform): Promise<Services> {
+  const { apiUrl, fileStorage, fileTransfer, secureStorage } = platform;
+  const [database, sessionStore] = await Promise.all([openDatabase(), loadSessionStore(secureStorage, reportError)]);
+  const events = createAppEvents();
   return {
-    database: await openDatabase(),
+    database,
     fileStorage,
     secureStorage,
     pdfClient: {} as Services['pdfClient'],
-    events: createAppEvents(),
+    apiClient: createApiClient({
+      apiUrl,
+      fetch: (request) => fetch(request),
+      fileTransfer,
+      sessionStore,
+      onSessionExpired: () => events.emit('sessionExpired'),
+    }),
+    sessionStore,
+    connectivityStore: createConnectivityStore(reportError),
+    events,
     inputActivity: createInputActivity(),
     clock: { getTime: () => Date.now() },
     createId: randomUUID,
     hashBytes,
-    reportError: (error) => console.error(error),
+    reportError,
   };
 }

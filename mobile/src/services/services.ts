@@ -1,8 +1,11 @@
+import type { ApiClient } from '../api/apiClient';
+import type { SessionStore } from '../api/sessionStore';
 import type { Database } from '../db/database';
 import type { PdfClient } from '../pdf/pdfClient';
 import type { FileStorage } from '../platform/fileStorage';
 import type { SecureStorage } from '../platform/secureStorage';
 import type { AppEvents } from './appEvents';
+import type { ConnectivityStore } from './connectivityStore';
 import type { InputActivity } from './inputActivity';
 
 export interface Clock {
@@ -16,6 +19,9 @@ export interface Services {
   fileStorage: FileStorage;
   secureStorage: SecureStorage;
   pdfClient: PdfClient;
+  apiClient: ApiClient;
+  sessionStore: SessionStore;
+  connectivityStore: ConnectivityStore;
   events: AppEvents;
   inputActivity: InputActivity;
   clock: Clock;

@@ -148,6 +148,25 @@ CREATE TABLE `pages` (
 --> statement-breakpoint
 CREATE INDEX `pages_document_order` ON `pages` (`document_id`,`index`);--> statement-breakpoint
 CREATE INDEX `pages_file` ON `pages` (`file_path`,`source_page_index`);--> statement-breakpoint
+CREATE TABLE `catalogue_versions` (
+	`entity_tag` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `past_papers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`record` text NOT NULL,
+	`is_published` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pending_downloads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`paper_id` text NOT NULL,
+	`file_kind` text NOT NULL,
+	`title` text NOT NULL,
+	`folder_name` text NOT NULL,
+	`entity_tag` text
+);
+--> statement-breakpoint
 CREATE TABLE `record_versions` (
 	`kind` text NOT NULL,
 	`record_id` text NOT NULL,

@@ -1,3 +1,4 @@
+export { account } from './account';
 export { common } from './common';
 export { library } from './library';
 export { settings } from './settings';

@@ -9,6 +9,7 @@ import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { APPEARANCES, isFingerDrawingEnabled, LANGUAGES, PAGE_LAYOUTS } from '../../domain/settings';
 import { useScreenGutter } from '../../hooks/useScreenGutter';
 import { spacing } from '../../theme/tokens';
+import { AccountRow } from './AccountRow';
 
 const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 
@@ -75,6 +76,9 @@ export function SettingsScreen(): ReactNode {
         contentContainerStyle={[styles.columns, { paddingHorizontal: gutter }]}
       >
         <View style={styles.column}>
+          <RowGroup title={t('settings.groups.account')}>
+            <AccountRow />
+          </RowGroup>
           <ReadingGroup />
         </View>
         <View style={styles.column}>
