@@ -56,6 +56,7 @@ function AppContent({ platform }: AppProps): ReactNode {
 export function App({ platform }: AppProps): ReactNode {
   return (
     <GestureHandlerRootView>
+      <platform.pdfWorkerHost.HostView />
       <SafeAreaProvider>
         <KeyboardProvider>
           <ErrorBoundary FallbackComponent={LaunchFailure}>

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
+import { ImportHost } from '../screens/import/ImportHost';
 import type { StackRoutes } from '../screens/routes';
 import { type AppTheme, useAppTheme } from '../theme/appTheme';
 import { TabNavigator } from './TabNavigator';
@@ -20,6 +21,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
       </Stack.Navigator>
+      <ImportHost />
     </NavigationContainer>
   );
 }

@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
+import type { FileExchange } from './fileExchange';
 import type { FileStorage } from './fileStorage';
 import type { FileTransfer } from './fileTransfer';
 import type { PdfPageViewProps } from './pdfPageView';
+import type { PdfWorkerHost } from './pdfWorkerHost';
 import type { SecureStorage } from './secureStorage';
 import type { WebPageViewProps } from './webPageView';
 
@@ -11,7 +13,9 @@ export interface AppPlatform {
   apiUrl: string | null;
   fileStorage: FileStorage;
   fileTransfer: FileTransfer;
+  fileExchange: FileExchange;
   secureStorage: SecureStorage;
+  pdfWorkerHost: PdfWorkerHost;
   PdfPageView: ComponentType<PdfPageViewProps>;
   WebPageView: ComponentType<WebPageViewProps>;
 }

@@ -1,6 +1,12 @@
 import mitt, { type Emitter } from 'mitt';
 import type { DocumentEdit } from '../domain/documentEdit';
 import type { RecordKind } from '../domain/recordKind';
+import type { ExternalFile } from '../platform/fileExchange';
+
+export interface PickedFiles {
+  files: readonly ExternalFile[];
+  folderId: string | null;
+}
 
 type EventPayloads = {
   /** Stored records of these kinds changed. Local queries refetch, and backup looks for work. */
@@ -9,6 +15,10 @@ type EventPayloads = {
   documentEdited: DocumentEdit;
   /** A document's rows changed without an edit (backup, flattening), so an open copy must reload. */
   documentReplaced: { documentId: string };
+  /** The user picked files to import. */
+  filesPicked: PickedFiles;
+  /** The password of a stored PDF has been saved, so its pages can now be displayed. */
+  fileUnlocked: { filePath: string };
   /** The server refused the token, and the user has been signed out. */
   sessionExpired: undefined;
   /** A past-paper download gave up. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createApiClient } from '../api/apiClient';
 import { loadSessionStore } from '../api/sessionStore';
 import { openDatabase } from '../db/openDatabase';
+import { createPdfClient } from '../pdf/createPdfClient';
 import type { AppPlatform } from '../platform/appPlatform';
 import { createAppEvents } from './appEvents';
 import { createConnectivityStore } from './connectivityStore';
@@ -21,7 +22,7 @@ export async function createServices(platform: AppPlatform): Promise<Services> {
     database,
     fileStorage,
     secureStorage,
-    pdfClient: {} as Services['pdfClient'],
+    pdfClient: createPdfClient(platform),
     apiClient: createApiClient({
       apiUrl,
       fetch: (request) => fetch(request),

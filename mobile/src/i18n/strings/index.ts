@@ -1,5 +1,6 @@
 export { account } from './account';
 export { common } from './common';
 export { library } from './library';
+export { pdfImport } from './pdfImport';
 export { settings } from './settings';
 export { templateLabels } from './templateLabels';

@@ -1,16 +1,23 @@
 import type { AppPlatform } from '../appPlatform';
+import { createDeviceFileExchange } from './deviceFileExchange';
 import { createDeviceFileStorage } from './deviceFileStorage';
 import { createDeviceFileTransfer } from './deviceFileTransfer';
+import { createDevicePdfPageView } from './devicePdfPageView';
+import { createDevicePdfWorkerHost } from './devicePdfWorkerHost';
 import { createDeviceSecureStorage } from './deviceSecureStorage';
 import { DeviceWebPageView } from './DeviceWebPageView';
 
 export function createDevicePlatform(): AppPlatform {
+  const fileStorage = createDeviceFileStorage();
+  const secureStorage = createDeviceSecureStorage();
   return {
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? null,
-    fileStorage: createDeviceFileStorage(),
+    fileStorage,
     fileTransfer: createDeviceFileTransfer(),
-    secureStorage: createDeviceSecureStorage(),
-    PdfPageView: () => null,
+    fileExchange: createDeviceFileExchange(),
+    secureStorage,
+    pdfWorkerHost: createDevicePdfWorkerHost(),
+    PdfPageView: createDevicePdfPageView({ fileStorage, secureStorage }),
     WebPageView: DeviceWebPageView,
   };
 }

@@ -6,10 +6,19 @@ function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-function getWritableFile(path: string): File {
+/**
+ * Writes through a handle, which throws when the disk is full. `File.write` can then drop bytes on Android, and its
+ * append mode raises an uncatchable exception on iOS.
+ */
+function writeFile(path: string, bytes: Uint8Array, mode: FileMode): void {
   const file = getFile(path);
   if (!file.exists) file.create({ intermediates: true });
-  return file;
+  const handle = file.open(mode);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
 }
 
 function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
@@ -35,10 +44,10 @@ export function createDeviceFileStorage(): FileStorage {
       return range ? readRange(getFile(path), range) : getFile(path).bytes();
     },
     async writeBytes(path, bytes) {
-      getWritableFile(path).write(bytes);
+      writeFile(path, bytes, FileMode.Truncate);
     },
     async appendBytes(path, bytes) {
-      getWritableFile(path).write(bytes, { append: true });
+      writeFile(path, bytes, FileMode.Append);
     },
     async moveFile(sourcePath, destinationPath) {
       const destination = getFile(destinationPath);
