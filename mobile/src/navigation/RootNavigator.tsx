@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { ImportHost } from '../screens/import/ImportHost';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import type { StackRoutes } from '../screens/routes';
 import { type AppTheme, useAppTheme } from '../theme/appTheme';
 import { TabNavigator } from './TabNavigator';
@@ -20,6 +21,8 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        {/* On iOS, a pen stroke to the right would otherwise swipe the screen away. */}
+        <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
       <ImportHost />
     </NavigationContainer>

@@ -1,0 +1,108 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { LectureLink, ReadingPosition } from '../../domain/entities/document';
+import type { PageLayout } from '../../domain/settings';
+import type { PaneController } from './pane/paneController';
+import type { ReaderDialog } from './readerDialog';
+
+export interface DocumentPaneContent {
+  kind: 'document';
+  documentId: string;
+  /** Overrides the document's last reading position. */
+  initialPosition?: ReadingPosition;
+}
+
+export type PaneContent = DocumentPaneContent | { kind: 'lecture'; lecture: LectureLink };
+
+export interface DocumentPosition extends ReadingPosition {
+  documentId: string;
+}
+
+export interface PaneEntry {
+  id: number;
+  content: PaneContent;
+  layout: PageLayout;
+  /** The positions that link jumps left, oldest first. */
+  backStack: readonly DocumentPosition[];
+  /** Null for a lecture, and until a document's pane has mounted. */
+  controller: PaneController | null;
+}
+
+export interface ReaderState {
+  /** One pane, or the two panes of a split view in display order. */
+  panes: readonly PaneEntry[];
+  /** The document pane that was last touched, on which the top bar and the sidebar act. */
+  activePaneId: number;
+  isSidebarOpen: boolean;
+  dialog: ReaderDialog | null;
+}
+
+export interface ReaderStore extends StoreApi<ReaderState> {
+  activatePane(paneId: number): void;
+  updatePane(paneId: number, fields: Partial<Omit<PaneEntry, 'id'>>): void;
+  replaceContent(paneId: number, content: PaneContent): void;
+  /** Displays `content` in the pane that is not active, and splits the view when there is none. */
+  openInOtherPane(content: PaneContent): void;
+  closePane(paneId: number): void;
+  openDialog(dialog: ReaderDialog): void;
+  closeDialog(): void;
+}
+
+export function getActivePane({ panes, activePaneId }: ReaderState): PaneEntry {
+  const activePane = panes.find((pane) => pane.id === activePaneId);
+  if (!activePane) throw new Error(`no pane has activePaneId ${activePaneId}`);
+  return activePane;
+}
+
+export function findOtherPane({ panes }: ReaderState, paneId: number): PaneEntry | undefined {
+  return panes.find((pane) => pane.id !== paneId);
+}
+
+/** The reader always keeps one document pane. */
+export function canClosePane(state: ReaderState, paneId: number): boolean {
+  return findOtherPane(state, paneId)?.content.kind === 'document';
+}
+
+export function createReaderStore(firstContent: DocumentPaneContent, firstLayout: PageLayout): ReaderStore {
+  let lastPaneId = 0;
+  const firstPane = createPane(firstContent, firstLayout);
+  const store = createStore<ReaderState>(() => ({
+    panes: [firstPane],
+    activePaneId: firstPane.id,
+    isSidebarOpen: false,
+    dialog: null,
+  }));
+
+  function createPane(content: PaneContent, layout: PageLayout): PaneEntry {
+    lastPaneId += 1;
+    return { id: lastPaneId, content, layout, backStack: [], controller: null };
+  }
+
+  function updatePane(paneId: number, fields: Partial<PaneEntry>): void {
+    store.setState(({ panes }) => ({
+      panes: panes.map((pane) => (pane.id === paneId ? { ...pane, ...fields } : pane)),
+    }));
+  }
+
+  function replaceContent(paneId: number, content: PaneContent): void {
+    updatePane(paneId, { content, backStack: [], ...(content.kind === 'lecture' && { controller: null }) });
+  }
+
+  return {
+    ...store,
+    updatePane,
+    replaceContent,
+    activatePane: (paneId) => store.setState({ activePaneId: paneId }),
+    openInOtherPane(content) {
+      const state = store.getState();
+      const otherPane = findOtherPane(state, state.activePaneId);
+      if (otherPane) replaceContent(otherPane.id, content);
+      else store.setState({ panes: [...state.panes, createPane(content, 1)] });
+    },
+    closePane(paneId) {
+      const otherPane = findOtherPane(store.getState(), paneId);
+      if (otherPane?.content.kind === 'document') store.setState({ panes: [otherPane], activePaneId: otherPane.id });
+    },
+    openDialog: (dialog) => store.setState({ dialog }),
+    closeDialog: () => store.setState({ dialog: null }),
+  };
+}

@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DocumentPickerSheet } from '../../../components/DocumentPickerSheet';
+import type { MenuItem } from '../../../components/MenuSheet';
+import { useServices } from '../../../contexts/ServicesContext';
+import type { Document } from '../../../domain/entities/document';
+import { DEFAULT_PAGE_COLOR } from '../../../domain/entities/page';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { createNote } from '../../../services/documents/createDocument';
+import { useReaderStore } from '../ReaderContext';
+
+/** Chooses what the pane `paneId` displays. A null `paneId` splits the view. */
+export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const readerStore = useReaderStore();
+
+  function showDocument({ id }: Document): void {
+    readerStore.closeDialog();
+    if (paneId === null) readerStore.openInOtherPane({ kind: 'document', documentId: id });
+    else readerStore.replaceContent(paneId, { kind: 'document', documentId: id });
+  }
+
+  /** The note is named after, and filed with, the document that it will be displayed beside. */
+  function createErrorNote(): Promise<Document> {
+    const adjacentPane = readerStore.getState().panes.find((pane) => pane.id !== paneId);
+    const paper = adjacentPane?.controller?.documentStore.getState().document;
+    return createNote(services, {
+      title: paper ? t('reader.split.errorNoteTitle', { title: paper.title }) : t('library.untitledNote'),
+      folderId: paper?.folderId ?? null,
+      templateId: 'errorNote',
+      size: 'A4',
+      backgroundColor: DEFAULT_PAGE_COLOR,
+    });
+  }
+
+  const creation = useMutation({ mutationFn: createErrorNote, onSuccess: showDocument, onError: useErrorToast() });
+  const extraActions: MenuItem[] = [
+    {
+      label: t('reader.split.newErrorNote'),
+      icon: 'notebook-plus-outline',
+      disabled: creation.isPending,
+      onPress: () => creation.mutate(),
+    },
+  ];
+  return (
+    <DocumentPickerSheet
+      title={t(paneId === null ? 'reader.split.pickerTitle' : 'reader.split.replaceTitle')}
+      extraActions={extraActions}
+      onSelect={showDocument}
+      onClose={readerStore.closeDialog}
+    />
+  );
+}
