@@ -13,6 +13,6 @@ export interface DetectedQuestion<Region = QuestionRegion> {
   sectionIndex: number;
   /** One region for each column that the question occupies, in reading order. Never empty. */
   regions: Region[];
-  /** The passage that the question shares with its neighbours, or an empty array. */
+  /** The passage that the question shares with its neighbours, or an empty array when it has none. */
   passageRegions: Region[];
 }

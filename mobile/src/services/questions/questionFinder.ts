@@ -12,6 +12,8 @@ export type DocumentQuestion = DetectedQuestion<PageRegion>;
 /** A run of questions with ascending numbers, such as a chapter or an elective. */
 export interface QuestionSection {
   sectionIndex: number;
+  /** The text in large type above the first question, or null when there is none. */
+  title: string | null;
   /** In reading order. Never empty. */
   questions: DocumentQuestion[];
 }

@@ -1,0 +1,170 @@
+import type { Rect, Size } from '../geometry';
+import type { TextRun } from '../pageText';
+import { findInkBands, type InkRows, type InkSpan } from './inkRows';
+import { getCenterY, groupIntoLines } from './textLines';
+import { parseLastChoice, parseNumberLabel } from './textPatterns';
+
+/** The gutter lies between these shares of the page width. */
+const GUTTER_SEARCH_START = 0.4;
+const GUTTER_SEARCH_END = 0.6;
+const GUTTER_HALF_WIDTH_PX = 3;
+const MAX_RULE_WIDTH_PX = 4;
+/** More horizontal lines than this across a vertical one make it part of a table. */
+const MAX_RULE_CROSSING_COUNT = 4;
+/** Shares of the page height. */
+const MIN_RULE_HEIGHT = 0.12;
+const CONCLUSIVE_RULE_HEIGHT = 0.5;
+const MAX_TITLE_HEIGHT = 0.04;
+const MIN_FILLED_COLUMN_HEIGHT = 0.2;
+
+export interface ColumnArea extends Rect {
+  /** True for the full-width area above or below two columns. */
+  isSpanning: boolean;
+}
+
+/** A vertical line from row `top` up to, and not including, row `bottom`. */
+interface Gutter {
+  x: number;
+  top: number;
+  bottom: number;
+}
+
+interface PageContent extends Size {
+  rows: InkRows;
+  runs: readonly TextRun[];
+}
+
+export function selectRunsInArea(runs: readonly TextRun[], area: Rect): TextRun[] {
+  return runs.filter((run) => {
+    const centerX = run.x + run.w / 2;
+    const centerY = getCenterY(run);
+    return centerX >= area.x && centerX < area.x + area.w && centerY >= area.y && centerY < area.y + area.h;
+  });
+}
+
+function findLongestInterval(start: number, end: number, isIncluded: (index: number) => boolean): InkSpan {
+  let longest = { start, end: start };
+  let intervalStart = start;
+  for (let index = start; index < end; index++) {
+    if (!isIncluded(index)) intervalStart = index + 1;
+    else if (index + 1 - intervalStart > longest.end - longest.start)
+      longest = { start: intervalStart, end: index + 1 };
+  }
+  return longest;
+}
+
+function isThinSpan(span: InkSpan | undefined): boolean {
+  return span !== undefined && span.end - span.start <= MAX_RULE_WIDTH_PX;
+}
+
+/** Returns, for each row, the span within `tolerance` pixels of `x`. */
+function findSpansAt(rows: InkRows, x: number, tolerance: number): (InkSpan | undefined)[] {
+  return rows.map((spans) => spans.find((span) => span.end > x - tolerance && span.start <= x + tolerance));
+}
+
+/** Returns, for each x, the number of rows whose spans cover it. */
+function countCoverage(rows: InkRows, width: number): Int32Array {
+  const counts = new Int32Array(width + 1);
+  for (const spans of rows) {
+    for (const span of spans) {
+      counts[span.start]!++;
+      counts[span.end]!--;
+    }
+  }
+  for (let x = 1; x <= width; x++) counts[x]! += counts[x - 1]!;
+  return counts;
+}
+
+function findRuledGutter(rows: InkRows, search: InkSpan, { width, height }: Size): Gutter | null {
+  const thinRows = rows.map((spans) => spans.filter(isThinSpan));
+  const counts = countCoverage(thinRows, width).subarray(search.start, search.end);
+  const x = search.start + counts.indexOf(Math.max(...counts));
+  const spans = findSpansAt(rows, x, 1);
+  const { start: top, end: bottom } = findLongestInterval(0, height, (y) => spans[y] !== undefined);
+  if (bottom - top < MIN_RULE_HEIGHT * height) return null;
+
+  const ruleSpans = spans.slice(top, bottom);
+  const crossingCount = ruleSpans.filter((span, index) => !isThinSpan(span) && isThinSpan(ruleSpans[index - 1])).length;
+  const isBoxSide = [ruleSpans[0], ruleSpans.at(-1)].every(
+    (span) => span && !isThinSpan(span) && Math.min(x - span.start, span.end - x) <= MAX_RULE_WIDTH_PX,
+  );
+  const isMostlyThin = ruleSpans.filter(isThinSpan).length > 0.7 * ruleSpans.length;
+  return isMostlyThin && !isBoxSide && crossingCount <= MAX_RULE_CROSSING_COUNT ? { x, top, bottom } : null;
+}
+
+function findBlankGutter(rows: InkRows, search: InkSpan, { width, height }: Size): Gutter {
+  const counts = countCoverage(rows, width);
+  const findValley = ({ start, end }: InkSpan, tolerance: number): InkSpan => {
+    const limit = Math.min(...counts.subarray(start, end)) + tolerance;
+    return findLongestInterval(start, end, (x) => counts[x]! <= limit);
+  };
+  const valley = findValley(findValley(search, MAX_TITLE_HEIGHT * height), 0);
+  const x = Math.floor((valley.start + valley.end) / 2);
+  const spans = findSpansAt(rows, x, GUTTER_HALF_WIDTH_PX);
+  const { start: top, end: bottom } = findLongestInterval(0, height, (y) => spans[y] === undefined);
+  return { x, top, bottom };
+}
+
+function getRightArea({ x, top, bottom }: Gutter, width: number): Rect {
+  const left = x + GUTTER_HALF_WIDTH_PX + 1;
+  return { x: left, y: top, w: width - left, h: bottom - top };
+}
+
+function measureInkHeight(rows: InkRows, area: Rect): number {
+  return findInkBands(rows, area).reduce((total, band) => total + band.h, 0);
+}
+
+/** Tells a second column from the right half of a table, or of choices that are set two to a line. */
+function hasRightColumn({ rows, runs, width, height }: PageContent, gutter: Gutter, isRuled: boolean): boolean {
+  const area = getRightArea(gutter, width);
+  if (isRuled && area.h >= CONCLUSIVE_RULE_HEIGHT * height) return true;
+
+  const lines = groupIntoLines(selectRunsInArea(runs, area));
+  const left = Math.min(...lines.map((line) => line.x));
+  const inkShare =
+    measureInkHeight(rows, { ...area, x: 0, w: width }) / measureInkHeight(rows, { x: 0, y: 0, w: width, h: height });
+  const hasQuestion = lines.some((line) => {
+    const label = line.x - left < line.h ? parseNumberLabel(line.text) : null;
+    return label && (label.style !== 'bare' || /^0\d|[A-Za-z가-힣]{2}/.test(line.text));
+  });
+  if (hasQuestion) return isRuled || inkShare > 0.4;
+
+  const isChoiceGrid = lines.filter((line) => parseLastChoice(line.text) > 0).length > lines.length / 2;
+  return !isChoiceGrid && inkShare > 0.8 && measureInkHeight(rows, area) > MIN_FILLED_COLUMN_HEIGHT * height;
+}
+
+/** Moves each end of `gutter` outwards past a line of text that it would otherwise cut in half. */
+function extendToBlankRows(rows: InkRows, { x, top, bottom }: Gutter): Gutter {
+  const isColumnRow = (y: number): boolean =>
+    Boolean(rows[y]?.length) && !rows[y]?.some((span) => span.start <= x && x < span.end);
+  const extended = { x, top, bottom };
+  while (isColumnRow(extended.top - 1) && rows[extended.top]!.length > 1) extended.top--;
+  while (isColumnRow(extended.bottom) && rows[extended.bottom - 1]!.length > 1) extended.bottom++;
+  return extended;
+}
+
+function findGutter(page: PageContent): Gutter | null {
+  const search = {
+    start: Math.floor(page.width * GUTTER_SEARCH_START),
+    end: Math.ceil(page.width * GUTTER_SEARCH_END),
+  };
+  const rows = page.rows.map((spans) => spans.filter((span) => span.end > search.start && span.start < search.end));
+  const ruledGutter = findRuledGutter(rows, search, page);
+  if (ruledGutter && hasRightColumn(page, ruledGutter, true)) return extendToBlankRows(page.rows, ruledGutter);
+  const blankGutter = findBlankGutter(rows, search, page);
+  return hasRightColumn(page, blankGutter, false) ? blankGutter : null;
+}
+
+/** Returns the page as one area, or as two columns between two full-width areas, in reading order. */
+export function findColumnAreas(page: PageContent): ColumnArea[] {
+  const { width, height } = page;
+  const gutter = findGutter(page);
+  if (!gutter) return [{ x: 0, y: 0, w: width, h: height, isSpanning: false }];
+  const { x, top, bottom } = gutter;
+  return [
+    { x: 0, y: 0, w: width, h: top, isSpanning: true },
+    { x: 0, y: top, w: x - GUTTER_HALF_WIDTH_PX, h: bottom - top, isSpanning: false },
+    { ...getRightArea(gutter, width), isSpanning: false },
+    { x: 0, y: bottom, w: width, h: height - bottom, isSpanning: true },
+  ];
+}

@@ -1,0 +1,88 @@
+import type { Block, Column, PageLayout } from './pageLayout';
+import { isPageNumber, parsePassageRange } from './textPatterns';
+
+/** Shares of the page height, measured from the nearer edge. */
+const MARGIN_HEIGHT = 0.15;
+const PAGE_NUMBER_MARGIN_HEIGHT = 0.1;
+const TITLE_AREA_HEIGHT = 0.3;
+/** Odd and even pages often have different headers. */
+const NEIGHBOUR_OFFSETS = [-2, -1, 1, 2];
+const POSITION_TOLERANCE_EM = 0.3;
+const MIN_BODY_GAP_EM = 0.8;
+const MAX_RULE_HEIGHT_EM = 0.35;
+
+export function isHorizontalRule(block: Block, em: number): boolean {
+  return block.h <= MAX_RULE_HEIGHT_EM * em && block.text === '';
+}
+
+function isWithinMargin(block: Block, page: PageLayout, marginHeight: number): boolean {
+  return block.y + block.h <= marginHeight * page.height || block.y >= (1 - marginHeight) * page.height;
+}
+
+function isQuestionContent(block: Block): boolean {
+  const hasPunctuatedLabel = block.label !== null && block.label.style !== 'bare';
+  return hasPunctuatedLabel || block.lastChoice > 0 || parsePassageRange(block.text) !== null;
+}
+
+/** Drops the page number and the order of the words, which mirrored pages reverse. */
+function getTextSignature(block: Block): string {
+  return [...block.text.replace(/[\d\s]/g, '')].sort().join('');
+}
+
+function isRepetition(block: Block, other: Block, em: number): boolean {
+  const tolerance = POSITION_TOLERANCE_EM * em;
+  if (Math.abs(block.y - other.y) > tolerance || Math.abs(block.h - other.h) > tolerance) return false;
+  if (block.text !== '') return getTextSignature(block) === getTextSignature(other);
+  return other.text === '' && Math.abs(block.x - other.x) <= 2 * tolerance && Math.abs(block.w - other.w) <= em;
+}
+
+/** Returns how many of `blocks`, which are ordered from the edge of the page, are a header or a footer. */
+function countMarginBlocks(blocks: readonly Block[], em: number, isMarginBlock: (block: Block) => boolean): number {
+  let count = 0;
+  for (const [index, block] of blocks.entries()) {
+    if (!isMarginBlock(block)) break;
+    const next = blocks[index + 1];
+    const gap = next ? Math.max(next.y - block.y - block.h, block.y - next.y - next.h) : Infinity;
+    if (gap >= MIN_BODY_GAP_EM * em || isHorizontalRule(block, em) || block.h > 1.6 * em) count = index + 1;
+  }
+  return count;
+}
+
+function isTitleOrFooterArea({ isSpanning, blocks }: Column, page: PageLayout): boolean {
+  return (
+    isSpanning && blocks.every((block) => isWithinMargin(block, page, TITLE_AREA_HEIGHT) && !isQuestionContent(block))
+  );
+}
+
+/** Returns `pages` without titles above two columns, running headers, footers and page numbers. */
+export function removeHeadersAndFooters(pages: readonly PageLayout[]): PageLayout[] {
+  const marginBlocks = pages.map((page) =>
+    page.columns.flatMap(({ blocks }) => blocks.filter((block) => isWithinMargin(block, page, MARGIN_HEIGHT))),
+  );
+  return pages.map((page, pageIndex) => {
+    function isRepeatedAt(block: Block, offset: number): boolean {
+      return (marginBlocks[pageIndex + offset] ?? []).some(
+        (other) =>
+          isRepetition(block, other, page.em) &&
+          // A leading number that does not advance with the page is a question number.
+          (!block.label || !other.label || [0, offset].includes(other.label.value - block.label.value)),
+      );
+    }
+
+    function isMarginBlock(block: Block): boolean {
+      if (!isWithinMargin(block, page, MARGIN_HEIGHT) || isQuestionContent(block)) return false;
+      if (block.text === '' && block.tokenShape === 'numberWithPeriod') return false;
+      if (isPageNumber(block.text) && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT)) return true;
+      return NEIGHBOUR_OFFSETS.some((offset) => isRepeatedAt(block, offset));
+    }
+
+    const columns = page.columns
+      .filter((column) => !isTitleOrFooterArea(column, page))
+      .map((column) => {
+        const headerCount = countMarginBlocks(column.blocks, page.em, isMarginBlock);
+        const footerCount = countMarginBlocks([...column.blocks].reverse(), page.em, isMarginBlock);
+        return { ...column, blocks: column.blocks.slice(headerCount, column.blocks.length - footerCount) };
+      });
+    return { ...page, columns };
+  });
+}

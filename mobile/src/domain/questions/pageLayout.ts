@@ -1,0 +1,137 @@
+import type { Rect, Size } from '../geometry';
+import type { GrayscaleRaster, PositionedText, TextRun } from '../pageText';
+import { findColumnAreas, selectRunsInArea } from './columns';
+import { findInkBands, findInkRows, getInkThreshold, type InkRows } from './inkRows';
+import { classifyLeadingToken, type TokenShape } from './leadingToken';
+import { getCenterY, groupIntoLines, type TextLine } from './textLines';
+import { type NumberLabel, parseLastChoice, parseNumberLabel, parsePassageRange } from './textPatterns';
+
+const MAX_SPECK_SIZE_PX = 3;
+/** The heights of a line of body text, as shares of the page's longer side. */
+const MIN_LINE_HEIGHT = 0.006;
+const MAX_LINE_HEIGHT = 0.025;
+const DEFAULT_LINE_HEIGHT = 0.012;
+
+export interface DetectionPage {
+  text: PositionedText;
+  /** The page at `getDetectionRasterSize`. */
+  raster: GrayscaleRaster;
+}
+
+export interface BlockLabel extends NumberLabel {
+  x: number;
+  fontSize: number;
+  /** True when ink, usually the side of a box, lies to the left of the number. */
+  isEnclosed: boolean;
+}
+
+/** A line of text, a box or a figure: ink with blank rows above and below it. */
+export interface Block extends Rect {
+  lines: TextLine[];
+  text: string;
+  label: BlockLabel | null;
+  /** The highest choice marked on the last line that marks one, or 0. */
+  lastChoice: number;
+  tokenShape: TokenShape;
+}
+
+export interface Column {
+  /** True for the full-width area above or below two columns. */
+  isSpanning: boolean;
+  area: Rect;
+  blocks: Block[];
+}
+
+/** All that detection keeps of a page, in raster pixels. It is small enough to cache for a whole workbook. */
+export interface PageLayout extends Size {
+  /** The size of the body text. */
+  em: number;
+  columns: Column[];
+}
+
+function scaleRuns({ text, raster }: DetectionPage): TextRun[] {
+  const scale = raster.height / text.height;
+  return text.runs.map(({ text: runText, x, y, w, h }) => ({
+    text: runText,
+    x: x * scale,
+    y: y * scale,
+    w: w * scale,
+    h: h * scale,
+  }));
+}
+
+/** Returns the height that covers the middle of the total width, so that labels and subscripts count for little. */
+function getWeightedMedianHeight(rects: readonly Rect[]): number | undefined {
+  let remainingWidth = rects.reduce((total, rect) => total + rect.w, 0) / 2;
+  for (const rect of [...rects].sort((first, second) => first.h - second.h)) {
+    remainingWidth -= rect.w;
+    if (remainingWidth <= 0) return rect.h;
+  }
+  return undefined;
+}
+
+function estimateEm(runs: readonly TextRun[], bands: readonly Rect[], { width, height }: Size): number {
+  const longSide = Math.max(width, height);
+  const inkLines = bands.filter(({ h }) => h >= MIN_LINE_HEIGHT * longSide && h <= MAX_LINE_HEIGHT * longSide);
+  const hasBodyText = runs.length > inkLines.length / 2;
+  return getWeightedMedianHeight(hasBodyText ? runs : inkLines) ?? DEFAULT_LINE_HEIGHT * longSide;
+}
+
+function selectLinesInBand(lines: readonly TextLine[], band: Rect): TextLine[] {
+  return lines.filter((line) => getCenterY(line) >= band.y && getCenterY(line) < band.y + band.h);
+}
+
+/** Splits `band` above each number or passage heading, which tight line spacing or a border joins to earlier ink. */
+function splitBand(rows: InkRows, band: Rect, lines: readonly TextLine[], em: number): Rect[] {
+  const leftLines = selectLinesInBand(lines, band).filter((line) => line.x - band.x < 3 * em);
+  const cuts = leftLines
+    .filter((line, index) => index > 0 || line.y - band.y > 2.5 * em)
+    .filter((line) => parseNumberLabel(line.text) ?? parsePassageRange(line.text))
+    .map((line) => Math.max(band.y, Math.floor(line.y)));
+  if (cuts.length === 0) return [band];
+  return [band.y, ...cuts].flatMap((y, index) =>
+    findInkBands(rows, { ...band, y, h: (cuts[index] ?? band.y + band.h) - y }),
+  );
+}
+
+function findBlockLabel(band: Rect, lines: readonly TextLine[], em: number): BlockLabel | null {
+  const line = lines.find(({ x }) => x - band.x < 1.5 * em);
+  const label = line && parseNumberLabel(line.text);
+  return label ? { ...label, x: line.x, fontSize: line.h, isEnclosed: line.x - band.x > 0.25 * em } : null;
+}
+
+/** Reduces a page to columns of blocks. This is the costly step of detection, and it needs no other page. */
+export function analyzePage(page: DetectionPage): PageLayout {
+  const { raster } = page;
+  const { width, height } = raster;
+  const threshold = getInkThreshold(raster);
+  const rows = findInkRows(raster, threshold);
+  const runs = scaleRuns(page);
+  const areas = findColumnAreas({ width, height, rows, runs }).map(({ isSpanning, ...area }) => ({
+    isSpanning,
+    area,
+    bands: findInkBands(rows, area).filter(({ w, h }) => Math.max(w, h) > MAX_SPECK_SIZE_PX),
+  }));
+  const pageBands = areas.flatMap(({ bands }) => bands);
+  const em = estimateEm(runs, pageBands, raster);
+
+  function createBlock(band: Rect, lines: TextLine[]): Block {
+    return {
+      ...band,
+      lines,
+      text: lines.map((line) => line.text).join('\n'),
+      label: findBlockLabel(band, lines, em),
+      lastChoice: lines.reduce((choice, line) => parseLastChoice(line.text) || choice, 0),
+      tokenShape: classifyLeadingToken(raster, threshold, band, em),
+    };
+  }
+
+  const columns = areas.map(({ isSpanning, area, bands }) => {
+    const lines = groupIntoLines(selectRunsInArea(runs, area));
+    const blocks = bands
+      .flatMap((band) => splitBand(rows, band, lines, em))
+      .map((band) => createBlock(band, selectLinesInBand(lines, band)));
+    return { isSpanning, area, blocks };
+  });
+  return { width, height, em, columns };
+}

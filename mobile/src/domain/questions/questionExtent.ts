@@ -1,0 +1,108 @@
+import { getItemAt, groupByKey } from '../collections';
+import { getUnionRect } from '../geometry';
+import type { FlowBlock } from './readingFlow';
+
+/** A gap that separates two items, where smaller gaps separate the parts of one. */
+const ITEM_GAP_EM = 1.6;
+/** A gap that is working space or the unused end of a column. */
+const BLANK_SPACE_EM = 5;
+const MAX_HEADING_HEIGHT_EM = 4.5;
+/** Notices and footers end below this share of the page height. */
+const PAGE_FOOT_START = 0.85;
+const MAX_FIGURE_TEXT_DENSITY = 0.15;
+
+function isFigure(blocks: readonly FlowBlock[]): boolean {
+  const { em } = getItemAt(blocks, 0);
+  const { w, h } = getUnionRect(blocks);
+  const characterCount = blocks.reduce((total, block) => total + block.text.replace(/\s/g, '').length, 0);
+  return h > MAX_HEADING_HEIGHT_EM * em && (characterCount * em * em) / (w * h) < MAX_FIGURE_TEXT_DENSITY;
+}
+
+/** Returns whether `blocks` are one short line in large type or in a box, such as the title of a subject. */
+function isHeading(blocks: readonly FlowBlock[]): boolean {
+  const block = getItemAt(blocks, 0);
+  const { em, column } = block;
+  if (blocks.some(({ lastChoice }) => lastChoice > 0) || block.h > MAX_HEADING_HEIGHT_EM * em) return false;
+  const hasLargeType = block.lines.length > 0 && block.lines.every((line) => line.h > 1.15 * em);
+  return (
+    hasLargeType ||
+    (blocks.length === 1 && block.lines.length <= 1 && block.h > 1.4 * em && block.w < 0.9 * column.bounds.w)
+  );
+}
+
+/** Splits the blocks of one column wherever more than `ITEM_GAP_EM` lies between two of them. */
+function splitAtGaps(blocks: readonly FlowBlock[]): FlowBlock[][] {
+  const groups: FlowBlock[][] = [];
+  for (const block of blocks) {
+    const group = groups.at(-1);
+    if (group && block.gapAboveEm <= ITEM_GAP_EM) group.push(block);
+    else groups.push([block]);
+  }
+  return groups;
+}
+
+function getLastChoice(blocks: readonly FlowBlock[]): number {
+  return blocks.reduce((choice, block) => block.lastChoice || choice, 0);
+}
+
+function endsAtPageFoot(block: FlowBlock): boolean {
+  return block.y + block.h > PAGE_FOOT_START * block.column.page.height;
+}
+
+export interface ExtentContext {
+  /** The number of choices that most questions of the paper have, or 0. */
+  choiceCount: number;
+  /** True when the next question starts another section, so that a title page may come first. */
+  endsSection: boolean;
+}
+
+function continuesQuestion(
+  question: readonly FlowBlock[],
+  group: readonly FlowBlock[],
+  remainder: readonly FlowBlock[],
+  { choiceCount, endsSection }: ExtentContext,
+): boolean {
+  const previous = getItemAt(question, question.length - 1);
+  const first = getItemAt(group, 0);
+  const last = getItemAt(group, group.length - 1);
+  const isComplete = choiceCount > 0 && getLastChoice(question) >= choiceCount;
+  const columnRemainder = remainder.filter(({ column }) => column === first.column);
+  const pageDistance = first.column.pageIndex - previous.column.pageIndex;
+  if (pageDistance > 1 || (pageDistance > 0 && endsSection && (isComplete || getLastChoice(columnRemainder) === 0)))
+    return false;
+  if (getLastChoice(remainder) > 0) return true;
+
+  if (first.column !== previous.column) {
+    // Only the wrapped text of the last choice follows a complete question into another column.
+    if (isComplete)
+      return endsAtPageFoot(previous) && first.indentEm > 1 && first.indentEm < 5 && first.h < 1.4 * first.em;
+    return (
+      !isHeading(group) &&
+      (previous.text === '' ||
+        previous.y + previous.h + first.h + 4 * first.em > PAGE_FOOT_START * previous.column.page.height)
+    );
+  }
+  if (isComplete) return first.gapAboveEm < BLANK_SPACE_EM && isFigure(group);
+  if (group.length < columnRemainder.length) return true;
+  return !(first.gapAboveEm > BLANK_SPACE_EM && endsAtPageFoot(last)) && !(first.text === '' && isHeading(group));
+}
+
+/**
+ * Returns the leading `blocks` that belong to the question that starts at the first of them. The rest, up to the next
+ * question or passage, are titles, notices and footers.
+ */
+export function selectQuestionBlocks(blocks: readonly FlowBlock[], context: ExtentContext): FlowBlock[] {
+  const [question = [], ...groups] = splitAtGaps(blocks);
+  for (const group of groups) {
+    if (!continuesQuestion(question, group, blocks.slice(question.length), context)) break;
+    question.push(...group);
+  }
+  return question;
+}
+
+/** Returns the most common last choice of `questions`, each given as its blocks, or 0 when none has choices. */
+export function estimateChoiceCount(questions: readonly (readonly FlowBlock[])[]): number {
+  const lastChoices = questions.map(getLastChoice).filter((choice) => choice >= 4);
+  const groups = [...groupByKey(lastChoices, (choice) => choice).values()];
+  return groups.sort((first, second) => second.length - first.length)[0]?.[0] ?? 0;
+}

@@ -1,0 +1,72 @@
+export type LabelStyle = 'prefixed' | 'period' | 'parenthesis' | 'bare';
+
+/** A number at the start of a line, which may or may not start a question. */
+export interface NumberLabel {
+  value: number;
+  style: LabelStyle;
+}
+
+export interface NumberRange {
+  first: number;
+  last: number;
+}
+
+const LABEL_PATTERNS: readonly (readonly [LabelStyle, RegExp])[] = [
+  ['prefixed', /^[[【<]?\s*(?:문제?|예제|유제|Q|Question|Problem)\s*\.?\s*(\d{1,4})(?![\d가-힣]|\.?\s*[~∼～〜])/],
+  // A stem may start with a year, as in "7.2020년", but "7.25" is a decimal.
+  ['period', /^(\d{1,4})\s?[.．](?!\d{1,3}(?!\d))/],
+  ['parenthesis', /^(\d{1,3})\s?\)/],
+  ['bare', /^(\d{1,4})(?:\s|$)/],
+];
+
+const RANGE = String.raw`(?:문제?\s*)?(\d{1,4})\s*[.번]?\s*[~∼～〜\-–―,·]\s*(?:문제?\s*)?(\d{1,4})\s*[.번]?`;
+
+const PASSAGE_PATTERNS = [
+  new RegExp(String.raw`^(?:※\s*)?[[［【(<]\s*${RANGE}\s*[\]］】)>]`),
+  new RegExp(String.raw`(?:^※|물음|답하|시오).*[[［【(<]\s*${RANGE}\s*[\]］】)>]`),
+  /\bquestions\s+(\d{1,4})\s*(?:through|and|to|[-–~])\s*(\d{1,4})\b/i,
+];
+
+const MAX_PASSAGE_QUESTION_COUNT = 20;
+
+const CIRCLED_DIGIT_SETS = ['①②③④⑤', '➀➁➂➃➄'];
+
+export function parseNumberLabel(lineText: string): NumberLabel | null {
+  for (const [style, pattern] of LABEL_PATTERNS) {
+    const value = Number(pattern.exec(lineText)?.[1]);
+    if (value > 0) return { value, style };
+  }
+  return null;
+}
+
+/** Returns the questions that a passage heading such as "[4~9] 다음 글을 읽고…" names. */
+export function parsePassageRange(headingText: string): NumberRange | null {
+  for (const pattern of PASSAGE_PATTERNS) {
+    const match = pattern.exec(headingText);
+    const first = Number(match?.[1]);
+    const last = Number(match?.[2]);
+    if (first < last && last - first < MAX_PASSAGE_QUESTION_COUNT) return { first, last };
+  }
+  return null;
+}
+
+/** Returns the highest choice that `lineText` marks, as ④ or as (4), or 0 when it marks none. */
+export function parseLastChoice(lineText: string): number {
+  const markers = lineText.match(/^\(\s?[1-5]\s?\)/.test(lineText) ? /\(\s?[1-5]\s?\)/g : /[①-⑤➀-➄]/g) ?? [];
+  return Math.max(0, ...markers.map(getChoiceNumber));
+}
+
+function getChoiceNumber(marker: string): number {
+  const digits = CIRCLED_DIGIT_SETS.find((set) => set.includes(marker));
+  return digits ? digits.indexOf(marker) + 1 : Number(marker.slice(1, -1));
+}
+
+/** Returns whether `text` asks or instructs, as the stem of a question does. */
+export function containsPrompt(text: string): boolean {
+  return /[?？]|(?:고르|구하|답하|쓰|[서논]술하|설명하)시오|[하여]라\.|\[\s*\d(?:\.\d)?\s*점?\s*\]/.test(text);
+}
+
+/** Matches "7", "- 7 -", "[7]", "7 / 20", "7쪽" and "Page 7 of 20". */
+export function isPageNumber(text: string): boolean {
+  return /^[-–—[(\s]*(?:page\s*)?\d{1,4}\s*(?:(?:\/|of)\s*\d{1,4})?\s*쪽?[-–—\])\s]*$/i.test(text);
+}
