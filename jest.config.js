@@ -1,6 +1,6 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['p-limit', 'yocto-queue', 'react-error-boundary', 'pretendard', '@shopify'];
+const ES_MODULE_PACKAGES = ['p-limit', 'quick-lru', 'yocto-queue', 'react-error-boundary', 'pretendard', '@shopify'];
 const [reactNativePattern, ...babelPatterns] = expoPreset.transformIgnorePatterns;
 
 const commonConfig = {

@@ -9,6 +9,7 @@ import { findPassword } from '../src/pdf/pdfPasswords';
 import { createDocument } from '../src/services/documents/createDocument';
 import type { Services } from '../src/services/services';
 import { storeBytes } from '../src/services/storedFiles';
+import { paintRaster } from './paintRaster';
 
 const HEADER = '%PDF-fake\n';
 
@@ -43,7 +44,7 @@ function getPageSize({ width = PAPER_DIMENSIONS.A4.width, height = PAPER_DIMENSI
   return { width, height };
 }
 
-/** Reads the files that `encodeFakePdf` makes. Every page renders white. */
+/** Reads the files that `encodeFakePdf` makes. Images are white, and a grayscale raster shows each run as a black bar. */
 export function createFakePdfClient({
   fileStorage,
   secureStorage,
@@ -73,9 +74,8 @@ export function createFakePdfClient({
       return { ...getPageSize(fakePage), runs: fakePage.runs ?? [] };
     },
     async renderGrayscale(page, size, options) {
-      await openPage(page, options);
-      const [width, height] = [Math.round(size.width), Math.round(size.height)];
-      return { width, height, pixels: new Uint8Array(width * height).fill(255) };
+      const fakePage = await openPage(page, options);
+      return paintRaster(getPageSize(fakePage), size, fakePage.runs ?? []);
     },
     async renderImage(page, _image, options) {
       await openPage(page, options);

@@ -5,6 +5,7 @@ import { ApiError } from '../src/api/apiError';
 import { loadSessionStore } from '../src/api/sessionStore';
 import { createAppEvents } from '../src/services/appEvents';
 import { createInputActivity } from '../src/services/inputActivity';
+import { createQuestionFinder } from '../src/services/questions/createQuestionFinder';
 import type { Services } from '../src/services/services';
 import { createFakePdfClient } from './fakePdfClient';
 import { createMemoryFileStorage, createMemoryKeyValueStorage, hashBytesSync } from './memoryStorage';
@@ -29,20 +30,24 @@ function createUnreachableApiClient(): ApiClient {
 export async function createTestServices<Overrides extends Partial<Services>>(overrides = {} as Overrides) {
   const fileStorage = overrides.fileStorage ?? createMemoryFileStorage();
   const secureStorage = overrides.secureStorage ?? createMemoryKeyValueStorage();
+  const pdfClient = overrides.pdfClient ?? createFakePdfClient({ fileStorage, secureStorage });
+  const inputActivity = overrides.inputActivity ?? createInputActivity();
+  const reportError = overrides.reportError ?? ((error: unknown) => console.error(error));
   return {
     database: overrides.database ?? (await createTestDatabase()),
     fileStorage,
     secureStorage,
-    pdfClient: createFakePdfClient({ fileStorage, secureStorage }),
+    pdfClient,
+    questionFinder: createQuestionFinder({ pdfClient, inputActivity, reportError }),
     apiClient: createUnreachableApiClient(),
     sessionStore: await loadSessionStore(secureStorage, console.error),
     connectivityStore: createStore(() => ({ isOnline: true })),
     events: createAppEvents(),
-    inputActivity: createInputActivity(),
+    inputActivity,
     clock: createTestClock(),
     createId: (): string => randomUUID(),
     hashBytes: async (bytes: Uint8Array) => hashBytesSync(bytes),
-    reportError: (error: unknown) => console.error(error),
+    reportError,
     ...overrides,
   };
 }

@@ -8,6 +8,7 @@ import { createAppEvents } from './appEvents';
 import { createConnectivityStore } from './connectivityStore';
 import { hashBytes } from './hashBytes';
 import { createInputActivity } from './inputActivity';
+import { createQuestionFinder } from './questions/createQuestionFinder';
 import type { Services } from './services';
 
 function reportError(error: unknown): void {
@@ -18,11 +19,14 @@ export async function createServices(platform: AppPlatform): Promise<Services> {
   const { apiUrl, fileStorage, fileTransfer, secureStorage } = platform;
   const [database, sessionStore] = await Promise.all([openDatabase(), loadSessionStore(secureStorage, reportError)]);
   const events = createAppEvents();
+  const pdfClient = createPdfClient(platform);
+  const inputActivity = createInputActivity();
   return {
     database,
     fileStorage,
     secureStorage,
-    pdfClient: createPdfClient(platform),
+    pdfClient,
+    questionFinder: createQuestionFinder({ pdfClient, inputActivity, reportError }),
     apiClient: createApiClient({
       apiUrl,
       fetch: (request) => fetch(request),
@@ -33,7 +37,7 @@ export async function createServices(platform: AppPlatform): Promise<Services> {
     sessionStore,
     connectivityStore: createConnectivityStore(reportError),
     events,
-    inputActivity: createInputActivity(),
+    inputActivity,
     clock: { getTime: () => Date.now() },
     createId: randomUUID,
     hashBytes,

@@ -7,6 +7,7 @@ import type { SecureStorage } from '../platform/secureStorage';
 import type { AppEvents } from './appEvents';
 import type { ConnectivityStore } from './connectivityStore';
 import type { InputActivity } from './inputActivity';
+import type { QuestionFinder } from './questions/questionFinder';
 
 export interface Clock {
   /** Returns milliseconds since the Unix epoch. */
@@ -19,6 +20,7 @@ export interface Services {
   fileStorage: FileStorage;
   secureStorage: SecureStorage;
   pdfClient: PdfClient;
+  questionFinder: QuestionFinder;
   apiClient: ApiClient;
   sessionStore: SessionStore;
   connectivityStore: ConnectivityStore;
