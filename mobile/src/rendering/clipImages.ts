@@ -1,5 +1,6 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import type { FileStorage } from '../platform/fileStorage';
+import type { Services } from '../services/services';
 
 /** Decoded clip images by `Clip.imagePath`. */
 export type ClipImages = ReadonlyMap<string, SkImage>;
@@ -18,4 +19,39 @@ export async function loadClipImages(fileStorage: FileStorage, imagePaths: reado
   const images = new Map<string, SkImage>();
   for (const path of new Set(imagePaths)) images.set(path, decodeImage(await fileStorage.readBytes(path)));
   return images;
+}
+
+/** Holds the images of the clips on one displayed page. */
+export interface ClipImageCache {
+  /** Returns the images that have loaded, and starts loading the others of `imagePaths`. */
+  requestImages(imagePaths: readonly string[]): ClipImages;
+  dispose(): void;
+}
+
+export function createClipImageCache(
+  { fileStorage, reportError }: Pick<Services, 'fileStorage' | 'reportError'>,
+  onLoad: () => void,
+): ClipImageCache {
+  const requestedPaths = new Set<string>();
+  let images: ClipImages = new Map();
+  let isDisposed = false;
+
+  async function loadImage(path: string): Promise<void> {
+    requestedPaths.add(path);
+    const bytes = await fileStorage.readBytes(path);
+    if (isDisposed) return;
+    images = new Map(images).set(path, decodeImage(bytes));
+    onLoad();
+  }
+
+  return {
+    requestImages(imagePaths) {
+      for (const path of imagePaths) if (!requestedPaths.has(path)) loadImage(path).catch(reportError);
+      return images;
+    },
+    dispose() {
+      isDisposed = true;
+      for (const image of images.values()) image.dispose();
+    },
+  };
 }

@@ -13,7 +13,7 @@ export interface Viewport extends Point {
 
 export const INITIAL_VIEWPORT: Viewport = { x: 0, y: 0, zoom: 1 };
 
-type ScrollRange = [minimum: number, maximum: number];
+export type ScrollRange = [minimum: number, maximum: number];
 
 /** Content that is smaller than the pane is centred. */
 function getAxisRange(contentLength: number, paneLength: number): ScrollRange {
@@ -54,9 +54,12 @@ export function moveViewport(viewport: Viewport, { from, to, scale }: ViewportMo
 export function getSnapOffset(offsetY: number, velocityY: number, bounds: ScrollBounds): number {
   'worklet';
   const { height } = bounds.paneSize;
+  const maxOffset = bounds.contentHeight - height;
+  // The footer is less than half a pane beyond the last spread, so rounding would never stop on it.
+  if (offsetY >= maxOffset) return maxOffset;
   const projectedIndex = Math.round((offsetY + velocityY * SNAP_PROJECTION_SEC) / height);
   const spreadIndex = clampValue(projectedIndex, Math.floor(offsetY / height), Math.ceil(offsetY / height));
-  return clampValue(spreadIndex * height, 0, bounds.contentHeight - height);
+  return clampValue(spreadIndex * height, 0, maxOffset);
 }
 
 /**

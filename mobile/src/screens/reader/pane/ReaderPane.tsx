@@ -1,11 +1,20 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 import type { Page } from '../../../domain/entities/page';
 import type { PageLayout } from '../../../domain/settings';
 import { createThemedStyles } from '../../../theme/appTheme';
+import { InkCanvases } from './InkCanvases';
+import { PageBackgrounds } from './PageBackgrounds';
 import type { PaneController } from './paneController';
+import { FOOTER_HEIGHT_DP, PaneFooter } from './PaneFooter';
 import type { PanePointerEvent, PanePointerHandler } from './panePointer';
+import { SaveErrorBanner } from './SaveErrorBanner';
 import { usePaneArrangement } from './usePaneArrangement';
+import { usePaneGesture } from './usePaneGesture';
+import { useReadingProgress } from './useReadingProgress';
 
 export interface ReaderPaneProps {
   pane: PaneController;
@@ -23,6 +32,8 @@ export interface ReaderPaneProps {
   liveLayer?: ReactNode;
   /** Returns Skia elements above the ink of each mounted page, in page points. React context does not reach them. */
   renderPageLayer?(page: Page): ReactNode;
+  /** Fills the "Reviewed" marks of error-note pages. The key is the id of a question's first clip. */
+  reviewCounts?: ReadonlyMap<string, number>;
   /** Displayed under the last page, such as a button that adds a page. */
   footer?: ReactNode;
   /** Views above the pages, such as a `PageOverlay`. A touch on one of them does not reach the pane. */
@@ -30,16 +41,47 @@ export interface ReaderPaneProps {
 }
 
 /** Displays a document, and routes the pen and fingers to scrolling, zooming and the active tool. */
-export function ReaderPane({ pane, layout, children }: ReaderPaneProps): ReactNode {
+export function ReaderPane({
+  pane,
+  layout,
+  liveLayer,
+  renderPageLayer,
+  reviewCounts,
+  footer,
+  children,
+  ...pointerListeners
+}: ReaderPaneProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const handleLayout = usePaneArrangement(pane, layout);
+  const { documentStore, captureRef } = pane;
+  const title = useStore(documentStore, (state) => state.document?.title ?? '');
+  const handleLayout = usePaneArrangement(pane, layout, footer ? FOOTER_HEIGHT_DP : 0);
+  const gesture = usePaneGesture(pane, pointerListeners);
+  useReadingProgress(pane);
+
   return (
-    <View style={styles.pane} onLayout={handleLayout}>
+    <View role="region" aria-label={t('pane.label', { title })} style={styles.pane} onLayout={handleLayout}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.pane}>
+          <View ref={captureRef} collapsable={false} style={styles.pages}>
+            <PageBackgrounds pane={pane} />
+            <InkCanvases
+              pane={pane}
+              liveLayer={liveLayer}
+              renderPageLayer={renderPageLayer}
+              reviewCounts={reviewCounts}
+            />
+          </View>
+        </View>
+      </GestureDetector>
+      {footer && <PaneFooter pane={pane}>{footer}</PaneFooter>}
       {children}
+      <SaveErrorBanner documentStore={documentStore} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pane: { flex: 1, overflow: 'hidden', backgroundColor: colors.readerBackground },
+  pane: { flex: 1, overflow: 'hidden' },
+  pages: { flex: 1, pointerEvents: 'none', backgroundColor: colors.readerBackground },
 }));

@@ -28,11 +28,15 @@ const OVERSCAN_RATIO = 0.75;
 export interface PaneScroller {
   /** Jumps to a page, with the fraction `offsetY` of it above the viewport. It can be called before the pane loads. */
   scrollToPage(pageId: string, offsetY?: number): void;
+  /** Scrolls down by `distance` dp, also past the end, to lift something above the keyboard. */
+  scrollBy(distance: number): void;
+  /** Scrolls back from past the end. */
+  endOverscroll(): void;
   getReadingPosition(): ReadingPosition | null;
   /** Returns the current rectangle of a page in the pane, or null when the pane has no such page. */
   getPageFrame(pageId: string): Rect | null;
   /** Called by `ReaderPane`. Arranges the document's pages, and keeps the reading position. */
-  updateArrangement(paneSize: Size, layout: PageLayout): void;
+  updateArrangement(paneSize: Size, layout: PageLayout, footerHeight: number): void;
   /** Called by `ReaderPane` with each viewport that the UI thread displays. */
   trackViewport(viewport: Viewport, revision: number): void;
 }
@@ -121,12 +125,14 @@ export function createPaneScroller(
       anchor = findAnchor(requestedPosition);
       jumpToViewport(getAnchoredViewport(arrangement, anchor, viewport.zoom));
     },
+    scrollBy: (distance) => jumpToViewport({ ...viewport, y: viewport.y + distance }),
+    endOverscroll: () => jumpToViewport(clampViewport(viewport, arrangement)),
     getPageFrame(pageId) {
       const hasId = (page: Page): boolean => page.id === pageId;
       const page = store.getState().mountedPages.find(hasId) ?? pages.find(hasId);
       return page ? projectFrame(getItemAt(arrangement.contentFrames, page.index), viewport) : null;
     },
-    updateArrangement(paneSize, layout) {
+    updateArrangement(paneSize, layout, footerHeight) {
       const { document, pages: documentPages } = documentStore.getState();
       if (documentPages.length === 0) return;
       const isFirstArrangement = pages.length === 0;
@@ -136,6 +142,7 @@ export function createPaneScroller(
 
       pages = documentPages;
       arrangement = arrangePages(pages, paneSize, layout);
+      arrangement.contentHeight += footerHeight;
       anchor = findAnchor(position);
       const { contentHeight, minZoom, pagesPerSpread } = arrangement;
       shared.bounds.set({ paneSize, contentHeight, minZoom, pagesPerSpread });

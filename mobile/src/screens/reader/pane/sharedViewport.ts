@@ -4,12 +4,20 @@ import {
   makeMutable,
   ReduceMotion,
   type SharedValue,
-  withDecay,
   withTiming,
 } from 'react-native-reanimated';
 import type { Point, Rect } from '../../../domain/geometry';
+import { getFlingProgress, planFling } from '../../../domain/viewport/fling';
 import type { ScrollBounds } from '../../../domain/viewport/pageArrangement';
-import { getScrollRanges, getSnapOffset, projectFrame, type Viewport } from '../../../domain/viewport/viewport';
+import {
+  getScrollRanges,
+  getSnapOffset,
+  moveViewport,
+  projectFrame,
+  type ScrollRange,
+  type Viewport,
+  type ViewportMove,
+} from '../../../domain/viewport/viewport';
 import { TRANSITION_DURATION_MS } from '../../../theme/tokens';
 
 const SNAP_ANIMATION = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -19,6 +27,8 @@ export interface SharedViewport {
   x: SharedValue<number>;
   y: SharedValue<number>;
   zoom: SharedValue<number>;
+  /** When the current fling has visibly stopped, on the clock of `performance.now`. */
+  flingEndTime: SharedValue<number>;
   bounds: SharedValue<ScrollBounds>;
   /** The content frames of the mounted pages, by page id. */
   contentFrames: SharedValue<Record<string, Rect>>;
@@ -32,6 +42,7 @@ export function createSharedViewport(): SharedViewport {
     x: makeMutable(0),
     y: makeMutable(0),
     zoom: makeMutable(1),
+    flingEndTime: makeMutable(0),
     bounds: makeMutable(bounds),
     contentFrames: makeMutable({}),
     revision: makeMutable(0),
@@ -50,6 +61,11 @@ export function writeViewport(shared: SharedViewport, { x, y, zoom }: Viewport):
   shared.zoom.set(zoom);
 }
 
+export function applyViewportMove(shared: SharedViewport, move: ViewportMove): void {
+  'worklet';
+  writeViewport(shared, moveViewport(readViewport(shared), move, shared.bounds.get()));
+}
+
 /** Returns the rectangle of a mounted page in the pane, or null for any other page. */
 export function readPageFrame(shared: SharedViewport, pageId: string): Rect | null {
   'worklet';
@@ -61,6 +77,21 @@ export function stopScrolling(shared: SharedViewport): void {
   'worklet';
   cancelAnimation(shared.x);
   cancelAnimation(shared.y);
+  shared.flingEndTime.set(0);
+}
+
+function flingAxis(shared: SharedViewport, offset: SharedValue<number>, velocity: number, range: ScrollRange): void {
+  'worklet';
+  const plan = planFling(offset.get(), velocity, range);
+  if (!plan) return;
+  const { targetOffset, durationMs } = plan;
+  function getProgress(timeFraction: number): number {
+    'worklet';
+    return getFlingProgress(timeFraction, durationMs);
+  }
+  // The system's own scroll views keep their inertia under reduced motion.
+  offset.set(withTiming(targetOffset, { duration: durationMs, easing: getProgress, reduceMotion: ReduceMotion.Never }));
+  shared.flingEndTime.set(Math.max(shared.flingEndTime.get(), performance.now() + durationMs));
 }
 
 /** Continues a drag that ended at `velocity`, in dp per second. Unzoomed spreads snap, and anything else decelerates. */
@@ -73,9 +104,6 @@ export function startFling(shared: SharedViewport, velocity: Point): void {
     return;
   }
   const ranges = getScrollRanges(zoom, bounds);
-  for (const axis of ['x', 'y'] as const) {
-    if (velocity[axis] === 0) continue;
-    // The system's own scroll views keep their inertia under reduced motion.
-    shared[axis].set(withDecay({ velocity: -velocity[axis], clamp: ranges[axis], reduceMotion: ReduceMotion.Never }));
-  }
+  flingAxis(shared, shared.x, -velocity.x, ranges.x);
+  flingAxis(shared, shared.y, -velocity.y, ranges.y);
 }

@@ -9,19 +9,23 @@ import type { PaneController } from './paneController';
 import { readViewport } from './sharedViewport';
 
 /** Keeps `pane` informed of its size, pages and viewport. Returns the `onLayout` handler of the pane's view. */
-export function usePaneArrangement(pane: PaneController, layout: PageLayout): (event: LayoutChangeEvent) => void {
+export function usePaneArrangement(
+  pane: PaneController,
+  layout: PageLayout,
+  footerHeight: number,
+): (event: LayoutChangeEvent) => void {
   const { documentStore, viewport, trackViewport, updateArrangement } = pane;
   const [paneSize, setPaneSize] = useState<Size | null>(null);
   const displayedLayout = resolvePageLayout(layout, useWindowDimensions().width);
 
   useLayoutEffect(() => {
     if (!paneSize) return;
-    updateArrangement(paneSize, displayedLayout);
+    updateArrangement(paneSize, displayedLayout, footerHeight);
     // A subscription runs before the next render, so a caller can scroll to a page right after inserting it.
     return documentStore.subscribe((state, previousState) => {
-      if (state.pages !== previousState.pages) updateArrangement(paneSize, displayedLayout);
+      if (state.pages !== previousState.pages) updateArrangement(paneSize, displayedLayout, footerHeight);
     });
-  }, [documentStore, updateArrangement, paneSize, displayedLayout]);
+  }, [documentStore, updateArrangement, paneSize, displayedLayout, footerHeight]);
 
   useAnimatedReaction(
     () => readViewport(viewport),

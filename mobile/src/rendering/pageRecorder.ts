@@ -1,0 +1,126 @@
+import { ClipOp, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import { shallow } from 'zustand/shallow';
+import type { Stroke } from '../domain/entities/stroke';
+import type { Size } from '../domain/geometry';
+import { drawAboveInk, drawBelowInk, type PageDrawing } from './drawPage';
+import { drawStroke, isHighlight, orderStrokes } from './drawStroke';
+import { convertToSkiaRect } from './paints';
+import { recordPicture } from './recordPicture';
+import { reconcileBatches, recordBatches, type StrokeBatch } from './strokeBatches';
+
+export const MAX_RECENT_STROKE_COUNT = 24;
+
+const TIME_SLICE_MS = 6;
+/** How often a page that is still loading displays the ink recorded so far. */
+const PROGRESS_INTERVAL_MS = 400;
+
+/**
+ * `base` holds the whole page. `recent` holds the pen strokes written since the last pause, and is displayed on
+ * another canvas, so that writing never redraws the ink that is already there.
+ */
+export type PictureLayer = 'base' | 'recent';
+
+interface PageRecorderOptions {
+  /** Receives each new picture, and disposes of it. */
+  onPicture(layer: PictureLayer, picture: SkPicture): void;
+  waitUntilIdle(): Promise<void>;
+}
+
+/** Keeps the pictures of one page current, recording only the strokes that changed and yielding every few ms. */
+export interface PageRecorder {
+  setDrawing(drawing: PageDrawing): void;
+  dispose(): void;
+}
+
+function recordPagePicture({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkPicture {
+  const bounds = { x: 0, y: 0, w: width, h: height };
+  return recordPicture(bounds, (canvas) => {
+    canvas.clipRect(convertToSkiaRect(bounds), ClipOp.Intersect, false);
+    draw(canvas);
+  });
+}
+
+/** Returns the pen stroke that `next` adds on top of `previous`, or null when anything else differs. */
+function findAppendedStroke(previous: PageDrawing, next: PageDrawing): Stroke | null {
+  const { strokes } = next.annotations;
+  const lastStroke = strokes.at(-1);
+  const isOtherwiseEqual =
+    shallow({ ...previous, annotations: null }, { ...next, annotations: null }) &&
+    shallow({ ...previous.annotations, strokes }, next.annotations) &&
+    strokes.length === previous.annotations.strokes.length + 1 &&
+    previous.annotations.strokes.every((stroke, index) => stroke === strokes[index]);
+  return isOtherwiseEqual && lastStroke && !isHighlight(lastStroke) ? lastStroke : null;
+}
+
+export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOptions): PageRecorder {
+  let drawing: PageDrawing | null = null;
+  let batches: StrokeBatch[] = [];
+  let recentPictures: SkPicture[] = [];
+  let sliceTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Infinite while the page displays ink, which stays until its replacement is complete. */
+  let nextProgressTime = 0;
+
+  function publishBase(baseDrawing: PageDrawing): void {
+    const picture = recordPagePicture(baseDrawing.page, (canvas) => {
+      drawBelowInk(canvas, baseDrawing);
+      for (const batch of batches) if (batch.picture) canvas.drawPicture(batch.picture);
+      drawAboveInk(canvas, baseDrawing);
+    });
+    onPicture('base', picture);
+  }
+
+  function publishRecent(pageSize: Size): void {
+    const picture = recordPagePicture(pageSize, (canvas) => {
+      for (const recentPicture of recentPictures) canvas.drawPicture(recentPicture);
+    });
+    onPicture('recent', picture);
+  }
+
+  /** `mergedCount` is the number of recent strokes that `baseDrawing` includes. */
+  function recordSlice(baseDrawing: PageDrawing, mergedCount: number): void {
+    if (!recordBatches(batches, baseDrawing.page, TIME_SLICE_MS)) {
+      sliceTimer = setTimeout(() => recordSlice(baseDrawing, mergedCount));
+      if (performance.now() < nextProgressTime) return;
+      nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
+      publishBase(baseDrawing);
+      return;
+    }
+    nextProgressTime = batches.length > 0 ? Infinity : 0;
+    publishBase(baseDrawing);
+    for (const picture of recentPictures.splice(0, mergedCount)) picture.dispose();
+    if (mergedCount > 0) publishRecent(baseDrawing.page);
+  }
+
+  function recordBase(baseDrawing: PageDrawing): void {
+    clearTimeout(sliceTimer);
+    batches = reconcileBatches(batches, orderStrokes(baseDrawing.annotations.strokes));
+    recordSlice(baseDrawing, recentPictures.length);
+  }
+
+  async function recordRecentStroke(stroke: Stroke, strokeDrawing: PageDrawing): Promise<void> {
+    const { page } = strokeDrawing;
+    recentPictures.push(recordPagePicture(page, (canvas) => drawStroke(canvas, stroke, page)));
+    publishRecent(page);
+    await waitUntilIdle();
+    if (drawing === strokeDrawing) recordBase(strokeDrawing);
+  }
+
+  return {
+    setDrawing(nextDrawing) {
+      const appendedStroke = drawing && findAppendedStroke(drawing, nextDrawing);
+      drawing = nextDrawing;
+      if (appendedStroke && recentPictures.length < MAX_RECENT_STROKE_COUNT) {
+        void recordRecentStroke(appendedStroke, nextDrawing);
+      } else {
+        recordBase(nextDrawing);
+      }
+    },
+    dispose() {
+      clearTimeout(sliceTimer);
+      drawing = null;
+      batches = reconcileBatches(batches, []);
+      for (const picture of recentPictures) picture.dispose();
+      recentPictures = [];
+    },
+  };
+}
