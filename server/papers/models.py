@@ -45,7 +45,7 @@ class Paper(models.Model):
     question_count = models.PositiveSmallIntegerField(
         validators=[MinValueValidator(1), MaxValueValidator(MAX_QUESTION_COUNT)]
     )
-    choice_count = models.PositiveSmallIntegerField(default=5, validators=[MinValueValidator(4), MaxValueValidator(5)])
+    choice_count = models.PositiveSmallIntegerField(default=5, choices=[(4, "4"), (5, "5")])
     duration_minutes = models.PositiveSmallIntegerField(
         "duration in minutes",
         null=True,

@@ -1,0 +1,45 @@
+import { join, resolve } from 'node:path';
+
+const DATA_DIRECTORY = resolve(__dirname, '../.data');
+const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres:///galpi';
+const DEVELOPMENT_SMTP_PORT = 8025;
+
+export interface BackendConfig {
+  apiPort: number;
+  smtpPort: number;
+  databaseUrl: string;
+  redisKeyPrefix: string;
+  /** Holds the media files, the catalogue to import and the mailbox. */
+  dataDirectory: string;
+}
+
+export function getDevelopmentConfig(apiPort: number): BackendConfig {
+  return {
+    apiPort,
+    smtpPort: DEVELOPMENT_SMTP_PORT,
+    databaseUrl: DATABASE_URL,
+    redisKeyPrefix: 'galpi-development',
+    dataDirectory: join(DATA_DIRECTORY, 'development'),
+  };
+}
+
+/** Derives every name from `basePort`, so that a test run shares no data with development or with another run. */
+export function getTestConfig(basePort: number): BackendConfig {
+  const databaseUrl = new URL(DATABASE_URL);
+  databaseUrl.pathname = `/galpi_test_${basePort}`;
+  return {
+    apiPort: basePort + 1,
+    smtpPort: basePort + 9,
+    databaseUrl: databaseUrl.href,
+    redisKeyPrefix: `galpi-test-${basePort}`,
+    dataDirectory: join(DATA_DIRECTORY, `test-${basePort}`),
+  };
+}
+
+export function getMailboxPath(config: BackendConfig): string {
+  return join(config.dataDirectory, 'mailbox.jsonl');
+}
+
+export function getApiUrl(config: BackendConfig): string {
+  return `http://localhost:${config.apiPort}`;
+}

@@ -1,0 +1,39 @@
+import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
+
+const KILL_TIMEOUT_MS = 10_000;
+
+export interface ProcessGroup {
+  /** Resolves when every process has exited: to 0 if the first to exit succeeded or was interrupted, otherwise to 1. */
+  exitCode: Promise<number>;
+  hasExited: () => boolean;
+  stop: () => Promise<void>;
+}
+
+/** Runs `commands` side by side with prefixed output. When one exits, the others are stopped. */
+export function startProcessGroup(
+  commands: ConcurrentlyCommandInput[],
+  outputOptions: { hide?: string[]; outputStream?: NodeJS.WriteStream } = {},
+): ProcessGroup {
+  const group = concurrently(commands, {
+    killOthersOn: ['success', 'failure'],
+    killTimeout: KILL_TIMEOUT_MS,
+    successCondition: 'first',
+    prefixColors: ['auto'],
+    padPrefix: true,
+    ...outputOptions,
+  });
+  // concurrently has already printed which process failed.
+  const exitCode = group.result.then(
+    () => 0,
+    () => 1,
+  );
+
+  return {
+    exitCode,
+    hasExited: () => group.commands.some((command) => command.state !== 'started'),
+    async stop() {
+      group.commands.forEach((command) => command.kill('SIGTERM'));
+      await exitCode;
+    },
+  };
+}
