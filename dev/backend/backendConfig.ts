@@ -4,6 +4,9 @@ const DATA_DIRECTORY = resolve(__dirname, '../.data');
 const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres:///galpi';
 const DEVELOPMENT_SMTP_PORT = 8025;
 
+/** The first of ten consecutive ports that the test servers listen on. */
+export const TEST_BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 18080);
+
 export interface BackendConfig {
   apiPort: number;
   smtpPort: number;

@@ -1,11 +1,9 @@
 import { runScript } from '../runner/prerequisites';
+import { TEST_BASE_PORT } from './backendConfig';
 import { startTestBackend } from './testBackend';
 
 runScript(async () => {
-  const basePort = Number(process.argv[2]);
-  if (!Number.isInteger(basePort)) throw new Error('Usage: serveTestBackend.ts BASE_PORT');
-
-  const backend = await startTestBackend(basePort);
+  const backend = await startTestBackend(TEST_BASE_PORT);
   console.log(`Test backend: ${backend.apiUrl}`);
   process.exitCode = await backend.exitCode;
 });

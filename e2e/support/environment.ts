@@ -1,9 +1,12 @@
 import which from 'which';
+import { getApiUrl, getTestConfig, TEST_BASE_PORT } from '../../dev/backend/backendConfig';
 
-/** The first of ten consecutive ports that the test servers listen on. */
-export const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 18080);
+export const BASE_PORT = TEST_BASE_PORT;
 
 export const APP_URL = `http://localhost:${BASE_PORT}`;
+
+export const BACKEND_CONFIG = getTestConfig(BASE_PORT);
+export const API_URL = getApiUrl(BACKEND_CONFIG);
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
