@@ -15,7 +15,11 @@ export function DocumentThumbnail({ document, ...size }: { document: Document } 
     queryFn: () => findFirstPage(database, document.id),
     dependsOn: ['page'],
   });
-  return <View style={[styles.box, size]}>{page && <PageThumbnail page={page} {...size} />}</View>;
+  return (
+    <View style={[styles.box, size]}>
+      {page && <PageThumbnail page={page} placeholderPath={document.thumbPath} {...size} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
