@@ -1,8 +1,9 @@
 import type { ComponentType, ReactNode } from 'react';
 import { DocumentRegistryProvider } from './DocumentRegistryProvider';
+import { TextIndexerProvider } from './TextIndexerProvider';
 
 /** The providers of state that outlives a screen, outermost first. */
-const PROVIDERS: ComponentType<{ children: ReactNode }>[] = [DocumentRegistryProvider];
+const PROVIDERS: ComponentType<{ children: ReactNode }>[] = [DocumentRegistryProvider, TextIndexerProvider];
 
 export function FeatureProviders({ children }: { children: ReactNode }): ReactNode {
   return PROVIDERS.reduceRight<ReactNode>((content, Provider) => <Provider>{content}</Provider>, children);

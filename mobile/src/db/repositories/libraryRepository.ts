@@ -11,6 +11,8 @@ import { documents, pages } from '../schema/library';
 
 const NO_LIMIT = -1;
 
+export type DocumentSummary = Pick<Document, 'id' | 'title' | 'pageCount'>;
+
 export interface DocumentListOptions {
   scope: LibraryScope;
   sortOrder: LibrarySortOrder;
@@ -40,12 +42,9 @@ export async function listDocumentsByIds(database: Queryable, ids: readonly stri
   return ids.flatMap((id) => documentsById.get(id) ?? []);
 }
 
-export async function listDocumentTitles(
-  database: Queryable,
-  scope: LibraryScope,
-): Promise<Pick<Document, 'id' | 'title'>[]> {
+export async function listDocumentSummaries(database: Queryable, scope: LibraryScope): Promise<DocumentSummary[]> {
   return database
-    .select({ id: documents.id, title: documents.title })
+    .select({ id: documents.id, title: documents.title, pageCount: documents.pageCount })
     .from(documents)
     .where(buildScopeCondition(scope))
     .orderBy(desc(DATE_SORT_KEYS.lastOpened));
@@ -58,10 +57,10 @@ export async function listDocuments(
 ): Promise<Document[]> {
   if (sortOrder === 'name') {
     // SQLite has no natural-order collation.
-    const titles = sortByName(await listDocumentTitles(database, scope), (row) => row.title);
+    const summaries = sortByName(await listDocumentSummaries(database, scope), (row) => row.title);
     return listDocumentsByIds(
       database,
-      titles.slice(0, limit).map((row) => row.id),
+      summaries.slice(0, limit).map((row) => row.id),
     );
   }
   return database

@@ -4,5 +4,6 @@ export { library } from './library';
 export { pane } from './pane';
 export { pdfImport } from './pdfImport';
 export { reader } from './reader';
+export { search } from './search';
 export { settings } from './settings';
 export { templateLabels } from './templateLabels';

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
 import { useServices } from '../../contexts/ServicesContext';
-import { listDocumentTitles } from '../../db/repositories/libraryRepository';
+import { listDocumentSummaries } from '../../db/repositories/libraryRepository';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { createThemedStyles } from '../../theme/appTheme';
 import { spacing } from '../../theme/tokens';
@@ -32,7 +32,7 @@ export function SelectionBar({ state, documentIds }: SelectionBarProps): ReactNo
   const Button = useLibraryLayout().isWide ? ActionButton : IconButton;
   const items = { folderIds: [], documentIds };
   const { mutate: selectAll } = useMutation({
-    mutationFn: () => listDocumentTitles(database, state.scope),
+    mutationFn: () => listDocumentSummaries(database, state.scope),
     onSuccess: (documents) => state.setSelectedIds(new Set(documents.map((document) => document.id))),
     onError: useErrorToast(),
   });
