@@ -4,6 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import type { AppPlatform } from '../platform/appPlatform';
 import { createServices } from '../services/createServices';
+import { deleteUnusedFiles } from '../services/deleteUnusedFiles';
 import type { Services } from '../services/services';
 import { createQueryClient } from '../stores/queryClient';
 import { loadSettingsStore, type SettingsStore } from '../stores/settingsStore';
@@ -24,5 +25,6 @@ export async function loadAppRuntime(platform: AppPlatform): Promise<AppRuntime>
     loadSettingsStore(AsyncStorage),
     loadFonts({ ...fontAssets, ...MaterialCommunityIcons.font }),
   ]);
+  await deleteUnusedFiles(services).catch(services.reportError);
   return { platform, services, settingsStore, queryClient: createQueryClient(services) };
 }

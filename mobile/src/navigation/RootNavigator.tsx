@@ -5,6 +5,8 @@ import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { ImportHost } from '../screens/import/ImportHost';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import type { StackRoutes } from '../screens/routes';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { TrashScreen } from '../screens/settings/TrashScreen';
 import { type AppTheme, useAppTheme } from '../theme/appTheme';
 import { TabNavigator } from './TabNavigator';
 
@@ -23,6 +25,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* On iOS, a pen stroke to the right would otherwise swipe the screen away. */}
         <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Trash" component={TrashScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <ImportHost />
     </NavigationContainer>

@@ -19,7 +19,11 @@ export type StackRoutes = {
     offsetY?: number;
     /** Opens a split view with this document in the second pane. */
     secondDocumentId?: string;
+    /** Opens the document's search with this text. */
+    searchText?: string;
   };
+  Trash: undefined;
+  About: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

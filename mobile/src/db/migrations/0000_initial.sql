@@ -148,6 +148,20 @@ CREATE TABLE `pages` (
 --> statement-breakpoint
 CREATE INDEX `pages_document_order` ON `pages` (`document_id`,`index`);--> statement-breakpoint
 CREATE INDEX `pages_file` ON `pages` (`file_path`,`source_page_index`);--> statement-breakpoint
+CREATE TABLE `page_search_keys` (
+	`page_text_id` integer PRIMARY KEY NOT NULL,
+	`search_key` text NOT NULL,
+	FOREIGN KEY (`page_text_id`) REFERENCES `page_texts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `page_texts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`file_path` text NOT NULL,
+	`source_page_index` integer NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `page_texts_page` ON `page_texts` (`file_path`,`source_page_index`);--> statement-breakpoint
 CREATE TABLE `catalogue_versions` (
 	`entity_tag` text PRIMARY KEY NOT NULL
 );
@@ -173,3 +187,11 @@ CREATE TABLE `record_versions` (
 	`version` integer NOT NULL,
 	PRIMARY KEY(`kind`, `record_id`)
 );
+--> statement-breakpoint
+CREATE TABLE `thumbnails` (
+	`page_id` text PRIMARY KEY NOT NULL,
+	`path` text NOT NULL,
+	`used_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `thumbnails_used` ON `thumbnails` (`used_at`);

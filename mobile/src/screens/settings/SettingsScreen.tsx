@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TabScreenFrame } from '../../components/TabScreenFrame';
@@ -10,6 +12,7 @@ import { APPEARANCES, isFingerDrawingEnabled, LANGUAGES, PAGE_LAYOUTS } from '..
 import { useScreenGutter } from '../../hooks/useScreenGutter';
 import { spacing } from '../../theme/tokens';
 import { AccountRow } from './AccountRow';
+import { useTrashEntries } from './useTrashEntries';
 
 const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 
@@ -46,6 +49,8 @@ function GeneralGroup(): ReactNode {
   const settingsStore = useSettingsStore();
   const language = useSetting((settings) => settings.language);
   const appearance = useSetting((settings) => settings.appearance);
+  const navigation = useNavigation();
+  const trashEntryCount = useTrashEntries().data?.length ?? 0;
   return (
     <RowGroup title={t('settings.groups.general')}>
       <ChoiceRow
@@ -61,6 +66,17 @@ function GeneralGroup(): ReactNode {
         value={appearance}
         options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
         onChange={(value) => settingsStore.setState({ appearance: value })}
+      />
+      <ListRow
+        icon="trash-can-outline"
+        label={t('settings.trash.title')}
+        value={trashEntryCount > 0 ? t('settings.trash.itemCount', { count: trashEntryCount }) : undefined}
+        onPress={() => navigation.navigate('Trash')}
+      />
+      <ListRow
+        icon="information-outline"
+        label={t('settings.about.title')}
+        onPress={() => navigation.navigate('About')}
       />
     </RowGroup>
   );

@@ -1,3 +1,4 @@
+import type { Queryable } from '../../db/database';
 import { listFolders } from '../../db/repositories/folderRepository';
 import {
   listDocumentIdsInFolders,
@@ -7,10 +8,9 @@ import {
 import { getFolderChain, indexFoldersById } from '../../domain/library/folderTree';
 import type { ItemIds } from '../../domain/library/libraryItems';
 import { buildTrashEntries, type TrashEntry } from '../../domain/library/trashEntries';
-import type { Services } from '../services';
 import { type LibraryServices, runLibraryChange } from './libraryChange';
 
-export async function listTrashEntries({ database }: Pick<Services, 'database'>): Promise<TrashEntry[]> {
+export async function listTrashEntries(database: Queryable): Promise<TrashEntry[]> {
   return buildTrashEntries(await listFolders(database), await listTrashedDocuments(database));
 }
 
