@@ -1,30 +1,33 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
+import { Canvas, Image, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import type { PictureLayer } from '../../../rendering/pageRecorder';
+import { convertToSkiaRect } from '../../../rendering/paints';
 import { PageGroup } from './PageGroup';
 import type { PagePictures } from './pagePictures';
 import type { PaneController } from './paneController';
 import type { ReaderPaneProps } from './ReaderPane';
+import { useDetailImages } from './useDetailImages';
 import { usePagePictures } from './usePagePictures';
 
-interface PictureCanvasProps {
+interface BaseCanvasProps {
   pane: PaneController;
   pagePictures: readonly PagePictures[];
-  layer: PictureLayer;
-  children?: ReactNode;
 }
 
-const PictureCanvas = memo(function PictureCanvas({ pane, pagePictures, layer, children }: PictureCanvasProps) {
+const BaseCanvas = memo(function BaseCanvas({ pane, pagePictures }: BaseCanvasProps): ReactNode {
+  const detailImages = useDetailImages(pane);
   return (
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-      {pagePictures.map(({ page, layers }) => (
-        <PageGroup key={page.id} pane={pane} page={page}>
-          <Picture picture={layers[layer]} />
-        </PageGroup>
-      ))}
-      {children}
+      {pagePictures.map(({ page, layers }) => {
+        const detail = detailImages.get(page.id);
+        return (
+          <PageGroup key={page.id} pane={pane} page={page}>
+            {detail && <Image image={detail.image} rect={convertToSkiaRect(detail.rect)} fit="fill" />}
+            <Picture picture={layers.base} />
+          </PageGroup>
+        );
+      })}
     </Canvas>
   );
 });
@@ -37,8 +40,13 @@ export function InkCanvases({ pane, liveLayer, renderPageLayer, reviewCounts }: 
   const mountedPages = useStore(pane.store, (state) => state.mountedPages);
   return (
     <>
-      <PictureCanvas pane={pane} pagePictures={pagePictures} layer="base" />
-      <PictureCanvas pane={pane} pagePictures={pagePictures} layer="recent">
+      <BaseCanvas pane={pane} pagePictures={pagePictures} />
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+        {pagePictures.map(({ page, layers }) => (
+          <PageGroup key={page.id} pane={pane} page={page}>
+            <Picture picture={layers.recent} />
+          </PageGroup>
+        ))}
         {renderPageLayer &&
           mountedPages.map((page) => (
             <PageGroup key={page.id} pane={pane} page={page}>
@@ -46,7 +54,7 @@ export function InkCanvases({ pane, liveLayer, renderPageLayer, reviewCounts }: 
             </PageGroup>
           ))}
         {liveLayer}
-      </PictureCanvas>
+      </Canvas>
     </>
   );
 }

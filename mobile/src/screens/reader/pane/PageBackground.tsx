@@ -1,14 +1,11 @@
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio } from 'react-native';
 import { useStore } from 'zustand';
 import { isPdfPage, type Page } from '../../../domain/entities/page';
-import { limitViewWidth } from '../../../domain/viewport/pageResolution';
-import { MAX_PDF_PAGE_VIEW_PIXEL_COUNT } from '../../../platform/pdfPageView';
 import { useAppTheme } from '../../../theme/appTheme';
 import { PageAlignedView } from './PageAlignedView';
+import { findPageViewWidth } from './pageViewWidth';
 import type { PaneController } from './paneController';
-import type { SettledView } from './paneState';
 import { PdfPageContent } from './PdfPageContent';
 
 interface PageBackgroundProps {
@@ -17,14 +14,9 @@ interface PageBackgroundProps {
   hasPdfView: boolean;
 }
 
-function findUnzoomedWidth({ pageFrames, zoom }: SettledView, pageId: string): number | null {
-  const frame = pageFrames[pageId];
-  return frame ? Math.round(frame.w / zoom) : null;
-}
-
-/** Returns the page's width at zoom 1 when the pane last settled on it. Each change reloads its PDF view. */
-function useSettledWidth(pane: PaneController, page: Page): number {
-  const settledWidth = useStore(pane.store, (state) => findUnzoomedWidth(state.settledView, page.id));
+/** Keeps the last settled width after the page has left, so that its PDF view stays idle until it unmounts. */
+function useViewWidth(pane: PaneController, page: Page): number {
+  const settledWidth = useStore(pane.store, (state) => findPageViewWidth(state.settledView, page));
   const [width, setWidth] = useState(settledWidth ?? page.width);
   if (settledWidth !== null && settledWidth !== width) setWidth(settledWidth);
   return width;
@@ -35,7 +27,7 @@ export const PageBackground = memo(function PageBackground({ pane, page, hasPdfV
   const { shadows } = useAppTheme();
   const pageCount = useStore(pane.documentStore, (state) => state.pages.length);
   const isVisible = useStore(pane.store, (state) => state.visiblePages.includes(page));
-  const width = limitViewWidth(useSettledWidth(pane, page), page, PixelRatio.get(), MAX_PDF_PAGE_VIEW_PIXEL_COUNT);
+  const width = useViewWidth(pane, page);
   return (
     <PageAlignedView
       pane={pane}

@@ -8,6 +8,7 @@ import type { PageLayout } from '../../../domain/settings';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { InkCanvases } from './InkCanvases';
 import { PageBackgrounds } from './PageBackgrounds';
+import { PageFailureNotices } from './PageFailureNotices';
 import type { PaneController } from './paneController';
 import { FOOTER_HEIGHT_DP, PaneFooter } from './PaneFooter';
 import type { PanePointerEvent, PanePointerHandler } from './panePointer';
@@ -74,6 +75,7 @@ export function ReaderPane({
           </View>
         </View>
       </GestureDetector>
+      <PageFailureNotices pane={pane} />
       {footer && <PaneFooter pane={pane}>{footer}</PaneFooter>}
       {children}
       <SaveErrorBanner documentStore={documentStore} />

@@ -1,6 +1,5 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import type { SharedValue } from 'react-native-reanimated';
-import { makeMutable } from 'react-native-reanimated';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 import { NO_ANNOTATIONS } from '../../../domain/documentContent';
 import type { Page } from '../../../domain/entities/page';
@@ -9,11 +8,9 @@ import { createClipImageCache } from '../../../rendering/clipImages';
 import type { PageDrawing } from '../../../rendering/drawPage';
 import { createPageRecorder, type PictureLayer } from '../../../rendering/pageRecorder';
 import { recordPicture } from '../../../rendering/recordPicture';
+import { scheduleDisposal } from '../../../rendering/scheduleDisposal';
 import type { Services } from '../../../services/services';
 import type { PaneController } from './paneController';
-
-/** The UI thread receives a new picture asynchronously, and throws if it draws one that is already disposed of. */
-const DISPOSAL_DELAY_MS = 2000;
 
 export type DrawingContext = Pick<PageDrawing, 'fonts' | 'labels' | 'reviewCounts'>;
 
@@ -46,7 +43,7 @@ export function createPagePictures(
     const previousPicture = displayedPictures[layer];
     displayedPictures[layer] = picture;
     layers[layer].set(picture);
-    if (previousPicture !== emptyPicture) setTimeout(() => previousPicture.dispose(), DISPOSAL_DELAY_MS);
+    if (previousPicture !== emptyPicture) scheduleDisposal(previousPicture);
   }
 
   function updatePictures(): void {

@@ -9,7 +9,7 @@ import { convertPanePointToPage, getPageScale } from '../../../domain/pageSpace'
 import type { DocumentStore } from '../../../stores/documentStore';
 import type { PageLocation } from './panePointer';
 import { createPaneScroller, type PaneScroller } from './paneScroller';
-import { INITIAL_PANE_STATE, type PaneState } from './paneState';
+import { INITIAL_PANE_STATE, type PageFailure, type PaneState } from './paneState';
 import { createSharedViewport, type SharedViewport } from './sharedViewport';
 
 export interface PaneOptions {
@@ -34,6 +34,9 @@ export interface PaneController extends PaneScroller {
   /** Returns the pane's rectangle in the window, or null when it is not mounted. */
   measureWindowFrame(): Promise<Rect | null>;
   setMasksRevealed(maskIds: readonly string[], isRevealed: boolean): void;
+  setPageFailure(pageId: string, failure: PageFailure): void;
+  /** Makes every failed page load again. */
+  clearPageFailures(): void;
 }
 
 export function createPaneController(
@@ -73,5 +76,9 @@ export function createPaneController(
       const otherIds = [...store.getState().revealedMaskIds].filter((id) => !maskIds.includes(id));
       store.setState({ revealedMaskIds: new Set(isRevealed ? [...otherIds, ...maskIds] : otherIds) });
     },
+    setPageFailure(pageId, failure) {
+      store.setState({ pageFailures: new Map(store.getState().pageFailures).set(pageId, failure) });
+    },
+    clearPageFailures: () => store.setState({ pageFailures: new Map() }),
   };
 }

@@ -9,6 +9,8 @@ export interface SettledView {
   pageFrames: Readonly<Record<string, Rect>>;
 }
 
+export type PageFailure = 'locked' | 'unreadable';
+
 /** Changes only when a page enters or leaves, or when movement starts or stops; never on each frame. */
 export interface PaneState {
   /** The page or spread that the user is reading. Empty until the document has loaded. */
@@ -19,6 +21,8 @@ export interface PaneState {
   isMoving: boolean;
   settledView: SettledView;
   revealedMaskIds: ReadonlySet<string>;
+  /** The PDF pages that failed to load, by page id. */
+  pageFailures: ReadonlyMap<string, PageFailure>;
 }
 
 export const INITIAL_PANE_STATE: PaneState = {
@@ -28,4 +32,5 @@ export const INITIAL_PANE_STATE: PaneState = {
   isMoving: false,
   settledView: { paneSize: { width: 0, height: 0 }, zoom: 1, pageFrames: {} },
   revealedMaskIds: new Set(),
+  pageFailures: new Map(),
 };
