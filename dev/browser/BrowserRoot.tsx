@@ -1,8 +1,10 @@
 import { App } from '@galpi/mobile/App';
 import type { ReactNode } from 'react';
 import { createBrowserPlatform } from './createBrowserPlatform';
+import { translateWheelEvents } from './translateWheelEvents';
 
 const platform = createBrowserPlatform();
+translateWheelEvents();
 
 export default function BrowserRoot(): ReactNode {
   return <App platform={platform} />;
