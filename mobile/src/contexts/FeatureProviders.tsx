@@ -1,9 +1,14 @@
 import type { ComponentType, ReactNode } from 'react';
 import { DocumentRegistryProvider } from './DocumentRegistryProvider';
 import { TextIndexerProvider } from './TextIndexerProvider';
+import { ToolProvider } from './ToolProvider';
 
 /** The providers of state that outlives a screen, outermost first. */
-const PROVIDERS: ComponentType<{ children: ReactNode }>[] = [DocumentRegistryProvider, TextIndexerProvider];
+const PROVIDERS: ComponentType<{ children: ReactNode }>[] = [
+  DocumentRegistryProvider,
+  TextIndexerProvider,
+  ToolProvider,
+];
 
 export function FeatureProviders({ children }: { children: ReactNode }): ReactNode {
   return PROVIDERS.reduceRight<ReactNode>((content, Provider) => <Provider>{content}</Provider>, children);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toolOptionsSchema } from './tools/toolOptions';
 
 export const LANGUAGES = ['ko', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -25,6 +26,7 @@ export const settingsSchema = z.object({
   /** The user's choice of whether a finger draws; null until they make one. */
   fingerDrawingOverride: z.boolean().nullable().catch(null),
   hasDetectedStylus: z.boolean().catch(false),
+  toolOptions: toolOptionsSchema.catch(() => toolOptionsSchema.parse({})),
   librarySortOrder: z.enum(LIBRARY_SORT_ORDERS).catch('lastOpened'),
   /** The note that last received a clip. */
   lastClipNoteId: z.string().nullable().catch(null),

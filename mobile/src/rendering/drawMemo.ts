@@ -21,12 +21,13 @@ function layOutMemo({ text, color, fontSize }: MemoText, width: number, fonts: P
   return layOutParagraph(text, fonts, { width, textStyle });
 }
 
-/** Returns the height of the text when it wraps at `width`. Both are in page points. */
-export function measureMemoHeight(memo: MemoText, width: number, fonts: PageFonts): number {
-  const paragraph = layOutMemo(memo, width, fonts);
-  const height = paragraph.getHeight();
+/** Returns `memo` with the height of its wrapped text. */
+export function fitMemoHeight(memo: Memo, pageSize: Size, fonts: PageFonts): Memo {
+  const paragraph = layOutMemo(memo, memo.w * pageSize.width, fonts);
+  const h = paragraph.getHeight() / pageSize.height;
   paragraph.dispose();
-  return height;
+  // Text below the page would be clipped, so the memo moves up instead.
+  return { ...memo, h, y: Math.max(0, Math.min(memo.y, 1 - h)) };
 }
 
 export function drawMemo(canvas: SkCanvas, memo: Memo, pageSize: Size, fonts: PageFonts): void {

@@ -7,3 +7,4 @@ export { reader } from './reader';
 export { search } from './search';
 export { settings } from './settings';
 export { templateLabels } from './templateLabels';
+export { tools } from './tools';

@@ -13,6 +13,7 @@ import { useScreenGutter } from '../../hooks/useScreenGutter';
 import { spacing } from '../../theme/tokens';
 import { AccountRow } from './AccountRow';
 import { useTrashEntries } from './useTrashEntries';
+import { GestureSensitivityRow } from './GestureSensitivityRow';
 
 const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 
@@ -34,6 +35,7 @@ function ReadingGroup(): ReactNode {
         }))}
         onChange={(value) => settingsStore.setState({ defaultLayout: value })}
       />
+      <GestureSensitivityRow />
       <SwitchRow
         icon="hand-back-right-outline"
         label={t('settings.fingerDrawing')}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+
+interface OverlayModalProps {
+  /** The accessibility label. */
+  label: string;
+  onShow?(): void;
+  onClose(): void;
+  /** Positioned in window coordinates. */
+  children: ReactNode;
+}
+
+/** A modal that leaves the page fully visible, and closes when the user presses outside its children. */
+export function OverlayModal({ label, onShow, onClose, children }: OverlayModalProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={label}
+      onShow={onShow}
+      onRequestClose={onClose}
+    >
+      <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={styles.backdrop} />
+      {children}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, outlineWidth: 0, outlineStyle: 'solid' },
+});

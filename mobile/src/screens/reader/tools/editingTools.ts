@@ -1,0 +1,42 @@
+import { eraserTool } from '../../../domain/tools/eraserTool';
+import { highlighterTool, penTool } from '../../../domain/tools/inkTool';
+import { lassoTool } from '../../../domain/tools/lassoTool';
+import { maskTool } from '../../../domain/tools/maskTool';
+import { memoTool } from '../../../domain/tools/memoTool';
+import type { AnnotationChange } from '../../../domain/tools/tool';
+import type { PaneController } from '../pane/paneController';
+import { bindTool, type ToolBindings } from './toolExtension';
+import { clearFocus, selectItems, type ToolFocusStore } from './toolFocus';
+
+/** Binds the tools that every pane has. */
+export function bindEditingTools({ documentStore }: PaneController, focusStore: ToolFocusStore): ToolBindings {
+  function applyChanges(changes: readonly AnnotationChange[]): void {
+    for (const change of changes) documentStore.applyEdit(change);
+  }
+
+  return {
+    pen: bindTool(penTool, applyChanges),
+    highlighter: bindTool(highlighterTool, applyChanges),
+    eraser: bindTool(eraserTool, applyChanges),
+    lasso: bindTool(lassoTool, (itemIds, { page, pagePoint }) => {
+      if (itemIds.length > 0) selectItems(focusStore, page, itemIds);
+      else if (focusStore.getState().focus?.kind === 'selection') clearFocus(focusStore);
+      else focusStore.setState({ focus: { kind: 'pasteTarget', page, point: pagePoint } });
+    }),
+    memo: bindTool(memoTool, (result, { page }) => {
+      if (result.kind === 'move') {
+        documentStore.applyEdit(result.change);
+        selectItems(focusStore, page, [result.memoId]);
+      } else if (result.kind === 'create' && focusStore.getState().focus) {
+        clearFocus(focusStore);
+      } else {
+        focusStore.setState({ focus: { kind: 'memoEditor', page, memo: result.memo } });
+      }
+    }),
+    mask: bindTool(maskTool, (result, { page }) => {
+      clearFocus(focusStore);
+      if (result?.kind === 'create') documentStore.applyEdit(result.change);
+      if (result?.kind === 'select') selectItems(focusStore, page, [result.maskId]);
+    }),
+  };
+}
