@@ -139,6 +139,448 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: Service Unavailable
+  /backup/changes:
+    get:
+      operationId: listBackupChanges
+      description: Lists the records whose revision is greater than `since`, in revision
+        order.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          default: 0
+      - in: query
+        name: syncEpoch
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - backup
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupChanges'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /backup/chunks/{sha256}:
+    get:
+      operationId: downloadChunk
+      description: Returns one of the user's own chunks.
+      parameters:
+      - in: path
+        name: sha256
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        required: true
+      tags:
+      - backup
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+    put:
+      operationId: uploadChunk
+      description: Verifies and stores a chunk of at most 4 MiB.
+      parameters:
+      - in: path
+        name: sha256
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        required: true
+      tags:
+      - backup
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Request Entity Too Large
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /backup/chunks/missing:
+    post:
+      operationId: findMissingChunks
+      description: Returns the hashes that the server lacks, which is also how an
+        upload resumes.
+      tags:
+      - backup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChunkHashes'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChunkHashes'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /backup/documents/{id}:
+    put:
+      operationId: backup_documents_update
+      description: Commits a version of the record. The losing version of a document
+        becomes a conflict copy.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9A-Za-z_-]{1,64}$
+        required: true
+      tags:
+      - backup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BackupCommit'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupCommitResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Conflict
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Request Entity Too Large
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /backup/folders/{id}:
+    put:
+      operationId: backup_folders_update
+      description: Commits a version of the record. The losing version of a document
+        becomes a conflict copy.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9A-Za-z_-]{1,64}$
+        required: true
+      tags:
+      - backup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BackupCommit'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupCommitResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Conflict
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Request Entity Too Large
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /backup/omr-sessions/{id}:
+    put:
+      operationId: backup_omr_sessions_update
+      description: Commits a version of the record. The losing version of a document
+        becomes a conflict copy.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9A-Za-z_-]{1,64}$
+        required: true
+      tags:
+      - backup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BackupCommit'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupCommitResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Conflict
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Request Entity Too Large
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /backup/review-ratings/{id}:
+    put:
+      operationId: backup_review_ratings_update
+      description: Commits a version of the record. The losing version of a document
+        becomes a conflict copy.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9A-Za-z_-]{1,64}$
+        required: true
+      tags:
+      - backup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BackupCommit'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BackupCommitResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Conflict
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Request Entity Too Large
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
   /files/{id}.pdf:
     get:
       operationId: downloadPaper
@@ -374,6 +816,125 @@ components:
       required:
       - email
       - id
+    BackupChanges:
+      type: object
+      properties:
+        syncEpoch:
+          type: string
+          format: uuid
+          description: When it changes, the client's revisions are void.
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/BackupRecord'
+        hasMore:
+          type: boolean
+        usedBytes:
+          type: integer
+        quotaBytes:
+          type: integer
+          readOnly: true
+      required:
+      - hasMore
+      - quotaBytes
+      - records
+      - syncEpoch
+      - usedBytes
+    BackupCommit:
+      type: object
+      properties:
+        syncEpoch:
+          type: string
+          format: uuid
+        mutationId:
+          type: string
+          format: uuid
+        baseRevision:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          description: The revision that was edited, or 0 for a new record.
+        updatedAt:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          description: Milliseconds since the Unix epoch.
+        metadata:
+          type: object
+          additionalProperties: {}
+          nullable: true
+          description: Null deletes the record.
+        manifest:
+          $ref: '#/components/schemas/Manifest'
+      required:
+      - baseRevision
+      - manifest
+      - metadata
+      - mutationId
+      - syncEpoch
+      - updatedAt
+    BackupCommitResult:
+      type: object
+      properties:
+        isApplied:
+          type: boolean
+          description: False when the record holds another version, which the client
+            must pull.
+        revision:
+          type: integer
+      required:
+      - isApplied
+      - revision
+    BackupRecord:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/BackupRecordKind'
+        id:
+          type: string
+        revision:
+          type: integer
+        updatedAt:
+          type: integer
+        metadata:
+          type: object
+          additionalProperties: {}
+          nullable: true
+          description: Null when the record is deleted.
+        manifest:
+          $ref: '#/components/schemas/Manifest'
+      required:
+      - id
+      - kind
+      - manifest
+      - metadata
+      - revision
+      - updatedAt
+    BackupRecordKind:
+      enum:
+      - folder
+      - document
+      - omrSession
+      - reviewRating
+      type: string
+      description: |-
+        * `folder` - Folder
+        * `document` - Document
+        * `omrSession` - Omr Session
+        * `reviewRating` - Review Rating
+    ChunkHashes:
+      type: object
+      properties:
+        hashes:
+          type: array
+          items:
+            type: string
+            pattern: ^[0-9a-f]{64}$
+          maxItems: 15000
+      required:
+      - hashes
     CodeDelivery:
       type: object
       properties:
@@ -436,6 +997,9 @@ components:
       - not_authenticated
       - permission_denied
       - not_found
+      - missing_chunks
+      - sync_epoch_mismatch
+      - quota_exceeded
       - throttled
       - server_error
       - service_unavailable
@@ -447,6 +1011,9 @@ components:
         * `not_authenticated` - The token is missing or revoked.
         * `permission_denied` - The account is disabled or lacks permission.
         * `not_found` - The resource does not exist.
+        * `missing_chunks` - The manifest lists a chunk that has not been uploaded.
+        * `sync_epoch_mismatch` - The backup was reset or restored since the client last synced.
+        * `quota_exceeded` - The account's backup storage is full.
         * `throttled` - A rate limit was exceeded.
         * `server_error` - The server failed unexpectedly.
         * `service_unavailable` - The database or the task queue is unreachable.
@@ -457,6 +1024,26 @@ components:
           type: string
       required:
       - status
+    Manifest:
+      type: object
+      properties:
+        version:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 1
+          format: int64
+        entries:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+              pattern: ^[0-9a-f]{64}$
+            minItems: 1
+          description: Ordered chunk hashes by name.
+      required:
+      - entries
+      - version
     PageRange:
       type: object
       description: An inclusive range of 1-based page numbers.

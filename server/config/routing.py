@@ -1,3 +1,10 @@
 from typing import Any
 
-websocket_urlpatterns: list[Any] = []
+from django.urls import path
+
+from backup.consumers import RevisionConsumer
+
+# Django's type stubs allow only HTTP views in path().
+revision_application: Any = RevisionConsumer.as_asgi()
+
+websocket_urlpatterns: list[Any] = [path("backup/socket", revision_application)]

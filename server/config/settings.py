@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "common",
     "accounts",
     "papers",
+    "backup",
     "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -131,6 +132,8 @@ CELERY_TIMEZONE = TIME_ZONE
 CELERY_BEAT_SCHEDULE = {
     "purge-sign-in-codes": {"task": "accounts.tasks.purge_sign_in_codes", "schedule": crontab(minute=0)},
     "purge-admin-sessions": {"task": "accounts.tasks.purge_admin_sessions", "schedule": crontab(hour=4, minute=10)},
+    "purge-backup-chunks": {"task": "backup.tasks.purge_unreferenced_chunks", "schedule": crontab(hour=4, minute=30)},
+    "purge-backup-mutations": {"task": "backup.tasks.purge_mutations", "schedule": crontab(hour=4, minute=40)},
     "purge-paper-files": {"task": "papers.tasks.purge_paper_files", "schedule": crontab(hour=4, minute=20)},
 }
 
@@ -156,6 +159,8 @@ STATIC_URL = "/static/"
 SENDFILE_BACKEND = "django_sendfile.backends.nginx"
 SENDFILE_ROOT = MEDIA_ROOT
 SENDFILE_URL = "/protected"
+
+BACKUP_QUOTA_BYTES = env.int("BACKUP_QUOTA_BYTES", default=5 * 1024**3)
 
 # Authentication
 
@@ -201,5 +206,9 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Galpi API",
     "DESCRIPTION": "Accounts, past papers and backup for the Galpi app.",
     "VERSION": "1.0.0",
-    "ENUM_NAME_OVERRIDES": {"ErrorCode": "common.errors.ErrorCode", "PaperCategory": "papers.categories.Category"},
+    "ENUM_NAME_OVERRIDES": {
+        "ErrorCode": "common.errors.ErrorCode",
+        "PaperCategory": "papers.categories.Category",
+        "BackupRecordKind": "backup.models.RecordKind",
+    },
 }

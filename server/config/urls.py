@@ -12,6 +12,7 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("papers.urls")),
+    path("", include("backup.urls")),
     path("admin/", admin.site.urls),
 ]
 

@@ -1,0 +1,51 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from django.core.management import call_command
+from django.db import connection
+
+from accounts.tests.helpers import create_api_client
+from accounts.tokens import issue_device_token
+from backup.tests.helpers import get_changes, put_record
+
+
+def put_folders(client, *folder_ids):
+    for folder_id in folder_ids:
+        put_record(client, f"folders/{folder_id}", {"parentId": None})
+
+
+def test_lists_only_records_after_the_cursor(api_client):
+    put_folders(api_client, "a", "b", "c")
+    assert [record["id"] for record in get_changes(api_client, since=1)["records"]] == ["b", "c"]
+
+
+@pytest.mark.parametrize("limit_name", ["MAX_RECORDS_PER_PAGE", "TARGET_PAGE_BYTES"])
+def test_a_full_page_reports_that_more_follow(api_client, monkeypatch, limit_name):
+    monkeypatch.setattr(f"backup.changes.{limit_name}", 1)
+    put_folders(api_client, "a", "b")
+    page = get_changes(api_client)
+    assert (len(page["records"]), page["hasMore"]) == (1, True)
+
+
+def test_a_cursor_beyond_the_last_revision_rotates_the_sync_epoch(api_client):
+    sync_epoch = get_changes(api_client)["syncEpoch"]
+    assert get_changes(api_client, since=5, syncEpoch=sync_epoch)["syncEpoch"] != sync_epoch
+
+
+def test_the_command_rotates_the_sync_epoch(api_client):
+    sync_epoch = get_changes(api_client)["syncEpoch"]
+    call_command("rotate_sync_epochs")
+    assert get_changes(api_client)["syncEpoch"] != sync_epoch
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_commits_get_consecutive_revisions(api_client, user):
+    token = issue_device_token(user)
+
+    def commit_folder(index):
+        put_folders(create_api_client(token), f"folder-{index}")
+        connection.close()
+
+    with ThreadPoolExecutor(max_workers=8) as executor:
+        list(executor.map(commit_folder, range(24)))
+    assert [record["revision"] for record in get_changes(api_client)["records"]] == list(range(1, 25))
