@@ -2,11 +2,11 @@ import type { WorkerFunctions } from '../src/pdf/protocol';
 import { extractLinks, extractOutline } from './destinations';
 import { createDocumentCache } from './documentCache';
 import { extractPositionedText } from './extractPositionedText';
-import type { DocumentEnvironment } from './rangeDocument';
+import { type OutputEnvironment, writePdf } from './output/writePdf';
 import { renderGrayscale, renderImage } from './renderPage';
 
-export function createWorkerFunctions(environment: DocumentEnvironment): WorkerFunctions {
-  const { getDocument, getPage } = createDocumentCache(environment);
+export function createWorkerFunctions(environment: OutputEnvironment): WorkerFunctions {
+  const { getDocument, getPage, closeDocuments } = createDocumentCache(environment);
   return {
     async getFileInfo(file) {
       const pdf = await getDocument(file);
@@ -26,5 +26,9 @@ export function createWorkerFunctions(environment: DocumentEnvironment): WorkerF
     getText: async (file, pageIndex) => extractPositionedText(await getPage(file, pageIndex)),
     renderGrayscale: async (file, pageIndex, size) => renderGrayscale(await getPage(file, pageIndex), size),
     renderImage: async (file, pageIndex, image) => renderImage(await getPage(file, pageIndex), image),
+    async writePdf(files, pages) {
+      await closeDocuments();
+      return writePdf(environment, files, pages);
+    },
   };
 }

@@ -46,6 +46,8 @@ const embeddedPaths = [
   ...listPdfjsFiles('cmaps', /\.bcmap$/),
   ...listPdfjsFiles('standard_fonts', /\.(pfb|ttf)$/),
   ...listPdfjsFiles('wasm', /^(jbig2|openjpeg)\.wasm$/),
+  require.resolve('pretendard/dist/web/static/woff2/Pretendard-Regular.woff2'),
+  require.resolve('pretendard/dist/web/static/woff2/Pretendard-SemiBold.woff2'),
 ];
 
 const script = bundleScript('pdf-worker/main.ts', {

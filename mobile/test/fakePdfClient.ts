@@ -1,9 +1,10 @@
 import { getItemAt } from '../src/domain/collections';
 import { createPdfPage, PAPER_DIMENSIONS } from '../src/domain/entities/page';
+import type { PageGraphics } from '../src/domain/export/pageGraphics';
 import type { Size } from '../src/domain/geometry';
 import type { TextRun } from '../src/domain/pageText';
-import { PdfError } from '../src/domain/pdfError';
-import type { PdfLink, PdfOutlineItem, PdfPageReference } from '../src/domain/pdfFile';
+import { PdfError, throwIfCancelled } from '../src/domain/pdfError';
+import { isCopiedPage, type PdfLink, type PdfOutlineItem, type PdfPageReference } from '../src/domain/pdfFile';
 import type { PdfClient, PdfRequestOptions } from '../src/pdf/pdfClient';
 import { findPassword } from '../src/pdf/pdfPasswords';
 import { createDocument } from '../src/services/documents/createDocument';
@@ -18,6 +19,8 @@ const WHITE_PIXEL_PNG = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR
 export interface FakePdfPage extends Partial<Size> {
   runs?: TextRun[];
   links?: PdfLink[];
+  /** What `writePdf` drew on the page. */
+  graphics?: PageGraphics;
 }
 
 export interface FakePdf {
@@ -52,7 +55,7 @@ export function createFakePdfClient({
   async function openFile(filePath: string, options: PdfRequestOptions = {}) {
     const pdf = decodeFakePdf(await fileStorage.readBytes(filePath));
     const password = options.password ?? (await findPassword(secureStorage, filePath));
-    if (options.signal?.aborted) throw new PdfError('cancelled', 'signal was aborted');
+    throwIfCancelled(options.signal);
     if (pdf.password && pdf.password !== password) throw new PdfError('passwordRequired', `${filePath} is encrypted`);
     return pdf;
   }
@@ -80,6 +83,16 @@ export function createFakePdfClient({
     async renderImage(page, _image, options) {
       await openPage(page, options);
       return new Uint8Array(Buffer.from(WHITE_PIXEL_PNG, 'base64'));
+    },
+    async writePdf(outputPages, outputPath, options) {
+      const pages: FakePdfPage[] = [];
+      for (const [pageIndex, page] of outputPages.entries()) {
+        const content = isCopiedPage(page) ? await openPage(page, options) : page;
+        pages.push({ ...content, graphics: await options?.loadGraphics?.(pageIndex) });
+      }
+      const bytes = encodeFakePdf({ pages });
+      await fileStorage.writeBytes(outputPath, bytes);
+      return bytes.length;
     },
   };
 }

@@ -1,9 +1,19 @@
 import type { Rect, Size } from './geometry';
 
+/** The largest file that the worker writes. Its peak memory is about 15 times the file's size. */
+export const MAX_OUTPUT_BYTE_COUNT = 50 * 1024 * 1024;
+
 /** One page of a PDF in file storage. A `PdfPage` row satisfies it. */
 export interface PdfPageReference {
   filePath: string;
   sourcePageIndex: number;
+}
+
+/** A page of a new file: a copy of an existing page, or a blank page of a size in points. */
+export type OutputPage = PdfPageReference | Size;
+
+export function isCopiedPage(page: OutputPage): page is PdfPageReference {
+  return 'filePath' in page;
 }
 
 export interface PdfFileInfo {

@@ -1,9 +1,10 @@
 import { decodeBase64 } from '../domain/base64';
 import type { Size } from '../domain/geometry';
 import { isPdfError, PdfError, throwIfCancelled } from '../domain/pdfError';
-import type { PdfPageReference } from '../domain/pdfFile';
+import { isCopiedPage, type OutputPage, type PdfPageReference } from '../domain/pdfFile';
 import type { AppPlatform } from '../platform/appPlatform';
-import type { PdfClient, PdfRequestOptions } from './pdfClient';
+import { createOutputFunctions } from './outputFile';
+import type { PdfClient, PdfRequestOptions, PdfWriteOptions } from './pdfClient';
 import { findPassword } from './pdfPasswords';
 import type { SourceFile, WorkerFunctions } from './protocol';
 import { createRequestQueue } from './requestQueue';
@@ -85,6 +86,25 @@ export function createPdfClient({
     }, options);
   }
 
+  async function writePdf(pages: readonly OutputPage[], outputPath: string, options: PdfWriteOptions): Promise<number> {
+    const filePaths = [...new Set(pages.filter(isCopiedPage).map((page) => page.filePath))];
+    const files = await Promise.all(filePaths.map((filePath) => loadSourceFile(filePath)));
+    try {
+      return await runWithReplay({
+        filePaths,
+        signal: options.signal,
+        output: createOutputFunctions(fileStorage, outputPath, pages.length, options),
+        invoke: (worker) => worker.writePdf(files, pages),
+      });
+    } catch (error) {
+      await fileStorage.deleteFile(outputPath);
+      throw error;
+    } finally {
+      // Only ending the worker reliably returns the memory that writing used.
+      connection?.closeConnection();
+    }
+  }
+
   const getFileInfo: PdfClient['getFileInfo'] = (filePath, options = {}) =>
     requestForFile(filePath, options, (worker, file) => worker.getFileInfo(file));
 
@@ -122,5 +142,6 @@ export function createPdfClient({
       );
       return decodeBase64(imageFile);
     },
+    writePdf: (pages, outputPath, options = {}) => enqueueRequest(() => writePdf(pages, outputPath, options), options),
   };
 }

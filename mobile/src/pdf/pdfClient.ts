@@ -1,6 +1,14 @@
+import type { PageGraphics } from '../domain/export/pageGraphics';
 import type { Size } from '../domain/geometry';
 import type { GrayscaleRaster, PositionedText } from '../domain/pageText';
-import type { PdfFileInfo, PdfImageOptions, PdfLink, PdfOutlineItem, PdfPageReference } from '../domain/pdfFile';
+import type {
+  OutputPage,
+  PdfFileInfo,
+  PdfImageOptions,
+  PdfLink,
+  PdfOutlineItem,
+  PdfPageReference,
+} from '../domain/pdfFile';
 
 /** `visible` is for the page on screen, `normal` for work that the user waits for, `background` for the rest. */
 export type RequestPriority = 'visible' | 'normal' | 'background';
@@ -16,7 +24,12 @@ export interface PdfRequestOptions {
   onProgress?(fraction: number): void;
 }
 
-/** Reads PDFs in file storage through the PDF worker. Every method rejects with a `PdfError`. */
+export interface PdfWriteOptions extends Omit<PdfRequestOptions, 'password'> {
+  /** Supplies what to draw on each page of the output. */
+  loadGraphics?(pageIndex: number): Promise<PageGraphics>;
+}
+
+/** Reads and writes PDFs through the PDF worker. Methods reject with a `PdfError`, or with an error of file storage. */
 export interface PdfClient {
   getFileInfo(filePath: string, options?: PdfRequestOptions): Promise<PdfFileInfo>;
   /** Returns the displayed size of every page, in points. */
@@ -30,4 +43,6 @@ export interface PdfClient {
   renderGrayscale(page: PdfPageReference, size: Size, options?: PdfRequestOptions): Promise<GrayscaleRaster>;
   /** Returns the bytes of an image file. */
   renderImage(page: PdfPageReference, image: PdfImageOptions, options?: PdfRequestOptions): Promise<Uint8Array>;
+  /** Writes an unencrypted file of `pages`, and returns its size in bytes. After a failure, no file is left. */
+  writePdf(pages: readonly OutputPage[], outputPath: string, options?: PdfWriteOptions): Promise<number>;
 }

@@ -1,7 +1,8 @@
 // The app and the PDF worker call each other's functions through JSON strings. Binary data travels as base64.
+import type { PageGraphics } from '../domain/export/pageGraphics';
 import type { Size } from '../domain/geometry';
 import type { PositionedText } from '../domain/pageText';
-import type { PdfFileInfo, PdfImageOptions, PdfLink, PdfOutlineItem } from '../domain/pdfFile';
+import type { OutputPage, PdfFileInfo, PdfImageOptions, PdfLink, PdfOutlineItem } from '../domain/pdfFile';
 
 /** The most that one file read or write carries, so that no message occupies the app's JavaScript thread for long. */
 export const MAX_TRANSFER_BYTE_COUNT = 256 * 1024;
@@ -22,9 +23,17 @@ export interface WorkerFunctions {
   getText(file: SourceFile, pageIndex: number): Promise<PositionedText>;
   renderGrayscale(file: SourceFile, pageIndex: number, size: Size): Promise<Base64>;
   renderImage(file: SourceFile, pageIndex: number, image: PdfImageOptions): Promise<Base64>;
+  /** Returns the size of the output in bytes. `files` lists each file that `pages` names. */
+  writePdf(files: readonly SourceFile[], pages: readonly OutputPage[]): Promise<number>;
 }
 
-export interface AppFunctions {
+/** What the worker calls during `writePdf`. */
+export interface OutputFunctions {
+  loadGraphics(pageIndex: number): Promise<PageGraphics | null>;
+  writeOutput(offset: number, chunk: Base64, totalByteCount: number): Promise<void>;
+}
+
+export interface AppFunctions extends OutputFunctions {
   reportReady(): void;
   /** Reports a failure after which the worker cannot continue. */
   reportCrash(reason: string): void;

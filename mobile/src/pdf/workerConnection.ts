@@ -3,7 +3,7 @@ import { encodeBase64 } from '../domain/base64';
 import { PdfError, type SerializedPdfError } from '../domain/pdfError';
 import type { FileStorage } from '../platform/fileStorage';
 import type { PdfWorkerHost } from '../platform/pdfWorkerHost';
-import type { AppFunctions, WorkerFunctions } from './protocol';
+import type { AppFunctions, OutputFunctions, WorkerFunctions } from './protocol';
 
 /** A call fails when the worker sends no message for this long. */
 export const WORKER_TIMEOUT_MS = 60_000;
@@ -15,6 +15,7 @@ export interface WorkerCall<Result> {
   /** The files that the worker may read. */
   filePaths: readonly string[];
   signal?: AbortSignal;
+  output?: OutputFunctions;
   invoke(worker: WorkerFunctions): Promise<Result>;
 }
 
@@ -22,25 +23,29 @@ export interface WorkerCall<Result> {
 export interface WorkerConnection {
   runCall<Result>(call: WorkerCall<Result>): Promise<Result>;
   isClosed(): boolean;
+  closeConnection(): void;
 }
 
 export function openWorkerConnection(host: PdfWorkerHost, fileStorage: FileStorage): WorkerConnection {
   const readablePaths = new Set<string>();
   let isClosed = false;
-  let activeCall: { reject(error: Error): void; restartTimeout(): void } | null = null;
+  let activeCall: { reject(error: Error): void; restartTimeout(): void; output?: OutputFunctions } | null = null;
   let receiveMessage: (message: string) => void;
   let markReady: () => void;
   const ready = new Promise<void>((resolve) => (markReady = resolve));
 
-  function closeConnection(error: Error): void {
-    if (isClosed) return;
+  function closeConnection(): void {
+    if (!isClosed) handle.terminate();
     isClosed = true;
-    handle.terminate();
+  }
+
+  function failConnection(error: Error): void {
+    closeConnection();
     activeCall?.reject(error);
   }
 
   function reportCrash(reason: string): void {
-    closeConnection(new PdfError('workerFailed', reason));
+    failConnection(new PdfError('workerFailed', reason));
   }
 
   const appFunctions: AppFunctions = {
@@ -50,6 +55,13 @@ export function openWorkerConnection(host: PdfWorkerHost, fileStorage: FileStora
       if (!readablePaths.has(filePath)) throw new Error(`filePath ${filePath} is not part of any request`);
       return encodeBase64(await fileStorage.readBytes(filePath, { offset, length }));
     },
+    async loadGraphics(pageIndex) {
+      const graphics = (await activeCall?.output?.loadGraphics(pageIndex)) ?? null;
+      for (const { imagePath } of graphics?.images ?? []) readablePaths.add(imagePath);
+      return graphics;
+    },
+    writeOutput: async (offset, chunk, totalByteCount) =>
+      activeCall?.output?.writeOutput(offset, chunk, totalByteCount),
   };
 
   const worker = createBirpc<WorkerFunctions, AppFunctions>(appFunctions, {
@@ -58,7 +70,7 @@ export function openWorkerConnection(host: PdfWorkerHost, fileStorage: FileStora
     serialize: JSON.stringify,
     deserialize: JSON.parse,
     timeout: -1,
-    onFunctionError: closeConnection,
+    onFunctionError: failConnection,
   });
 
   const handle = host.startWorker({
@@ -70,7 +82,7 @@ export function openWorkerConnection(host: PdfWorkerHost, fileStorage: FileStora
     onCrash: reportCrash,
   });
 
-  async function runCall<Result>({ filePaths, signal, invoke }: WorkerCall<Result>): Promise<Result> {
+  async function runCall<Result>({ filePaths, signal, output, invoke }: WorkerCall<Result>): Promise<Result> {
     let responseTimer: ReturnType<typeof setTimeout> | undefined;
     let cancellationTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -81,7 +93,7 @@ export function openWorkerConnection(host: PdfWorkerHost, fileStorage: FileStora
 
     function startCancellationTimeout(): void {
       const error = new PdfError('cancelled', `call was still running ${CANCELLATION_TIMEOUT_MS} ms after its abort`);
-      cancellationTimer = setTimeout(() => closeConnection(error), CANCELLATION_TIMEOUT_MS);
+      cancellationTimer = setTimeout(() => failConnection(error), CANCELLATION_TIMEOUT_MS);
     }
 
     for (const filePath of filePaths) readablePaths.add(filePath);
@@ -89,7 +101,7 @@ export function openWorkerConnection(host: PdfWorkerHost, fileStorage: FileStora
     signal?.addEventListener('abort', startCancellationTimeout);
     try {
       return await new Promise<Result>((resolve, reject) => {
-        activeCall = { reject, restartTimeout };
+        activeCall = { reject, restartTimeout, output };
         ready
           .then(() => invoke(worker))
           .then(resolve, ({ code, message }: SerializedPdfError) => reject(new PdfError(code, message)));
@@ -102,5 +114,5 @@ export function openWorkerConnection(host: PdfWorkerHost, fileStorage: FileStora
     }
   }
 
-  return { runCall, isClosed: () => isClosed };
+  return { runCall, closeConnection, isClosed: () => isClosed };
 }

@@ -1,0 +1,78 @@
+import { type PDFDict, type PDFDocument, type PDFImage, PDFName, type PDFPage, type PDFRef } from 'pdf-lib';
+import { decodeBase64 } from '../../src/domain/base64';
+import type { FontWeight } from '../../src/domain/export/pageGraphics';
+import { type AppFunctions, MAX_TRANSFER_BYTE_COUNT } from '../../src/pdf/protocol';
+import { type EmbeddedFont, embedFont } from './fonts';
+
+const PNG_FIRST_BYTE = 0x89;
+
+/** Each method adds a resource to one page, and returns the name that the page's operators use for it. */
+export interface PageResources {
+  addFont(fontWeight: FontWeight): Promise<EmbeddedFont & { name: string }>;
+  addStoredImage(imagePath: string): Promise<string>;
+  /** `loadBytes` supplies a PNG or JPEG file, and runs once for each `key`. */
+  addImage(key: string, loadBytes: () => Promise<Uint8Array>): Promise<string>;
+  addMultiplyBlend(opacity: number): string;
+}
+
+export interface DocumentResources {
+  getPageResources(page: PDFPage): PageResources;
+  getImageByteCount(): number;
+}
+
+async function readWholeFile(readFile: AppFunctions['readFile'], filePath: string): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  do {
+    const offset = chunks.length * MAX_TRANSFER_BYTE_COUNT;
+    chunks.push(decodeBase64(await readFile(filePath, offset, MAX_TRANSFER_BYTE_COUNT)));
+  } while (chunks.at(-1)?.length === MAX_TRANSFER_BYTE_COUNT);
+  return new Blob(chunks as BlobPart[]).bytes();
+}
+
+function addEntry(dictionary: PDFDict, resource: PDFRef): string {
+  const name = dictionary.keys().find((key) => dictionary.get(key) === resource) ?? dictionary.uniqueKey('Galpi');
+  dictionary.set(name, resource);
+  return name.asString();
+}
+
+/** Embeds each font and image once, however many pages use it. */
+export function createDocumentResources(pdf: PDFDocument, readFile: AppFunctions['readFile']): DocumentResources {
+  const fonts = new Map<FontWeight, EmbeddedFont>();
+  const images = new Map<string, PDFImage>();
+  let imageByteCount = 0;
+
+  async function embedImage(bytes: Uint8Array): Promise<PDFImage> {
+    imageByteCount += bytes.length;
+    const image = await (bytes[0] === PNG_FIRST_BYTE ? pdf.embedPng(bytes) : pdf.embedJpg(bytes));
+    // pdf-lib otherwise keeps every decoded PNG in memory until the document is saved.
+    await image.embed();
+    return image;
+  }
+
+  function getPageResources({ node }: PDFPage): PageResources {
+    const { Font, XObject, ExtGState } = node.normalizedEntries();
+
+    async function addImage(key: string, loadBytes: () => Promise<Uint8Array>): Promise<string> {
+      const image = images.get(key) ?? (await embedImage(await loadBytes()));
+      images.set(key, image);
+      return addEntry(XObject, image.ref);
+    }
+
+    return {
+      addImage,
+      addStoredImage: (imagePath) => addImage(imagePath, () => readWholeFile(readFile, imagePath)),
+      async addFont(fontWeight) {
+        const font = fonts.get(fontWeight) ?? (await embedFont(pdf, fontWeight));
+        fonts.set(fontWeight, font);
+        return { ...font, name: addEntry(Font, font.pdfFont.ref) };
+      },
+      addMultiplyBlend(opacity) {
+        const name = PDFName.of(`GalpiMultiply${opacity}`);
+        ExtGState.set(name, pdf.context.obj({ BM: 'Multiply', ca: opacity }));
+        return name.asString();
+      },
+    };
+  }
+
+  return { getPageResources, getImageByteCount: () => imageByteCount };
+}

@@ -1,0 +1,43 @@
+import { encodeBase64 } from '../../src/domain/base64';
+import { getItemAt } from '../../src/domain/collections';
+import type { OutputPage } from '../../src/domain/pdfFile';
+import { type AppFunctions, MAX_TRANSFER_BYTE_COUNT, type SourceFile } from '../../src/pdf/protocol';
+import type { DocumentEnvironment } from '../rangeDocument';
+import { assemblePages, SAVE_OPTIONS } from './assemblePages';
+import { drawGraphics } from './drawGraphics';
+import { assertWithinOutputLimit } from './outputLimit';
+import { createDocumentResources } from './pageResources';
+
+export type OutputEnvironment = DocumentEnvironment & Pick<AppFunctions, 'loadGraphics' | 'writeOutput'>;
+
+/** Builds the file and sends it to the app in chunks. Returns its size in bytes. */
+export async function writePdf(
+  environment: OutputEnvironment,
+  files: readonly SourceFile[],
+  pages: readonly OutputPage[],
+): Promise<number> {
+  const { pdf, pageMatrices, byteCount } = await assemblePages(environment, files, pages);
+  const resources = createDocumentResources(pdf, environment.readFile);
+  let contentByteCount = byteCount;
+  for (const pageIndex of pages.keys()) {
+    const graphics = await environment.loadGraphics(pageIndex);
+    if (!graphics) continue;
+    const page = pdf.getPage(pageIndex);
+    const pageMatrix = getItemAt(pageMatrices, pageIndex);
+    contentByteCount += await drawGraphics(page, pageMatrix, graphics, resources.getPageResources(page));
+    assertWithinOutputLimit(contentByteCount + resources.getImageByteCount());
+  }
+
+  pdf.setCreator('Galpi');
+  pdf.setProducer('Galpi');
+  const bytes = await pdf.save(SAVE_OPTIONS);
+  assertWithinOutputLimit(bytes.length);
+  for (let offset = 0; offset < bytes.length; offset += MAX_TRANSFER_BYTE_COUNT) {
+    await environment.writeOutput(
+      offset,
+      encodeBase64(bytes.subarray(offset, offset + MAX_TRANSFER_BYTE_COUNT)),
+      bytes.length,
+    );
+  }
+  return bytes.length;
+}
