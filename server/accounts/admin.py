@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.contrib import admin
 from django.contrib.auth import admin as auth_admin
 from django.contrib.auth.forms import AdminUserCreationForm
@@ -5,14 +7,14 @@ from django.contrib.auth.forms import AdminUserCreationForm
 from accounts.models import User
 
 
-class StaffCreationForm(AdminUserCreationForm[User]):
+class StaffCreationForm(AdminUserCreationForm):
     class Meta:
         model = User
         fields = ("email",)
 
 
 @admin.register(User)
-class UserAdmin(auth_admin.UserAdmin[User]):
+class UserAdmin(auth_admin.UserAdmin[Any]):
     add_form = StaffCreationForm
     add_fieldsets = ((None, {"fields": ("email", "usable_password", "password1", "password2")}),)
     fieldsets = (

@@ -47,7 +47,7 @@ def request_sign_in_code(*, email: str, language: str) -> None:
 
     # The task reads no rows, so it is queued before the commit: a broker failure then leaves the limits unchanged.
     # argsrepr keeps the code out of Celery's logs.
-    send_sign_in_code.apply_async((email, code, language), expires=sign_in_code.expires_at, argsrepr="(redacted)")
+    send_sign_in_code.s(email, code, language).set(expires=sign_in_code.expires_at, argsrepr="(redacted)").delay()
 
 
 def verify_sign_in_code(*, email: str, code: str) -> Session:

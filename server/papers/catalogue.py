@@ -5,7 +5,7 @@ from django.core.cache import caches
 from django.db.models import Count, Max
 from django.http import QueryDict
 from django.utils.http import quote_etag
-from django_filters.utils import translate_validation
+from rest_framework.exceptions import ValidationError
 from rest_framework.renderers import JSONRenderer
 
 from papers.filters import PaperFilterSet
@@ -39,6 +39,6 @@ def _compute_cache_key(query_parameters: QueryDict) -> str:
 def _render_catalogue(query_parameters: QueryDict) -> RenderedCatalogue:
     filter_set = PaperFilterSet(query_parameters, Paper.objects.filter_published())
     if not filter_set.is_valid():
-        raise translate_validation(filter_set.errors)
+        raise ValidationError({name: list(map(str, errors)) for name, errors in filter_set.errors.items()})
     body = JSONRenderer().render(PaperSerializer(filter_set.qs, many=True).data)
     return RenderedCatalogue(body=body, etag=quote_etag(hashlib.sha256(body).hexdigest()))

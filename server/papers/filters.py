@@ -19,7 +19,7 @@ class NormalizeNfkc(Func):
 
 
 class IntegerFilter(filters.NumberFilter):
-    field_class = forms.IntegerField
+    field_class = forms.IntegerField  # type: ignore[assignment]  # The stubs fix it to DecimalField.
 
 
 class PaperFilterSet(filters.FilterSet):

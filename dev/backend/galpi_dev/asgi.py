@@ -1,7 +1,7 @@
 """The production application, with stand-ins for what nginx does and CORS for the browser preview."""
 
 from pathlib import Path
-from typing import cast
+from typing import Any, cast
 
 from django.conf import settings
 from django.contrib.staticfiles.handlers import ASGIStaticFilesHandler
@@ -44,8 +44,11 @@ def _create_file_response(headers: MutableHeaders) -> FileResponse | None:
     return FileResponse(settings.SENDFILE_ROOT / Path(internal_url).relative_to(settings.SENDFILE_URL), headers=headers)
 
 
+# Django, Channels and Starlette each declare their own type for an ASGI application.
+static_application: Any = ASGIStaticFilesHandler(cast(Any, asgi.application))
+
 application = CORSMiddleware(
-    AccelRedirectMiddleware(cast(ASGIApp, ASGIStaticFilesHandler(asgi.application))),
+    AccelRedirectMiddleware(static_application),
     allow_origins=["*"],
     allow_methods=["*"],
     allow_headers=["*"],

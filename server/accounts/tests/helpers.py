@@ -1,6 +1,10 @@
 import re
+from contextlib import AbstractContextManager
+from datetime import timedelta
+from unittest.mock import patch
 
 from django.core import mail
+from django.utils import timezone
 from rest_framework.response import Response
 from rest_framework.test import APIClient
 
@@ -23,3 +27,11 @@ def receive_code(email: str = EMAIL) -> str:
     """Requests a code and reads it from the delivered mail."""
     assert request_code(email).status_code == 202
     return re.findall(r"\d{6}", mail.outbox[-1].body)[0]
+
+
+def get_wrong_code(code: str) -> str:
+    return "111111" if code == "000000" else "000000"
+
+
+def advance_clock(**duration: float) -> AbstractContextManager[object]:
+    return patch("django.utils.timezone.now", return_value=timezone.now() + timedelta(**duration))
