@@ -4,7 +4,9 @@ import { listAnnotations } from '../db/repositories/annotationRepository';
 import { findDocument } from '../db/repositories/documentRepository';
 import { listPages } from '../db/repositories/pageRepository';
 import { type Annotations, type AnyAnnotation, buildAnnotations } from '../domain/documentContent';
+import type { DocumentEdit } from '../domain/documentEdit';
 import type { Document } from '../domain/entities/document';
+import { findMissingPageIds, omitOrphanedAnnotations } from '../domain/orphanedAnnotations';
 import { applyAnnotationEdit } from '../domain/pageAnnotations';
 import type { SaveQueue } from '../services/documents/saveQueue';
 import type { Services } from '../services/services';
@@ -50,13 +52,22 @@ export function createDocumentLoader(
     }
   }
 
+  /** An unsaved edit brings back a page that it annotates and that another device has deleted. */
+  function reapplyEdit(content: LoadedContent, edit: DocumentEdit): LoadedContent {
+    const missingPageIds = findMissingPageIds(edit.after, content.pages);
+    const restoredPages = store.getState().pages.filter((page) => missingPageIds.has(page.id));
+    if (restoredPages.length > 0) edit.after.pages = [...(edit.after.pages ?? []), ...restoredPages];
+    edit.after = omitOrphanedAnnotations(edit.after, content.pages);
+    return applyContentEdit(content, edit);
+  }
+
   async function loadContent(transaction: Queryable): Promise<void> {
     const document = await findDocument(transaction, documentId);
     const storedContent: LoadedContent = {
       pages: await listPages(transaction, documentId),
       annotationsByPageId: await readAnnotationsByPage(transaction, [...retainCounts.keys()]),
     };
-    store.setState({ ...unsavedEdits.reduce(applyContentEdit, storedContent), document, status: getStatus(document) });
+    store.setState({ ...unsavedEdits.reduce(reapplyEdit, storedContent), document, status: getStatus(document) });
   }
 
   /** Chooses the pages when its turn comes, so that pages which a fling has already passed are never read. */

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import { type DocumentEdit, getRemovedIds, invertEdit } from '../domain/documentEdit';
+import { changesPages, type DocumentEdit, getRemovedIds, invertEdit } from '../domain/documentEdit';
+import { omitOrphanedAnnotations } from '../domain/orphanedAnnotations';
 import { applyDocumentEdit, DocumentNotFoundError } from '../services/documents/applyDocumentEdit';
 import { createSaveQueue } from '../services/documents/saveQueue';
 import type { Services } from '../services/services';
@@ -30,6 +31,7 @@ export function createDocumentStore(services: DocumentServices, documentId: stri
   const undoStack: DocumentEdit[] = [];
   const redoStack: DocumentEdit[] = [];
   const saveQueue = createSaveQueue({ saveEdit, onResult: setSaveError });
+  const loader = createDocumentLoader(services, documentId, store, saveQueue);
 
   async function saveEdit(edit: DocumentEdit): Promise<void> {
     try {
@@ -69,8 +71,11 @@ export function createDocumentStore(services: DocumentServices, documentId: stri
   function revertLastEdit(sourceStack: DocumentEdit[], targetStack: DocumentEdit[]): void {
     const lastEdit = sourceStack.at(-1);
     if (!lastEdit) return;
-    const inverseEdit = invertEdit(lastEdit);
+    const { before, after } = invertEdit(lastEdit);
+    const inverseEdit = { documentId, before, after: omitOrphanedAnnotations(after, store.getState().pages) };
     const content = applyContentEdit(store.getState(), inverseEdit);
+    // After backup has replaced the document, the page that this entry removes can be the only one left.
+    if (content.pages.length === 0) return;
     sourceStack.pop();
     targetStack.push(inverseEdit);
     store.setState({ ...content, ...getHistoryState() });
@@ -78,12 +83,12 @@ export function createDocumentStore(services: DocumentServices, documentId: stri
   }
 
   function copyEdit({ before, after }: ContentChange): DocumentEdit {
-    return { documentId, before: { ...before }, after: { ...after } };
+    return { documentId, before: { ...before }, after: omitOrphanedAnnotations({ ...after }, store.getState().pages) };
   }
 
   return {
     ...store,
-    ...createDocumentLoader(services, documentId, store, saveQueue),
+    ...loader,
     documentId,
     applyEdit(change) {
       const edit = copyEdit(change);
@@ -96,7 +101,10 @@ export function createDocumentStore(services: DocumentServices, documentId: stri
     flushEdits: saveQueue.flushEdits,
     hasUnsavedEdits: () => saveQueue.unsavedEdits.length > 0,
     receiveCommittedEdit(edit) {
-      if (!saveQueue.unsavedEdits.includes(edit) && store.getState().status === 'ready') pushEdit(copyEdit(edit));
+      if (saveQueue.unsavedEdits.includes(edit) || store.getState().status !== 'ready') return;
+      pushEdit(copyEdit(edit));
+      // The database applies the unsaved edits after this one, which can order the pages differently.
+      if (saveQueue.unsavedEdits.some(changesPages)) void loader.loadDocument();
     },
   };
 }

@@ -5,6 +5,7 @@ export const MAX_ZOOM = 5;
 
 /** How far ahead a fling is projected to choose the spread that it stops on. */
 const SNAP_PROJECTION_SEC = 0.6;
+const ZOOM_SNAP_TOLERANCE = 0.07;
 
 /** `x` and `y` are the position of the pane's top left corner in the zoomed content, in dp. */
 export interface Viewport extends Point {
@@ -51,7 +52,7 @@ export function moveViewport(viewport: Viewport, { from, to, scale }: ViewportMo
 }
 
 /** Returns the offset of the adjacent spread that scrolling stops on. `velocityY` is in dp of offset per second. */
-export function getSnapOffset(offsetY: number, velocityY: number, bounds: ScrollBounds): number {
+function getSnapOffset(offsetY: number, velocityY: number, bounds: ScrollBounds): number {
   'worklet';
   const { height } = bounds.paneSize;
   const maxOffset = bounds.contentHeight - height;
@@ -60,6 +61,19 @@ export function getSnapOffset(offsetY: number, velocityY: number, bounds: Scroll
   const projectedIndex = Math.round((offsetY + velocityY * SNAP_PROJECTION_SEC) / height);
   const spreadIndex = clampValue(projectedIndex, Math.floor(offsetY / height), Math.ceil(offsetY / height));
   return clampValue(spreadIndex * height, 0, maxOffset);
+}
+
+/**
+ * Returns the viewport that a gesture snaps to when it ends, or null when it scrolls freely. A zoom close to 1 snaps to
+ * 1, and unzoomed spreads snap into the pane.
+ */
+export function findSnapViewport(viewport: Viewport, velocityY: number, bounds: ScrollBounds): Viewport | null {
+  'worklet';
+  if (Math.abs(viewport.zoom - 1) > ZOOM_SNAP_TOLERANCE) return null;
+  const halfHeight = bounds.paneSize.height / 2;
+  const y = (viewport.y + halfHeight) / viewport.zoom - halfHeight;
+  if (bounds.pagesPerSpread > 1) return { x: 0, y: getSnapOffset(y, velocityY, bounds), zoom: 1 };
+  return viewport.zoom === 1 ? null : clampViewport({ x: 0, y, zoom: 1 }, bounds);
 }
 
 /**

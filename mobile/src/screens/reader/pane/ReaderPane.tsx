@@ -56,9 +56,9 @@ export function ReaderPane({
   const styles = useStyles();
   const { documentStore, captureRef } = pane;
   const title = useStore(documentStore, (state) => state.document?.title ?? '');
+  useReadingProgress(pane);
   const handleLayout = usePaneArrangement(pane, layout, footer ? FOOTER_HEIGHT_DP : 0);
   const gesture = usePaneGesture(pane, pointerListeners);
-  useReadingProgress(pane);
 
   return (
     <View role="region" aria-label={t('pane.label', { title })} style={styles.pane} onLayout={handleLayout}>

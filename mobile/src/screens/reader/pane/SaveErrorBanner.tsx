@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { NoticeBanner } from '../../../components/NoticeBanner';
-import { isStorageFullError } from '../../../domain/storageErrors';
+import { getSaveErrorKey } from '../../../hooks/useOpenDocument';
 import type { DocumentStore } from '../../../stores/documentStore';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { MAX_COLUMN_WIDTH_DP, spacing } from '../../../theme/tokens';
@@ -18,7 +18,7 @@ export function SaveErrorBanner({ documentStore }: { documentStore: DocumentStor
     <View style={styles.container}>
       <NoticeBanner
         tone="danger"
-        message={t(isStorageFullError(saveError) ? 'pane.storageFull' : 'pane.saveFailed')}
+        message={t(getSaveErrorKey(saveError))}
         action={{ label: t('common.retry'), onPress: documentStore.flushEdits }}
         style={styles.banner}
       />

@@ -68,6 +68,12 @@ export function createPaneScroller(
     return shallow<readonly Page[]>(slicedPages, previousPages) ? previousPages : slicedPages;
   }
 
+  /** A requested page near the end cannot reach the top of the pane, but is still the one being read. */
+  function findCurrentRange(): IndexRange {
+    if (anchor.offsetY > 0 || arrangement.pagesPerSpread > 1) return getCurrentRange(arrangement, viewport);
+    return { start: anchor.pageIndex, end: anchor.pageIndex + 1 };
+  }
+
   function settleView(): void {
     clearTimeout(settleTimer);
     const pageFrames = getFramesById(store.getState().mountedPages, viewport);
@@ -86,7 +92,7 @@ export function createPaneScroller(
     const overscan = arrangement.paneSize.height * OVERSCAN_RATIO;
     const nextState = {
       ...state,
-      currentPages: slicePages(getCurrentRange(arrangement, viewport), state.currentPages),
+      currentPages: slicePages(findCurrentRange(), state.currentPages),
       visiblePages: slicePages(getVisibleRange(arrangement, viewport), state.visiblePages),
       mountedPages: slicePages(getVisibleRange(arrangement, viewport, overscan), state.mountedPages),
       isMoving: true,
@@ -136,8 +142,13 @@ export function createPaneScroller(
       const { document, pages: documentPages } = documentStore.getState();
       if (documentPages.length === 0) return;
       const isFirstArrangement = pages.length === 0;
+      const isSameLayout = layout === arrangement.pagesPerSpread;
+      const [currentPage] = store.getState().currentPages;
+      if (!isSameLayout && currentPage && currentPage.index > anchor.pageIndex) {
+        anchor = { pageIndex: currentPage.index, offsetY: 0 };
+      }
       const position = getReadingPosition() ?? requestedPosition ?? document?.readingPosition;
-      const zoom = layout === arrangement.pagesPerSpread ? viewport.zoom : 1;
+      const zoom = isSameLayout ? viewport.zoom : 1;
       const x = isFirstArrangement ? 0 : (viewport.x * paneSize.width) / arrangement.paneSize.width;
 
       pages = documentPages;

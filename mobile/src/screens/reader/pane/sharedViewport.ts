@@ -10,8 +10,8 @@ import type { Point, Rect } from '../../../domain/geometry';
 import { getFlingProgress, planFling } from '../../../domain/viewport/fling';
 import type { ScrollBounds } from '../../../domain/viewport/pageArrangement';
 import {
+  findSnapViewport,
   getScrollRanges,
-  getSnapOffset,
   moveViewport,
   projectFrame,
   type ScrollRange,
@@ -77,6 +77,7 @@ export function stopScrolling(shared: SharedViewport): void {
   'worklet';
   cancelAnimation(shared.x);
   cancelAnimation(shared.y);
+  cancelAnimation(shared.zoom);
   shared.flingEndTime.set(0);
 }
 
@@ -94,16 +95,19 @@ function flingAxis(shared: SharedViewport, offset: SharedValue<number>, velocity
   shared.flingEndTime.set(Math.max(shared.flingEndTime.get(), performance.now() + durationMs));
 }
 
-/** Continues a drag that ended at `velocity`, in dp per second. Unzoomed spreads snap, and anything else decelerates. */
+/** Continues a drag that ended at `velocity`, in dp per second. */
 export function startFling(shared: SharedViewport, velocity: Point): void {
   'worklet';
   const bounds = shared.bounds.get();
-  const { y, zoom } = readViewport(shared);
-  if (bounds.pagesPerSpread > 1 && zoom === 1) {
-    shared.y.set(withTiming(getSnapOffset(y, -velocity.y, bounds), SNAP_ANIMATION));
+  const viewport = readViewport(shared);
+  const snapViewport = findSnapViewport(viewport, -velocity.y, bounds);
+  if (snapViewport) {
+    shared.x.set(withTiming(snapViewport.x, SNAP_ANIMATION));
+    shared.y.set(withTiming(snapViewport.y, SNAP_ANIMATION));
+    shared.zoom.set(withTiming(snapViewport.zoom, SNAP_ANIMATION));
     return;
   }
-  const ranges = getScrollRanges(zoom, bounds);
+  const ranges = getScrollRanges(viewport.zoom, bounds);
   flingAxis(shared, shared.x, -velocity.x, ranges.x);
   flingAxis(shared, shared.y, -velocity.y, ranges.y);
 }

@@ -1,31 +1,28 @@
-import { useEffect } from 'react';
-import { shallow } from 'zustand/shallow';
+import { useLayoutEffect } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
-import type { ReadingPosition } from '../../../domain/entities/document';
-import { saveReadingProgress } from '../../../services/documents/readingProgress';
+import { recordDocumentVisit, saveReadingPosition } from '../../../services/documents/readingProgress';
 import type { PaneController } from './paneController';
 
 /** Saves the reading position when the document opens, whenever scrolling stops, and when the pane closes. */
 export function useReadingProgress(pane: PaneController): void {
   const services = useServices();
 
-  useEffect(() => {
-    let savedPosition: ReadingPosition | null = null;
+  useLayoutEffect(() => {
+    let hasRecordedOpening = false;
 
-    function savePosition(): void {
+    function writePosition(write: typeof recordDocumentVisit): void {
       const position = pane.getReadingPosition();
-      if (!position || shallow(position, savedPosition)) return;
-      savedPosition = position;
-      saveReadingProgress(services, pane.documentStore.documentId, position).catch(services.reportError);
+      if (position) write(services, pane.documentStore.documentId, position).catch(services.reportError);
     }
 
-    savePosition();
     const unsubscribe = pane.store.subscribe((state, previousState) => {
-      if (state.settledView !== previousState.settledView) savePosition();
+      if (state.settledView === previousState.settledView) return;
+      writePosition(hasRecordedOpening ? saveReadingPosition : recordDocumentVisit);
+      hasRecordedOpening = true;
     });
     return () => {
       unsubscribe();
-      savePosition();
+      writePosition(recordDocumentVisit);
     };
   }, [services, pane]);
 }
