@@ -15,8 +15,12 @@ const querySchema = z.object({
   year: z.coerce.number().int().nullable(),
 });
 
+function hashContent(content: Uint8Array | string): string {
+  return createHash('sha256').update(content).digest('hex');
+}
+
 function storeFile({ filesByUrl }: BackendState, url: string, bytes: Uint8Array): string {
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const sha256 = hashContent(bytes);
   filesByUrl.set(url, { bytes, sha256 });
   return sha256;
 }
@@ -67,7 +71,8 @@ export function createPaperRoutes(state: BackendState): Hono {
     const { category, year, q: query = '' } = context.req.query();
     const filter = parseInput(querySchema, { category: category || null, year: year || null });
     const papers = createPaperSearch([...state.papersById.values()])({ ...filter, query });
-    return context.json(papers.sort((first, second) => second.year - first.year || first.id.localeCompare(second.id)));
+    papers.sort((first, second) => second.year - first.year || first.id.localeCompare(second.id));
+    return context.json(papers, 200, { ETag: `"${hashContent(JSON.stringify(papers))}"` });
   });
 
   routes.get('/files/*', (context) => {

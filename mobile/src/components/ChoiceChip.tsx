@@ -11,9 +11,10 @@ interface ChoiceChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   isSelected: boolean;
   /** Shown in place of `label`, which remains the accessibility label. */
   icon?: AppIconName;
+  trailingIcon?: AppIconName;
 }
 
-export function ChoiceChip({ label, isSelected, icon, ...touchableProps }: ChoiceChipProps): ReactNode {
+export function ChoiceChip({ label, isSelected, icon, trailingIcon, ...touchableProps }: ChoiceChipProps): ReactNode {
   const styles = useStyles();
   const contentColor = isSelected ? 'background' : 'secondaryLabel';
   return (
@@ -22,10 +23,11 @@ export function ChoiceChip({ label, isSelected, icon, ...touchableProps }: Choic
         {icon ? (
           <AppIcon name={icon} size={18} color={contentColor} />
         ) : (
-          <AppText variant="captionStrong" color={contentColor} numberOfLines={1}>
+          <AppText variant="captionStrong" color={contentColor} numberOfLines={1} style={styles.label}>
             {label}
           </AppText>
         )}
+        {trailingIcon && <AppIcon name={trailingIcon} size={18} color={contentColor} />}
       </View>
     </Touchable>
   );
@@ -36,13 +38,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
     minWidth: MIN_TOUCH_TARGET_DP,
     minHeight: MIN_TOUCH_TARGET_DP - spacing.sm,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: 14,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  label: { flexShrink: 1 },
   selectedChip: { borderColor: colors.label, backgroundColor: colors.label },
 }));

@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 
 interface TabScreenFrameProps {
   title: string;
+  subtitle?: string;
+  /** Centres the heading row in a column of at most this many dp. */
+  maxContentWidth?: number;
   /** Controls at the end of the heading row. */
   actions?: ReactNode;
   /** A column before the heading and the content. */
@@ -16,17 +19,27 @@ interface TabScreenFrameProps {
 }
 
 /** The background, safe area and heading of a tab. `children` apply `useScreenGutter` themselves, so that lists scroll edge to edge. */
-export function TabScreenFrame({ title, actions, sidebar, children }: TabScreenFrameProps): ReactNode {
+export function TabScreenFrame({
+  title,
+  subtitle,
+  maxContentWidth,
+  actions,
+  sidebar,
+  children,
+}: TabScreenFrameProps): ReactNode {
   const styles = useStyles();
-  const gutter = useScreenGutter();
+  const gutter = useScreenGutter(maxContentWidth);
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       {sidebar}
       <View style={styles.main}>
         <View style={[styles.header, { paddingHorizontal: gutter }]}>
-          <AppText role="heading" variant="display" numberOfLines={1} style={styles.title}>
-            {title}
-          </AppText>
+          <View style={styles.title}>
+            <AppText role="heading" variant="display" numberOfLines={1}>
+              {title}
+            </AppText>
+            {subtitle !== undefined && <AppText color="secondaryLabel">{subtitle}</AppText>}
+          </View>
           {actions}
         </View>
         {children}

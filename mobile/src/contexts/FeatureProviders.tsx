@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { DocumentRegistryProvider } from './DocumentRegistryProvider';
+import { DownloadsProvider } from './DownloadsContext';
 import { TextIndexerProvider } from './TextIndexerProvider';
 import { ToolProvider } from './ToolProvider';
 
@@ -8,6 +9,7 @@ const PROVIDERS: ComponentType<{ children: ReactNode }>[] = [
   DocumentRegistryProvider,
   TextIndexerProvider,
   ToolProvider,
+  DownloadsProvider,
 ];
 
 export function FeatureProviders({ children }: { children: ReactNode }): ReactNode {

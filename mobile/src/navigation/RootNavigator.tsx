@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useDownloadFailureToast } from '../hooks/useDownloadFailureToast';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { ImportHost } from '../screens/import/ImportHost';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
@@ -19,6 +20,7 @@ function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
 export function RootNavigator(): ReactNode {
   const theme = useAppTheme();
   useSessionExpiryToast();
+  useDownloadFailureToast();
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -2,6 +2,7 @@ export { account } from './account';
 export { common } from './common';
 export { library } from './library';
 export { pane } from './pane';
+export { papers } from './papers';
 export { pdfImport } from './pdfImport';
 export { reader } from './reader';
 export { search } from './search';

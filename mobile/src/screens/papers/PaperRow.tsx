@@ -1,0 +1,100 @@
+import type { TFunction } from 'i18next';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppIcon } from '../../components/AppIcon';
+import { AppText } from '../../components/AppText';
+import { StatusTag } from '../../components/StatusTag';
+import { useDownloadProgress } from '../../contexts/DownloadsContext';
+import type { PaperCopy } from '../../db/repositories/paperCopyRepository';
+import type { PastPaper } from '../../domain/entities/pastPaper';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { formatFileSize } from '../../i18n/formatters';
+import { createThemedStyles } from '../../theme/appTheme';
+import { MIN_TOUCH_TARGET_DP, radius, spacing } from '../../theme/tokens';
+import { DownloadIndicator } from './DownloadIndicator';
+import { PaperActions } from './PaperActions';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+interface PaperRowProps {
+  paper: PastPaper;
+  copy: PaperCopy | undefined;
+  /** The rows of one year together look like one card. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function formatDetails(t: TFunction, paper: PastPaper): string {
+  const details: string[] = [t('papers.questionCount', { count: paper.questionCount })];
+  if (paper.durationMinutes) details.push(t('papers.duration', { minutes: paper.durationMinutes }));
+  details.push(formatFileSize(paper.sizeBytes));
+  if (paper.answerKey) details.push(t('papers.answerKey'));
+  if (paper.explanationFileUrl) details.push(t('papers.explanations'));
+  // A narrow row wraps between details, never inside one.
+  return details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)).join(`${NO_BREAK_SPACE}· `);
+}
+
+export const PaperRow = memo(function PaperRow({ paper, copy, isFirst, isLast }: PaperRowProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const progress = useDownloadProgress(paper.id);
+  const indicator = progress && !copy && (
+    <DownloadIndicator title={paper.title} sizeBytes={paper.sizeBytes} progress={progress} />
+  );
+  return (
+    <View role="listitem" style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {!isCompact && (
+        <View style={styles.iconTile}>
+          <AppIcon name="file-document-outline" />
+        </View>
+      )}
+      <View style={styles.labels}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {paper.title}
+          </AppText>
+          {copy?.isInTrash && <StatusTag label={t('papers.inTrash')} />}
+        </View>
+        {isCompact && indicator ? (
+          indicator
+        ) : (
+          <AppText variant="caption" color="tertiaryLabel">
+            {formatDetails(t, paper)}
+          </AppText>
+        )}
+      </View>
+      {!isCompact && indicator && <View style={styles.indicator}>{indicator}</View>}
+      <PaperActions paper={paper} copy={copy} progress={progress} />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  lastRow: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  iconTile: {
+    width: MIN_TOUCH_TARGET_DP,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.cardMuted,
+  },
+  labels: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexShrink: 1 },
+  indicator: { width: 180 },
+}));
