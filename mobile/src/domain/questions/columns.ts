@@ -1,6 +1,6 @@
 import type { Rect, Size } from '../geometry';
 import type { TextRun } from '../pageText';
-import { findInkBands, type InkRows, type InkSpan } from './inkRows';
+import { countCoverage, findInkBands, type InkRows, type InkSpan } from './inkRows';
 import { getCenterY, groupIntoLines } from './textLines';
 import { parseLastChoice, parseNumberLabel } from './textPatterns';
 
@@ -17,9 +17,11 @@ const CONCLUSIVE_RULE_HEIGHT = 0.5;
 const MAX_TITLE_HEIGHT = 0.04;
 const MIN_FILLED_COLUMN_HEIGHT = 0.2;
 
+/** A `spanning` area lies above or below two columns. A `ruled` column is as tall as the line beside it. */
+export type ColumnKind = 'plain' | 'ruled' | 'spanning';
+
 export interface ColumnArea extends Rect {
-  /** True for the full-width area above or below two columns. */
-  isSpanning: boolean;
+  kind: ColumnKind;
 }
 
 /** A vertical line from row `top` up to, and not including, row `bottom`. */
@@ -27,6 +29,7 @@ interface Gutter {
   x: number;
   top: number;
   bottom: number;
+  isRuled: boolean;
 }
 
 interface PageContent extends Size {
@@ -62,19 +65,6 @@ function findSpansAt(rows: InkRows, x: number, tolerance: number): (InkSpan | un
   return rows.map((spans) => spans.find((span) => span.end > x - tolerance && span.start <= x + tolerance));
 }
 
-/** Returns, for each x, the number of rows whose spans cover it. */
-function countCoverage(rows: InkRows, width: number): Int32Array {
-  const counts = new Int32Array(width + 1);
-  for (const spans of rows) {
-    for (const span of spans) {
-      counts[span.start]!++;
-      counts[span.end]!--;
-    }
-  }
-  for (let x = 1; x <= width; x++) counts[x]! += counts[x - 1]!;
-  return counts;
-}
-
 function findRuledGutter(rows: InkRows, search: InkSpan, { width, height }: Size): Gutter | null {
   const thinRows = rows.map((spans) => spans.filter(isThinSpan));
   const counts = countCoverage(thinRows, width).subarray(search.start, search.end);
@@ -89,7 +79,9 @@ function findRuledGutter(rows: InkRows, search: InkSpan, { width, height }: Size
     (span) => span && !isThinSpan(span) && Math.min(x - span.start, span.end - x) <= MAX_RULE_WIDTH_PX,
   );
   const isMostlyThin = ruleSpans.filter(isThinSpan).length > 0.7 * ruleSpans.length;
-  return isMostlyThin && !isBoxSide && crossingCount <= MAX_RULE_CROSSING_COUNT ? { x, top, bottom } : null;
+  return isMostlyThin && !isBoxSide && crossingCount <= MAX_RULE_CROSSING_COUNT
+    ? { x, top, bottom, isRuled: true }
+    : null;
 }
 
 function findBlankGutter(rows: InkRows, search: InkSpan, { width, height }: Size): Gutter {
@@ -102,7 +94,7 @@ function findBlankGutter(rows: InkRows, search: InkSpan, { width, height }: Size
   const x = Math.floor((valley.start + valley.end) / 2);
   const spans = findSpansAt(rows, x, GUTTER_HALF_WIDTH_PX);
   const { start: top, end: bottom } = findLongestInterval(0, height, (y) => spans[y] === undefined);
-  return { x, top, bottom };
+  return { x, top, bottom, isRuled: false };
 }
 
 function getRightArea({ x, top, bottom }: Gutter, width: number): Rect {
@@ -115,7 +107,8 @@ function measureInkHeight(rows: InkRows, area: Rect): number {
 }
 
 /** Tells a second column from the right half of a table, or of choices that are set two to a line. */
-function hasRightColumn({ rows, runs, width, height }: PageContent, gutter: Gutter, isRuled: boolean): boolean {
+function hasRightColumn({ rows, runs, width, height }: PageContent, gutter: Gutter): boolean {
+  const { isRuled } = gutter;
   const area = getRightArea(gutter, width);
   if (isRuled && area.h >= CONCLUSIVE_RULE_HEIGHT * height) return true;
 
@@ -134,10 +127,11 @@ function hasRightColumn({ rows, runs, width, height }: PageContent, gutter: Gutt
 }
 
 /** Moves each end of `gutter` outwards past a line of text that it would otherwise cut in half. */
-function extendToBlankRows(rows: InkRows, { x, top, bottom }: Gutter): Gutter {
+function extendToBlankRows(rows: InkRows, gutter: Gutter): Gutter {
+  const { x } = gutter;
   const isColumnRow = (y: number): boolean =>
     Boolean(rows[y]?.length) && !rows[y]?.some((span) => span.start <= x && x < span.end);
-  const extended = { x, top, bottom };
+  const extended = { ...gutter };
   while (isColumnRow(extended.top - 1) && rows[extended.top]!.length > 1) extended.top--;
   while (isColumnRow(extended.bottom) && rows[extended.bottom - 1]!.length > 1) extended.bottom++;
   return extended;
@@ -150,21 +144,22 @@ function findGutter(page: PageContent): Gutter | null {
   };
   const rows = page.rows.map((spans) => spans.filter((span) => span.end > search.start && span.start < search.end));
   const ruledGutter = findRuledGutter(rows, search, page);
-  if (ruledGutter && hasRightColumn(page, ruledGutter, true)) return extendToBlankRows(page.rows, ruledGutter);
+  if (ruledGutter && hasRightColumn(page, ruledGutter)) return extendToBlankRows(page.rows, ruledGutter);
   const blankGutter = findBlankGutter(rows, search, page);
-  return hasRightColumn(page, blankGutter, false) ? blankGutter : null;
+  return hasRightColumn(page, blankGutter) ? blankGutter : null;
 }
 
 /** Returns the page as one area, or as two columns between two full-width areas, in reading order. */
 export function findColumnAreas(page: PageContent): ColumnArea[] {
   const { width, height } = page;
   const gutter = findGutter(page);
-  if (!gutter) return [{ x: 0, y: 0, w: width, h: height, isSpanning: false }];
+  if (!gutter) return [{ x: 0, y: 0, w: width, h: height, kind: 'plain' }];
   const { x, top, bottom } = gutter;
+  const kind = gutter.isRuled ? 'ruled' : 'plain';
   return [
-    { x: 0, y: 0, w: width, h: top, isSpanning: true },
-    { x: 0, y: top, w: x - GUTTER_HALF_WIDTH_PX, h: bottom - top, isSpanning: false },
-    { ...getRightArea(gutter, width), isSpanning: false },
-    { x: 0, y: bottom, w: width, h: height - bottom, isSpanning: true },
+    { x: 0, y: 0, w: width, h: top, kind: 'spanning' },
+    { x: 0, y: top, w: x - GUTTER_HALF_WIDTH_PX, h: bottom - top, kind },
+    { ...getRightArea(gutter, width), kind },
+    { x: 0, y: bottom, w: width, h: height - bottom, kind: 'spanning' },
   ];
 }

@@ -21,7 +21,18 @@ function isWithinMargin(block: Block, page: PageLayout, marginHeight: number): b
 
 function isQuestionContent(block: Block): boolean {
   const hasPunctuatedLabel = block.label !== null && block.label.style !== 'bare';
-  return hasPunctuatedLabel || block.lastChoice > 0 || parsePassageRange(block.text) !== null;
+  return hasPunctuatedLabel || (block.lastChoice > 0 && block.text !== '') || parsePassageRange(block.text) !== null;
+}
+
+/** Without text, the first lines of two pages look alike. They differ from a header in how and where they start. */
+function isScannedBodyLine(block: Block, { kind, blocks }: Column, em: number): boolean {
+  const isAtLeftEdge = blocks.every((other) => block.x - other.x < 3 * em);
+  return kind === 'ruled' || (kind === 'plain' && isAtLeftEdge && block.tokenShape !== 'other');
+}
+
+function isCenteredFooter(block: Block, { width, height, em }: PageLayout): boolean {
+  const isCentered = Math.abs(block.x + block.w / 2 - width / 2) < 2 * em && block.w < 0.65 * width;
+  return isCentered && block.y >= (1 - PAGE_NUMBER_MARGIN_HEIGHT) * height;
 }
 
 /** Drops the page number and the order of the words, which mirrored pages reverse. */
@@ -48,9 +59,10 @@ function countMarginBlocks(blocks: readonly Block[], em: number, isMarginBlock: 
   return count;
 }
 
-function isTitleOrFooterArea({ isSpanning, blocks }: Column, page: PageLayout): boolean {
+function isTitleOrFooterArea({ kind, blocks }: Column, page: PageLayout): boolean {
   return (
-    isSpanning && blocks.every((block) => isWithinMargin(block, page, TITLE_AREA_HEIGHT) && !isQuestionContent(block))
+    kind === 'spanning' &&
+    blocks.every((block) => isWithinMargin(block, page, TITLE_AREA_HEIGHT) && !isQuestionContent(block))
   );
 }
 
@@ -69,9 +81,10 @@ export function removeHeadersAndFooters(pages: readonly PageLayout[]): PageLayou
       );
     }
 
-    function isMarginBlock(block: Block): boolean {
+    function isMarginBlock(block: Block, column: Column): boolean {
       if (!isWithinMargin(block, page, MARGIN_HEIGHT) || isQuestionContent(block)) return false;
-      if (block.text === '' && block.tokenShape === 'numberWithPeriod') return false;
+      if (block.text === '' && isScannedBodyLine(block, column, page.em)) return false;
+      if (block.text === '' && isCenteredFooter(block, page)) return true;
       if (isPageNumber(block.text) && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT)) return true;
       return NEIGHBOUR_OFFSETS.some((offset) => isRepeatedAt(block, offset));
     }
@@ -79,8 +92,10 @@ export function removeHeadersAndFooters(pages: readonly PageLayout[]): PageLayou
     const columns = page.columns
       .filter((column) => !isTitleOrFooterArea(column, page))
       .map((column) => {
-        const headerCount = countMarginBlocks(column.blocks, page.em, isMarginBlock);
-        const footerCount = countMarginBlocks([...column.blocks].reverse(), page.em, isMarginBlock);
+        const headerCount = countMarginBlocks(column.blocks, page.em, (block) => isMarginBlock(block, column));
+        const footerCount = countMarginBlocks([...column.blocks].reverse(), page.em, (block) =>
+          isMarginBlock(block, column),
+        );
         return { ...column, blocks: column.blocks.slice(headerCount, column.blocks.length - footerCount) };
       });
     return { ...page, columns };

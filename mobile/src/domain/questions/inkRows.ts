@@ -74,3 +74,16 @@ export function findInkBands(rows: InkRows, area: Rect): Rect[] {
   }
   return bands;
 }
+
+/** Returns, for each x, the number of rows whose spans cover it. */
+export function countCoverage(rows: InkRows, width: number): Int32Array {
+  const counts = new Int32Array(width + 1);
+  for (const spans of rows) {
+    for (const span of spans) {
+      counts[span.start]!++;
+      counts[span.end]!--;
+    }
+  }
+  for (let x = 1; x <= width; x++) counts[x]! += counts[x - 1]!;
+  return counts;
+}

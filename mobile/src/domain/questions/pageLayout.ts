@@ -1,12 +1,16 @@
 import type { Rect, Size } from '../geometry';
 import type { GrayscaleRaster, PositionedText, TextRun } from '../pageText';
-import { findColumnAreas, selectRunsInArea } from './columns';
-import { findInkBands, findInkRows, getInkThreshold, type InkRows } from './inkRows';
+import { type ColumnKind, findColumnAreas, selectRunsInArea } from './columns';
+import { findCleanBands } from './inkNoise';
+import { findInkBands, type InkRows } from './inkRows';
 import { classifyLeadingToken, type TokenShape } from './leadingToken';
+import { extractPageInk, type PageInk } from './pageInk';
+import { skewPoint } from './skew';
 import { getCenterY, groupIntoLines, type TextLine } from './textLines';
 import { type NumberLabel, parseLastChoice, parseNumberLabel, parsePassageRange } from './textPatterns';
 
-const MAX_SPECK_SIZE_PX = 3;
+/** A circled digit that is not text cannot be read, so it counts as the last choice that a paper can have. */
+const UNREADABLE_CHOICE = 5;
 /** The heights of a line of body text, as shares of the page's longer side. */
 const MIN_LINE_HEIGHT = 0.006;
 const MAX_LINE_HEIGHT = 0.025;
@@ -36,8 +40,7 @@ export interface Block extends Rect {
 }
 
 export interface Column {
-  /** True for the full-width area above or below two columns. */
-  isSpanning: boolean;
+  kind: ColumnKind;
   area: Rect;
   blocks: Block[];
 }
@@ -46,18 +49,18 @@ export interface Column {
 export interface PageLayout extends Size {
   /** The size of the body text. */
   em: number;
+  /** The slope of a scan's lines. Columns and blocks are positioned as if it were 0. */
+  skew: number;
   columns: Column[];
 }
 
-function scaleRuns({ text, raster }: DetectionPage): TextRun[] {
+/** Converts the runs of `text` from points to the pixels of the levelled raster. */
+function convertRuns(text: PositionedText, { raster, skew }: PageInk): TextRun[] {
   const scale = raster.height / text.height;
-  return text.runs.map(({ text: runText, x, y, w, h }) => ({
-    text: runText,
-    x: x * scale,
-    y: y * scale,
-    w: w * scale,
-    h: h * scale,
-  }));
+  return text.runs.map((run) => {
+    const { x, y } = skewPoint({ x: run.x * scale, y: run.y * scale }, -skew, raster);
+    return { text: run.text, x, y, w: run.w * scale, h: run.h * scale };
+  });
 }
 
 /** Returns the height that covers the middle of the total width, so that labels and subscripts count for little. */
@@ -101,37 +104,38 @@ function findBlockLabel(band: Rect, lines: readonly TextLine[], em: number): Blo
 }
 
 /** Reduces a page to columns of blocks. This is the costly step of detection, and it needs no other page. */
-export function analyzePage(page: DetectionPage): PageLayout {
-  const { raster } = page;
+export function analyzePage({ text, raster }: DetectionPage): PageLayout {
   const { width, height } = raster;
-  const threshold = getInkThreshold(raster);
-  const rows = findInkRows(raster, threshold);
-  const runs = scaleRuns(page);
-  const areas = findColumnAreas({ width, height, rows, runs }).map(({ isSpanning, ...area }) => ({
-    isSpanning,
+  const ink = extractPageInk(raster);
+  const { rows, skew } = ink;
+  const runs = convertRuns(text, ink);
+  const areas = findColumnAreas({ width, height, rows, runs }).map(({ kind, ...area }) => ({
+    kind,
     area,
-    bands: findInkBands(rows, area).filter(({ w, h }) => Math.max(w, h) > MAX_SPECK_SIZE_PX),
+    bands: findCleanBands(rows, area),
   }));
   const pageBands = areas.flatMap(({ bands }) => bands);
   const em = estimateEm(runs, pageBands, raster);
 
   function createBlock(band: Rect, lines: TextLine[]): Block {
+    const tokenShape = classifyLeadingToken(ink, band, em);
+    const scannedChoice = tokenShape === 'circled' && lines.length === 0 ? UNREADABLE_CHOICE : 0;
     return {
       ...band,
       lines,
       text: lines.map((line) => line.text).join('\n'),
       label: findBlockLabel(band, lines, em),
-      lastChoice: lines.reduce((choice, line) => parseLastChoice(line.text) || choice, 0),
-      tokenShape: classifyLeadingToken(raster, threshold, band, em),
+      lastChoice: lines.reduce((choice, line) => parseLastChoice(line.text) || choice, scannedChoice),
+      tokenShape,
     };
   }
 
-  const columns = areas.map(({ isSpanning, area, bands }) => {
+  const columns = areas.map(({ kind, area, bands }) => {
     const lines = groupIntoLines(selectRunsInArea(runs, area));
     const blocks = bands
       .flatMap((band) => splitBand(rows, band, lines, em))
       .map((band) => createBlock(band, selectLinesInBand(lines, band)));
-    return { isSpanning, area, blocks };
+    return { kind, area, blocks };
   });
-  return { width, height, em, columns };
+  return { width, height, em, skew, columns };
 }

@@ -49,6 +49,14 @@ function endsAtPageFoot(block: FlowBlock): boolean {
   return block.y + block.h > PAGE_FOOT_START * block.column.page.height;
 }
 
+/** Returns whether `block` is a scanned choice with a broken circle, judging by its alignment with earlier choices. */
+function isUnreadChoice(block: FlowBlock, question: readonly FlowBlock[]): boolean {
+  const isAligned = question.some(
+    ({ lastChoice, indentEm }) => lastChoice > 0 && Math.abs(indentEm - block.indentEm) < 0.3,
+  );
+  return isAligned && block.text === '' && block.tokenShape !== 'other';
+}
+
 export interface ExtentContext {
   /** The number of choices that most questions of the paper have, or 0. */
   choiceCount: number;
@@ -70,7 +78,7 @@ function continuesQuestion(
   const pageDistance = first.column.pageIndex - previous.column.pageIndex;
   if (pageDistance > 1 || (pageDistance > 0 && endsSection && (isComplete || getLastChoice(columnRemainder) === 0)))
     return false;
-  if (getLastChoice(remainder) > 0) return true;
+  if (getLastChoice(remainder) > 0 || isUnreadChoice(first, question)) return true;
 
   if (first.column !== previous.column) {
     // Only the wrapped text of the last choice follows a complete question into another column.

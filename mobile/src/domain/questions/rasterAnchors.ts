@@ -1,42 +1,76 @@
+import { groupByKey } from '../collections';
 import { type FlowBlock, startsParagraph } from './readingFlow';
 
-const MAX_EDGE_INDENT_EM = 0.7;
+/** A boxed title may reach further left than the numbers under it. */
+const MAX_COLUMN_INDENT_EM = 1.5;
+const ALIGNMENT_TOLERANCE_EM = 0.7;
 const MIN_HANG_EM = 0.4;
-/** A question has at least this many blocks under its number, so a wrapped choice does not count as hanging. */
+/** Comparing with this many blocks keeps a choice whose text wraps from counting as hanging. */
 const HANG_BLOCK_COUNT = 3;
+const MAX_HEADING_HEIGHT_EM = 1.6;
+const MIN_PASSAGE_BOX_HEIGHT_EM = 4;
 
 export interface RasterAnchors {
   questionBlocks: FlowBlock[];
   passageBlocks: FlowBlock[];
 }
 
-/** Returns whether `block` starts to the left of the blocks that follow it in its column. */
+/** Returns whether `block` starts to the left of the `blockCount` blocks that follow it in its column. */
 function isHanging(flow: readonly FlowBlock[], block: FlowBlock, blockCount: number): boolean {
   const following = flow
     .slice(block.index + 1, block.index + 1 + blockCount)
     .filter(({ column }) => column === block.column);
-  return following.length > 0 && following.every(({ indentEm }) => indentEm - block.indentEm >= MIN_HANG_EM);
+  const end = following.findIndex(
+    (other, index) => index > 0 && other.gapAboveEm > 1.5 && other.tokenShape !== 'circled',
+  );
+  const body = end < 0 ? following : following.slice(0, end);
+  return body.length > 0 && body.every(({ indentEm }) => indentEm - block.indentEm >= MIN_HANG_EM);
 }
 
-/** Finds question numbers by their shape and position among `blocks`, the blocks of `flow` that have no text. */
+/** Returns the blocks whose first word is at the left edge of their column. */
+function selectEdgeBlocks(blocks: readonly FlowBlock[]): FlowBlock[] {
+  const tokenBlocks = blocks.filter((block) => block.tokenShape !== 'other' && block.indentEm <= MAX_COLUMN_INDENT_EM);
+  return [...groupByKey(tokenBlocks, (block) => block.column).values()].flatMap((columnBlocks) => {
+    const edgeEm = Math.min(...columnBlocks.map((block) => block.indentEm));
+    return columnBlocks.filter((block) => block.indentEm - edgeEm <= ALIGNMENT_TOLERANCE_EM);
+  });
+}
+
+function isPassageHeading(flow: readonly FlowBlock[], block: FlowBlock): boolean {
+  const next = flow[block.index + 1];
+  const precedesBox = next?.column === block.column && next.h > MIN_PASSAGE_BOX_HEIGHT_EM * block.em;
+  return (
+    block.tokenShape === 'other' &&
+    block.h < MAX_HEADING_HEIGHT_EM * block.em &&
+    (precedesBox || isHanging(flow, block, HANG_BLOCK_COUNT))
+  );
+}
+
+/** Finds question numbers by their shape and position among `blocks`, the blocks of `flow` without readable text. */
 export function findRasterAnchors(flow: readonly FlowBlock[], blocks: readonly FlowBlock[]): RasterAnchors {
-  const edgeBlocks = blocks.filter((block) => block.indentEm <= MAX_EDGE_INDENT_EM);
+  const edgeBlocks = selectEdgeBlocks(blocks);
   const numberedBlocks = edgeBlocks.filter(
     (block) => block.tokenShape === 'numberWithPeriod' && (startsParagraph(block) || isHanging(flow, block, 1)),
   );
   const hangingCount = numberedBlocks.filter((block) => isHanging(flow, block, HANG_BLOCK_COUNT)).length;
+  const numberedColumns = groupByKey(numberedBlocks, (block) => block.column);
+  const flushChoiceCount = edgeBlocks.filter(
+    (block) =>
+      block.tokenShape === 'circled' &&
+      numberedColumns.get(block.column)?.every(({ indentEm }) => block.indentEm - indentEm < MIN_HANG_EM),
+  ).length;
   // Where choices are flush with the numbers, only the period tells them apart.
-  if (hangingCount < numberedBlocks.length / 2) return { questionBlocks: numberedBlocks, passageBlocks: [] };
+  if (hangingCount < numberedBlocks.length / 2 || flushChoiceCount > numberedBlocks.length) {
+    return { questionBlocks: numberedBlocks, passageBlocks: [] };
+  }
 
   const hangingBlocks = edgeBlocks.filter(
-    (block) =>
-      block.tokenShape !== 'numberWithPeriod' &&
-      block.indentEm < MIN_HANG_EM &&
-      startsParagraph(block) &&
-      isHanging(flow, block, 1),
+    (block) => block.tokenShape === 'short' && startsParagraph(block) && isHanging(flow, block, HANG_BLOCK_COUNT),
   );
   return {
-    questionBlocks: [...numberedBlocks, ...hangingBlocks.filter((block) => block.tokenShape === 'short')],
-    passageBlocks: hangingBlocks.filter((block) => block.tokenShape === 'long' && block.h < 2 * block.em),
+    questionBlocks: [...numberedBlocks, ...hangingBlocks],
+    passageBlocks: blocks.filter(
+      (block) => block.indentEm < MIN_HANG_EM && startsParagraph(block) && isPassageHeading(flow, block),
+    ),
   };
 }

@@ -53,7 +53,7 @@ export function createPageLayoutCache(services: Pick<Services, 'pdfClient' | 're
     } catch (error) {
       if (!isPdfError(error, 'damaged') && !isPdfError(error, 'workerFailed')) throw error;
       services.reportError(error);
-      return { ...getDetectionRasterSize(page), em: 1, columns: [] };
+      return { ...getDetectionRasterSize(page), em: 1, skew: 0, columns: [] };
     }
   }
 
