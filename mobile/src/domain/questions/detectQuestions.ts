@@ -1,53 +1,49 @@
+import { getItemAt } from '../collections';
 import { findAnchors } from './anchors';
 import type { DetectedQuestion, QuestionRegion } from './detectedQuestion';
 import { removeHeadersAndFooters } from './headersAndFooters';
 import { analyzePage, type DetectionPage, type PageLayout } from './pageLayout';
-import { findPassageStart } from './passages';
-import { estimateChoiceCount, selectQuestionBlocks } from './questionExtent';
+import { findPassageStarts } from './passages';
+import { estimateChoiceCount, findFirstBlockIndex, selectQuestionBlocks } from './questionExtent';
 import { createReadingFlow } from './readingFlow';
 import { createRegions } from './regions';
 
 /** Returns the questions on consecutive pages that `analyzePage` has reduced, in reading order. */
 export function detectQuestionsInLayouts(layouts: readonly PageLayout[]): DetectedQuestion[] {
   const flow = createReadingFlow(removeHeadersAndFooters(layouts));
-  const { questionAnchors: anchors, scannedPassageHeadings } = findAnchors(flow);
-  const lastAnchor = anchors.at(-1);
-  if (!lastAnchor) return [];
-
-  // The passage before each question, and one more before the question that would follow the last page.
-  const passageStarts = [...anchors, undefined].map((anchor, index) =>
-    findPassageStart(
-      flow.slice((anchors[index - 1]?.block.index ?? -1) + 1, anchor?.block.index),
-      anchor?.questionNumber ?? lastAnchor.questionNumber + 1,
-      scannedPassageHeadings,
-    ),
-  );
-  const questionBlocks = anchors.map(({ block }, index) =>
-    flow.slice(block.index, (passageStarts[index + 1] ?? anchors[index + 1])?.block.index),
+  const anchors = findAnchors(flow);
+  const { questionAnchors } = anchors;
+  const passageStarts = findPassageStarts(flow, anchors);
+  const startIndexes = questionAnchors.map(({ block }) => findFirstBlockIndex(flow, block));
+  const questionBlocks = startIndexes.map((startIndex, index) =>
+    flow.slice(startIndex, passageStarts[index + 1]?.block.index ?? startIndexes[index + 1]),
   );
   const choiceCount = estimateChoiceCount(questionBlocks);
 
-  let sectionIndex = -1;
+  const questions: DetectedQuestion[] = [];
+  let sectionIndex = 0;
   let passage: { regions: QuestionRegion[]; lastQuestionNumber: number } | null = null;
-  return anchors.map(({ block, questionNumber, isInferred, startsSection }, index) => {
-    if (startsSection) {
-      sectionIndex++;
-      passage = null;
-    }
+  for (const [index, { questionNumber, isInferred }] of questionAnchors.entries()) {
     const passageStart = passageStarts[index];
     if (passageStart) {
-      const regions = createRegions(flow, flow.slice(passageStart.block.index, block.index));
+      const regions = createRegions(flow, flow.slice(passageStart.block.index, startIndexes[index]));
       passage = { regions, lastQuestionNumber: passageStart.lastQuestionNumber };
     }
-    const endsSection = anchors[index + 1]?.startsSection ?? true;
-    return {
+    const endsSection = (questionAnchors[index + 1]?.questionNumber ?? 0) <= questionNumber;
+    const blocks = selectQuestionBlocks(getItemAt(questionBlocks, index), { choiceCount, endsSection });
+    questions.push({
       questionNumber,
       isInferred,
       sectionIndex,
-      regions: createRegions(flow, selectQuestionBlocks(questionBlocks[index] ?? [], { choiceCount, endsSection })),
+      regions: createRegions(flow, blocks),
       passageRegions: passage && questionNumber <= passage.lastQuestionNumber ? passage.regions : [],
-    };
-  });
+    });
+    if (endsSection) {
+      sectionIndex++;
+      passage = null;
+    }
+  }
+  return questions;
 }
 
 /** Returns the questions on consecutive `pages`, in reading order. */

@@ -4,6 +4,7 @@ import { isPageNumber, parsePassageRange } from './textPatterns';
 /** Shares of the page height, measured from the nearer edge. */
 const MARGIN_HEIGHT = 0.15;
 const PAGE_NUMBER_MARGIN_HEIGHT = 0.1;
+const SCANNER_MARK_HEIGHT = 0.025;
 const TITLE_AREA_HEIGHT = 0.3;
 /** Odd and even pages often have different headers. */
 const NEIGHBOUR_OFFSETS = [-2, -1, 1, 2];
@@ -48,13 +49,20 @@ function isRepetition(block: Block, other: Block, em: number): boolean {
 }
 
 /** Returns how many of `blocks`, which are ordered from the edge of the page, are a header or a footer. */
-function countMarginBlocks(blocks: readonly Block[], em: number, isMarginBlock: (block: Block) => boolean): number {
+function countMarginBlocks(
+  blocks: readonly Block[],
+  page: PageLayout,
+  isMarginBlock: (block: Block) => boolean,
+): number {
+  const { em } = page;
   let count = 0;
   for (const [index, block] of blocks.entries()) {
     if (!isMarginBlock(block)) break;
     const next = blocks[index + 1];
     const gap = next ? Math.max(next.y - block.y - block.h, block.y - next.y - next.h) : Infinity;
-    if (gap >= MIN_BODY_GAP_EM * em || isHorizontalRule(block, em) || block.h > 1.6 * em) count = index + 1;
+    const isBoxed = block.h > 1.6 * em;
+    const isOuterText = block.text !== '' && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT);
+    if (gap >= MIN_BODY_GAP_EM * em || isHorizontalRule(block, em) || isBoxed || isOuterText) count = index + 1;
   }
   return count;
 }
@@ -83,6 +91,7 @@ export function removeHeadersAndFooters(pages: readonly PageLayout[]): PageLayou
 
     function isMarginBlock(block: Block, column: Column): boolean {
       if (!isWithinMargin(block, page, MARGIN_HEIGHT) || isQuestionContent(block)) return false;
+      if (block.text === '' && isWithinMargin(block, page, SCANNER_MARK_HEIGHT)) return true;
       if (block.text === '' && isScannedBodyLine(block, column, page.em)) return false;
       if (block.text === '' && isCenteredFooter(block, page)) return true;
       if (isPageNumber(block.text) && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT)) return true;
@@ -92,8 +101,8 @@ export function removeHeadersAndFooters(pages: readonly PageLayout[]): PageLayou
     const columns = page.columns
       .filter((column) => !isTitleOrFooterArea(column, page))
       .map((column) => {
-        const headerCount = countMarginBlocks(column.blocks, page.em, (block) => isMarginBlock(block, column));
-        const footerCount = countMarginBlocks([...column.blocks].reverse(), page.em, (block) =>
+        const headerCount = countMarginBlocks(column.blocks, page, (block) => isMarginBlock(block, column));
+        const footerCount = countMarginBlocks([...column.blocks].reverse(), page, (block) =>
           isMarginBlock(block, column),
         );
         return { ...column, blocks: column.blocks.slice(headerCount, column.blocks.length - footerCount) };

@@ -6,30 +6,48 @@ const SIDE_MARGIN_WIDTH = 0.09;
 const MIN_BORDER_HEIGHT = 0.8;
 const MIN_TAB_HEIGHT = 0.03;
 const MAX_BORDER_WIDTH_PX = 4;
+/** Levelling a scan moves its shadow this far from the edge. */
+const EDGE_TOLERANCE_PX = 8;
 const MAX_SPECK_SIZE_PX = 3;
 /** Punctuation is nearer than this to its word. */
 const SPECK_CLEARANCE_PX = 12;
 
+/** Returns, for each row, how far a tab or a shadow reaches in from one side. `outerSpans` are measured from it. */
+function measureTabWidths(outerSpans: readonly (InkSpan | undefined)[]): Uint16Array {
+  const tabWidths = new Uint16Array(outerSpans.length);
+  let top = 0;
+  let tabWidth = 0;
+  for (let y = 0; y <= outerSpans.length; y++) {
+    const span = outerSpans[y];
+    if (span && span.start <= EDGE_TOLERANCE_PX) {
+      tabWidth = Math.max(tabWidth, span.end);
+    } else {
+      if (y - top >= MIN_TAB_HEIGHT * outerSpans.length) tabWidths.fill(tabWidth, top, y);
+      top = y + 1;
+      tabWidth = 0;
+    }
+  }
+  return tabWidths;
+}
+
 /** Drops ink along the sides of the page, which would join all the lines beside it into one band. */
 export function removeSideInk(rows: InkRows, width: number): InkRows {
   const marginWidth = SIDE_MARGIN_WIDTH * width;
-  const isInMargin = (span: InkSpan): boolean => span.end <= marginWidth || span.start >= width - marginWidth;
-  const marginRows = rows.map((spans) => spans.filter(isInMargin));
+  const marginRows = rows.map((spans) =>
+    spans.filter(({ start, end }) => end <= marginWidth || start >= width - marginWidth),
+  );
   const coverage = countCoverage(marginRows, width);
-  const hasTab = Math.max(coverage[0]!, coverage[width - 1]!) >= MIN_TAB_HEIGHT * rows.length;
   const isBorder = ({ start, end }: InkSpan): boolean =>
-    end - start <= MAX_BORDER_WIDTH_PX && coverage[(start + end) >> 1]! >= MIN_BORDER_HEIGHT * rows.length;
+    end - start <= MAX_BORDER_WIDTH_PX && coverage[Math.floor((start + end) / 2)]! >= MIN_BORDER_HEIGHT * rows.length;
+  const mirrorSpan = (span?: InkSpan): InkSpan | undefined =>
+    span && { start: width - span.end, end: width - span.start };
+  const leftWidths = measureTabWidths(marginRows.map((spans) => spans[0]));
+  const rightWidths = measureTabWidths(marginRows.map((spans) => mirrorSpan(spans.at(-1))));
 
   return rows.map((spans, y) => {
-    if (marginRows[y]?.length === 0) return spans;
-    const left = hasTab && spans[0]?.start === 0 ? coverage.findIndex((count) => count < coverage[0]! / 2) : 0;
-    const right =
-      hasTab && spans.at(-1)?.end === width
-        ? coverage.subarray(0, width).findLastIndex((count) => count < coverage[width - 1]! / 2)
-        : width;
-    return spans.filter(
-      (span) => !isInMargin(span) || (span.start >= left && span.end <= right + 1 && !isBorder(span)),
-    );
+    const isSideInk = (span: InkSpan): boolean =>
+      span.end <= leftWidths[y]! || span.start >= width - rightWidths[y]! || isBorder(span);
+    return marginRows[y]?.some(isSideInk) ? spans.filter((span) => !isSideInk(span)) : spans;
   });
 }
 

@@ -43,6 +43,8 @@ export function findNumberCandidates(flow: readonly FlowBlock[]): NumberCandidat
     const followsChoices = flow
       .slice(Math.max(0, block.index - 2), block.index)
       .some(({ lastChoice }) => lastChoice >= 4);
+    const hasQuestionContent = body.some(({ text, lastChoice }) => lastChoice > 0 || containsPrompt(text));
+    const isChapterHeading = !hasQuestionContent && label.fontSize > 1.18 * block.em && !block.text.startsWith('0');
     const evidence: [isPresent: boolean, weight: number][] = [
       [block.indentEm <= ALIGNMENT_TOLERANCE_EM, 1],
       [startsParagraph(block), 1],
@@ -50,6 +52,7 @@ export function findNumberCandidates(flow: readonly FlowBlock[]): NumberCandidat
       [followsChoices, 1],
       [label.style === 'prefixed', 1],
       [label.style === 'bare' || label.style === 'parenthesis', -0.5],
+      [isChapterHeading, -2],
       [label.isEnclosed, -1.5],
       [label.fontSize < 0.85 * block.em, -2],
       [isNested(block, blocksByColumn.get(block.column) ?? []), -2],
@@ -57,7 +60,7 @@ export function findNumberCandidates(flow: readonly FlowBlock[]): NumberCandidat
     return {
       block,
       score: evidence.reduce((total, [isPresent, weight]) => total + (isPresent ? weight : 0), -2),
-      hasQuestionContent: body.some(({ text, lastChoice }) => lastChoice > 0 || containsPrompt(text)),
+      hasQuestionContent,
     };
   });
 }

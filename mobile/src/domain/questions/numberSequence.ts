@@ -75,12 +75,6 @@ export function chooseNumberSequence(candidates: readonly NumberCandidate[]): Qu
   if (!lastNode || lastNode.score < 0) return [];
   const sections = splitIntoSections(lastNode);
   const questionSections = sections.filter(isQuestionSection);
-  return (questionSections.length > 0 ? questionSections : sections).flatMap((section) =>
-    section.map(({ block }, index) => ({
-      block,
-      questionNumber: block.label.value,
-      isInferred: false,
-      startsSection: index === 0,
-    })),
-  );
+  const chosenCandidates = (questionSections.length > 0 ? questionSections : sections).flat();
+  return chosenCandidates.map(({ block }) => ({ block, questionNumber: block.label.value, isInferred: false }));
 }

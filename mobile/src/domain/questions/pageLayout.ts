@@ -73,11 +73,12 @@ function getWeightedMedianHeight(rects: readonly Rect[]): number | undefined {
   return undefined;
 }
 
-function estimateEm(runs: readonly TextRun[], bands: readonly Rect[], { width, height }: Size): number {
-  const longSide = Math.max(width, height);
-  const inkLines = bands.filter(({ h }) => h >= MIN_LINE_HEIGHT * longSide && h <= MAX_LINE_HEIGHT * longSide);
-  const hasBodyText = runs.length > inkLines.length / 2;
-  return getWeightedMedianHeight(hasBodyText ? runs : inkLines) ?? DEFAULT_LINE_HEIGHT * longSide;
+/** Returns the heights of the bands that may be single lines of text, in ascending order. */
+function listLineHeights(bands: readonly Rect[], longSide: number): number[] {
+  return bands
+    .map((band) => band.h)
+    .filter((height) => height >= MIN_LINE_HEIGHT * longSide && height <= MAX_LINE_HEIGHT * longSide)
+    .sort((first, second) => first - second);
 }
 
 function selectLinesInBand(lines: readonly TextLine[], band: Rect): TextLine[] {
@@ -114,12 +115,17 @@ export function analyzePage({ text, raster }: DetectionPage): PageLayout {
     area,
     bands: findCleanBands(rows, area),
   }));
+  const longSide = Math.max(width, height);
   const pageBands = areas.flatMap(({ bands }) => bands);
-  const em = estimateEm(runs, pageBands, raster);
+  const lineHeights = listLineHeights(pageBands, longSide);
+  const isScan = runs.length <= lineHeights.length / 2;
+  // Fractions and lines that touch make many bands taller than the text, and few are shorter.
+  const textSize = isScan ? lineHeights[Math.floor(lineHeights.length / 3)] : getWeightedMedianHeight(runs);
+  const em = textSize ?? DEFAULT_LINE_HEIGHT * longSide;
 
   function createBlock(band: Rect, lines: TextLine[]): Block {
     const tokenShape = classifyLeadingToken(ink, band, em);
-    const scannedChoice = tokenShape === 'circled' && lines.length === 0 ? UNREADABLE_CHOICE : 0;
+    const scannedChoice = isScan && tokenShape === 'circled' ? UNREADABLE_CHOICE : 0;
     return {
       ...band,
       lines,

@@ -1,11 +1,13 @@
 import { getItemAt, groupByKey } from '../collections';
 import { getUnionRect } from '../geometry';
 import type { FlowBlock } from './readingFlow';
+import { isPartTitle, parsePassageRange } from './textPatterns';
 
 /** A gap that separates two items, where smaller gaps separate the parts of one. */
 const ITEM_GAP_EM = 1.6;
 /** A gap that is working space or the unused end of a column. */
 const BLANK_SPACE_EM = 5;
+const MAX_ATTACHED_GAP_EM = 0.5;
 const MAX_HEADING_HEIGHT_EM = 4.5;
 /** Notices and footers end below this share of the page height. */
 const PAGE_FOOT_START = 0.85;
@@ -73,6 +75,7 @@ function continuesQuestion(
   const previous = getItemAt(question, question.length - 1);
   const first = getItemAt(group, 0);
   const last = getItemAt(group, group.length - 1);
+  if (isPartTitle(first.text)) return false;
   const isComplete = choiceCount > 0 && getLastChoice(question) >= choiceCount;
   const columnRemainder = remainder.filter(({ column }) => column === first.column);
   const pageDistance = first.column.pageIndex - previous.column.pageIndex;
@@ -106,6 +109,17 @@ export function selectQuestionBlocks(blocks: readonly FlowBlock[], context: Exte
     question.push(...group);
   }
   return question;
+}
+
+/** Returns where the question numbered in `anchor` starts: a numerator or a source tag may sit just above the number. */
+export function findFirstBlockIndex(flow: readonly FlowBlock[], anchor: FlowBlock): number {
+  const above = flow[anchor.index - 1];
+  if (!above || anchor.gapAboveEm > MAX_ATTACHED_GAP_EM || above.gapAboveEm <= ITEM_GAP_EM) return anchor.index;
+  const isSmallText = above.text !== '' && above.h < 0.95 * above.em && above.w < anchor.column.bounds.w / 2;
+  const mayEndPreviousQuestion = above.lastChoice > 0 || (above.gapAboveEm === Infinity && above.indentEm < 3);
+  return isSmallText && !mayEndPreviousQuestion && !above.label && !parsePassageRange(above.text)
+    ? above.index
+    : anchor.index;
 }
 
 /** Returns the most common last choice of `questions`, each given as its blocks, or 0 when none has choices. */

@@ -7,6 +7,8 @@ const ALIGNMENT_TOLERANCE_EM = 0.7;
 const MIN_HANG_EM = 0.4;
 /** Comparing with this many blocks keeps a choice whose text wraps from counting as hanging. */
 const HANG_BLOCK_COUNT = 3;
+/** Tightly set lines form one block. A taller block is a figure. */
+const MAX_STEM_HEIGHT_EM = 7;
 const MAX_HEADING_HEIGHT_EM = 1.6;
 const MIN_PASSAGE_BOX_HEIGHT_EM = 4;
 
@@ -46,12 +48,17 @@ function isPassageHeading(flow: readonly FlowBlock[], block: FlowBlock): boolean
   );
 }
 
+/** Returns those of `blocks`, a part of `flow`, that start a paragraph with the shape of a number and a period. */
+export function selectNumberedBlocks(flow: readonly FlowBlock[], blocks: readonly FlowBlock[]): FlowBlock[] {
+  return selectEdgeBlocks(blocks).filter(
+    (block) => block.tokenShape === 'numberWithPeriod' && (startsParagraph(block) || isHanging(flow, block, 1)),
+  );
+}
+
 /** Finds question numbers by their shape and position among `blocks`, the blocks of `flow` without readable text. */
 export function findRasterAnchors(flow: readonly FlowBlock[], blocks: readonly FlowBlock[]): RasterAnchors {
   const edgeBlocks = selectEdgeBlocks(blocks);
-  const numberedBlocks = edgeBlocks.filter(
-    (block) => block.tokenShape === 'numberWithPeriod' && (startsParagraph(block) || isHanging(flow, block, 1)),
-  );
+  const numberedBlocks = selectNumberedBlocks(flow, blocks);
   const hangingCount = numberedBlocks.filter((block) => isHanging(flow, block, HANG_BLOCK_COUNT)).length;
   const numberedColumns = groupByKey(numberedBlocks, (block) => block.column);
   const flushChoiceCount = edgeBlocks.filter(
@@ -65,7 +72,11 @@ export function findRasterAnchors(flow: readonly FlowBlock[], blocks: readonly F
   }
 
   const hangingBlocks = edgeBlocks.filter(
-    (block) => block.tokenShape === 'short' && startsParagraph(block) && isHanging(flow, block, HANG_BLOCK_COUNT),
+    (block) =>
+      block.tokenShape === 'short' &&
+      block.h <= MAX_STEM_HEIGHT_EM * block.em &&
+      startsParagraph(block) &&
+      isHanging(flow, block, HANG_BLOCK_COUNT),
   );
   return {
     questionBlocks: [...numberedBlocks, ...hangingBlocks],

@@ -28,10 +28,9 @@ export interface QuestionAnchor {
   block: FlowBlock;
   questionNumber: number;
   isInferred: boolean;
-  startsSection: boolean;
 }
 
-export function getMedian(values: readonly number[]): number {
+function getMedian(values: readonly number[]): number {
   return [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) / 2)] ?? 0;
 }
 

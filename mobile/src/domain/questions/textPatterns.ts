@@ -12,7 +12,7 @@ export interface NumberRange {
 }
 
 const LABEL_PATTERNS: readonly (readonly [LabelStyle, RegExp])[] = [
-  ['prefixed', /^[[【<]?\s*(?:문제?|예제|유제|Q|Question|Problem)\s*\.?\s*(\d{1,4})(?![\d가-힣]|\.?\s*[~∼～〜])/],
+  ['prefixed', /^[[【<]?\s*(?:문제?|예제|유제|Q|Question|Problem)\s*\.?\s*(\d{1,4})번?(?![\d가-힣]|\.?\s*[~∼～〜])/],
   // A stem may start with a year, as in "7.2020년", but "7.25" is a decimal.
   ['period', /^(\d{1,4})\s?[.．](?!\d{1,3}(?!\d))/],
   ['parenthesis', /^(\d{1,3})\s?\)/],
@@ -25,15 +25,26 @@ const PASSAGE_PATTERNS = [
   new RegExp(String.raw`^(?:※\s*)?[[［【(<]\s*${RANGE}\s*[\]］】)>]`),
   new RegExp(String.raw`(?:^※|물음|답하|시오).*[[［【(<]\s*${RANGE}\s*[\]］】)>]`),
   /\bquestions\s+(\d{1,4})\s*(?:through|and|to|[-–~])\s*(\d{1,4})\b/i,
+  /\banswers? to question\s+(\d{1,4})\s+on\b/i,
 ];
 
 const MAX_PASSAGE_QUESTION_COUNT = 20;
 
-const CIRCLED_DIGIT_SETS = ['①②③④⑤', '➀➁➂➃➄'];
+const CHOICE_ALPHABETS = ['①②③④⑤', '➀➁➂➃➄', '12345', 'ABCDE'];
+const CIRCLED_CHOICE = /[①-⑤➀-➄]/g;
+const PARENTHESIZED_CHOICE = /\(\s?[1-5A-E]\s?\)/g;
+
+const PROMPT_PATTERNS = [
+  /[?？]/,
+  /(?:고르|구하|답하|쓰|[서논]술하|설명하)시오|[하여]라\./,
+  /\[\s*\d(?:\.\d)?\s*점\s*\]/,
+  /\b(?:Calculate|Choose|Describe|Determine|Evaluate|Explain|Find|Identify|Prove|Select|Simplify|Solve|State)\s/,
+];
 
 export function parseNumberLabel(lineText: string): NumberLabel | null {
+  const text = lineText.replace(/[０-９]/g, (digit) => digit.normalize('NFKC'));
   for (const [style, pattern] of LABEL_PATTERNS) {
-    const value = Number(pattern.exec(lineText)?.[1]);
+    const value = Number(pattern.exec(text)?.[1]);
     if (value > 0) return { value, style };
   }
   return null;
@@ -44,26 +55,31 @@ export function parsePassageRange(headingText: string): NumberRange | null {
   for (const pattern of PASSAGE_PATTERNS) {
     const match = pattern.exec(headingText);
     const first = Number(match?.[1]);
-    const last = Number(match?.[2]);
-    if (first < last && last - first < MAX_PASSAGE_QUESTION_COUNT) return { first, last };
+    const last = Number(match?.[2] ?? first);
+    if (first <= last && last - first < MAX_PASSAGE_QUESTION_COUNT) return { first, last };
   }
   return null;
 }
 
-/** Returns the highest choice that `lineText` marks, as ④ or as (4), or 0 when it marks none. */
-export function parseLastChoice(lineText: string): number {
-  const markers = lineText.match(/^\(\s?[1-5]\s?\)/.test(lineText) ? /\(\s?[1-5]\s?\)/g : /[①-⑤➀-➄]/g) ?? [];
-  return Math.max(0, ...markers.map(getChoiceNumber));
+function getChoiceNumber(marker: string): number {
+  const symbol = marker.replace(/[()\s]/g, '');
+  return Math.max(...CHOICE_ALPHABETS.map((alphabet) => alphabet.indexOf(symbol))) + 1;
 }
 
-function getChoiceNumber(marker: string): number {
-  const digits = CIRCLED_DIGIT_SETS.find((set) => set.includes(marker));
-  return digits ? digits.indexOf(marker) + 1 : Number(marker.slice(1, -1));
+/** Returns the highest choice that `lineText` marks, as ④, (4) or (D), or 0 when it marks none. */
+export function parseLastChoice(lineText: string): number {
+  const pattern = lineText.search(PARENTHESIZED_CHOICE) === 0 ? PARENTHESIZED_CHOICE : CIRCLED_CHOICE;
+  return Math.max(0, ...(lineText.match(pattern) ?? []).map(getChoiceNumber));
 }
 
 /** Returns whether `text` asks or instructs, as the stem of a question does. */
 export function containsPrompt(text: string): boolean {
-  return /[?？]|(?:고르|구하|답하|쓰|[서논]술하|설명하)시오|[하여]라\.|\[\s*\d(?:\.\d)?\s*점?\s*\]/.test(text);
+  return PROMPT_PATTERNS.some((pattern) => pattern.test(text));
+}
+
+/** Matches "제2과목: 민법" and "Part B". */
+export function isPartTitle(text: string): boolean {
+  return /^(?:제\s*\d+\s*(?:과목|교시).*|(?:Part|Section|Chapter|Unit)\s+[\dA-Z–-]+)$/i.test(text);
 }
 
 /** Matches "7", "- 7 -", "[7]", "7 / 20", "7쪽" and "Page 7 of 20". */
