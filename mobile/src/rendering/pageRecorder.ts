@@ -101,7 +101,7 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
     const { page } = strokeDrawing;
     recentPictures.push(recordPagePicture(page, (canvas) => drawStroke(canvas, stroke, page)));
     publishRecent(page);
-    await waitUntilIdle();
+    if (recentPictures.length < MAX_RECENT_STROKE_COUNT) await waitUntilIdle();
     if (drawing === strokeDrawing) recordBase(strokeDrawing);
   }
 
@@ -109,11 +109,8 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
     setDrawing(nextDrawing) {
       const appendedStroke = drawing && findAppendedStroke(drawing, nextDrawing);
       drawing = nextDrawing;
-      if (appendedStroke && recentPictures.length < MAX_RECENT_STROKE_COUNT) {
-        void recordRecentStroke(appendedStroke, nextDrawing);
-      } else {
-        recordBase(nextDrawing);
-      }
+      if (appendedStroke) void recordRecentStroke(appendedStroke, nextDrawing);
+      else recordBase(nextDrawing);
     },
     dispose() {
       clearTimeout(sliceTimer);

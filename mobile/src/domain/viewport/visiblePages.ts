@@ -85,3 +85,26 @@ export function getAnchoredViewport(
   }
   return clampViewport({ x: (frame.x - margin) * zoom, y, zoom }, arrangement);
 }
+
+/** Returns the viewport that displays in a new `arrangement` what `previous` displayed. */
+export function transferViewport(
+  previous: { arrangement: PageArrangement; anchor: ScrollAnchor; viewport: Viewport },
+  arrangement: PageArrangement,
+  anchor: ScrollAnchor,
+): Viewport {
+  const { contentFrames, pagesPerSpread, paneSize } = previous.arrangement;
+  const previousFrame = contentFrames[previous.anchor.pageIndex];
+  if (!previousFrame || pagesPerSpread !== arrangement.pagesPerSpread)
+    return getAnchoredViewport(arrangement, anchor, 1);
+
+  const { x, y, zoom } = previous.viewport;
+  const frame = getItemAt(arrangement.contentFrames, anchor.pageIndex);
+  const anchoredViewport = getAnchoredViewport(arrangement, anchor, zoom);
+  // An anchor is approximate between pages, and a page that has not moved must stay exactly under the pen.
+  const isUnmoved =
+    frame.y === previousFrame.y && frame.h === previousFrame.h && anchor.offsetY === previous.anchor.offsetY;
+  const widthRatio = arrangement.paneSize.width / paneSize.width;
+  const viewport =
+    isUnmoved && anchoredViewport.zoom === zoom ? { x, y, zoom } : { ...anchoredViewport, x: x * widthRatio };
+  return clampViewport(viewport, arrangement);
+}

@@ -14,6 +14,7 @@ import {
   getVisibleRange,
   type IndexRange,
   type ScrollAnchor,
+  transferViewport,
 } from '../../../domain/viewport/visiblePages';
 import type { DocumentStore } from '../../../stores/documentStore';
 import type { PaneState } from './paneState';
@@ -123,8 +124,31 @@ export function createPaneScroller(
     return { pageIndex: Math.min(anchor.pageIndex, pages.length - 1), offsetY: 0 };
   }
 
+  function updateArrangement(paneSize: Size, layout: PageLayout, footerHeight: number): void {
+    const { document, pages: documentPages } = documentStore.getState();
+    if (documentPages.length === 0) return;
+    const [currentPage] = store.getState().currentPages;
+    if (layout !== arrangement.pagesPerSpread && currentPage && currentPage.index > anchor.pageIndex) {
+      anchor = { pageIndex: currentPage.index, offsetY: 0 };
+    }
+    const position = getReadingPosition() ?? requestedPosition ?? document?.readingPosition;
+    const previousView = { arrangement, anchor, viewport };
+
+    pages = documentPages;
+    arrangement = arrangePages(pages, paneSize, layout);
+    arrangement.contentHeight += footerHeight;
+    anchor = findAnchor(position);
+    const { contentHeight, minZoom, pagesPerSpread } = arrangement;
+    shared.bounds.set({ paneSize, contentHeight, minZoom, pagesPerSpread });
+    jumpToViewport(transferViewport(previousView, arrangement, anchor));
+    publishContentFrames();
+    // The first pages load at once, without waiting for the pane to settle.
+    if (!currentPage) settleView();
+  }
+
   return {
     getReadingPosition,
+    updateArrangement,
     scrollToPage(pageId, offsetY = 0) {
       requestedPosition = { pageId, offsetY };
       if (!pages.some((page) => page.id === pageId)) return;
@@ -137,29 +161,6 @@ export function createPaneScroller(
       const hasId = (page: Page): boolean => page.id === pageId;
       const page = store.getState().mountedPages.find(hasId) ?? pages.find(hasId);
       return page ? projectFrame(getItemAt(arrangement.contentFrames, page.index), viewport) : null;
-    },
-    updateArrangement(paneSize, layout, footerHeight) {
-      const { document, pages: documentPages } = documentStore.getState();
-      if (documentPages.length === 0) return;
-      const isFirstArrangement = pages.length === 0;
-      const isSameLayout = layout === arrangement.pagesPerSpread;
-      const [currentPage] = store.getState().currentPages;
-      if (!isSameLayout && currentPage && currentPage.index > anchor.pageIndex) {
-        anchor = { pageIndex: currentPage.index, offsetY: 0 };
-      }
-      const position = getReadingPosition() ?? requestedPosition ?? document?.readingPosition;
-      const zoom = isSameLayout ? viewport.zoom : 1;
-      const x = isFirstArrangement ? 0 : (viewport.x * paneSize.width) / arrangement.paneSize.width;
-
-      pages = documentPages;
-      arrangement = arrangePages(pages, paneSize, layout);
-      arrangement.contentHeight += footerHeight;
-      anchor = findAnchor(position);
-      const { contentHeight, minZoom, pagesPerSpread } = arrangement;
-      shared.bounds.set({ paneSize, contentHeight, minZoom, pagesPerSpread });
-      jumpToViewport(clampViewport({ ...getAnchoredViewport(arrangement, anchor, zoom), x }, arrangement));
-      publishContentFrames();
-      if (isFirstArrangement) settleView();
     },
     trackViewport(displayedViewport, displayedRevision) {
       if (pages.length === 0 || displayedRevision !== revision || shallow(displayedViewport, viewport)) return;

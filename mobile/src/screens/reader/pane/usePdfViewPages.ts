@@ -13,7 +13,7 @@ export const UNMOUNT_DELAY_MS = 3000;
  * Returns the pages that have a PDF view. A page gets one only when scrolling stops on or beside it, and keeps it for
  * `UNMOUNT_DELAY_MS` after it has left.
  */
-export function usePdfViewPages({ store }: PaneController): readonly Page[] {
+export function usePdfViewPages({ store }: Pick<PaneController, 'store'>): readonly Page[] {
   const [pdfViewPages, setPdfViewPages] = useState<readonly Page[]>([]);
 
   useEffect(() => {

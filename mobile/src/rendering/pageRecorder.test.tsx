@@ -1,0 +1,99 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+import { buildPage } from '../../test/fixtures';
+import { buildDrawing, renderPixels } from '../../test/skiaFixtures';
+import { buildLinePoints, buildStroke } from '../../test/strokeFixtures';
+import type { Stroke } from '../domain/entities/stroke';
+import * as strokeOutline from '../domain/ink/strokeOutline';
+import { drawPage } from './drawPage';
+import { createPageRecorder, MAX_RECENT_STROKE_COUNT, type PictureLayer } from './pageRecorder';
+import { STROKES_PER_BATCH } from './strokeBatches';
+
+const page = buildPage('document', 0);
+const INK_AREA = { x: 0, y: 0, w: 30, h: 420 };
+const strokes = Array.from({ length: 100 }, (_, index) =>
+  buildStroke(page.id, { points: buildLinePoints({ x: 5, y: 4 * index }, { x: 25, y: 4 * index }) }),
+);
+
+/** Each outline takes 1 ms on the fake clock. */
+const outlineSpy = jest.spyOn(strokeOutline, 'getStrokeOutline');
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  outlineSpy.mockClear();
+  jest.spyOn(performance, 'now').mockImplementation(() => outlineSpy.mock.calls.length);
+});
+afterEach(() => jest.useRealTimers());
+
+/** Returns a recorder that has finished recording `initialStrokes`. */
+function createRecorder(initialStrokes: Stroke[]) {
+  const pictures = new Map<PictureLayer, SkPicture>();
+  const recorder = createPageRecorder({
+    onPicture: (layer, picture) => pictures.set(layer, picture),
+    waitUntilIdle: () => new Promise((resolve) => setTimeout(resolve, 600)),
+  });
+  const setStrokes = (pageStrokes: Stroke[]) => recorder.setDrawing(buildDrawing(page, { strokes: pageStrokes }));
+  setStrokes(initialStrokes);
+  jest.runAllTimers();
+  outlineSpy.mockClear();
+  const renderLayers = () =>
+    renderPixels(INK_AREA, (canvas) => pictures.forEach((picture) => canvas.drawPicture(picture)));
+  return { recorder, pictures, setStrokes, renderLayers };
+}
+
+function renderDirectly(pageStrokes: Stroke[]) {
+  return renderPixels(INK_AREA, (canvas) => drawPage(canvas, buildDrawing(page, { strokes: pageStrokes })));
+}
+
+test('yields after one time slice while it records a full page', () => {
+  createRecorder([]).setStrokes(strokes);
+  expect(outlineSpy).toHaveBeenCalledTimes(STROKES_PER_BATCH);
+});
+
+test('displays a new pen stroke at once', () => {
+  const { setStrokes, renderLayers } = createRecorder(strokes.slice(0, -1));
+  setStrokes(strokes);
+  expect(renderLayers()).toEqual(renderDirectly(strokes));
+});
+
+test('keeps the base picture when a pen stroke is added', () => {
+  const { setStrokes, pictures } = createRecorder(strokes.slice(0, -1));
+  const basePicture = pictures.get('base');
+  setStrokes(strokes);
+  expect(pictures.get('base')).toBe(basePicture);
+});
+
+test('moves recent strokes into the base picture during a pause', async () => {
+  const { setStrokes, pictures } = createRecorder(strokes.slice(0, -1));
+  setStrokes(strokes);
+  await jest.runAllTimersAsync();
+  expect(renderPixels(INK_AREA, (canvas) => canvas.drawPicture(pictures.get('base')!))).toEqual(
+    renderDirectly(strokes),
+  );
+});
+
+test('displays every stroke exactly once while writing without a pause', () => {
+  const { setStrokes, renderLayers } = createRecorder([]);
+  const strokeCount = 2 * MAX_RECENT_STROKE_COUNT;
+  for (let count = 1; count <= strokeCount; count += 1) setStrokes(strokes.slice(0, count));
+  expect(renderLayers()).toEqual(renderDirectly(strokes.slice(0, strokeCount)));
+});
+
+test('removes a recent stroke that is undone', () => {
+  const { setStrokes, renderLayers } = createRecorder([]);
+  setStrokes(strokes.slice(5, 6));
+  setStrokes([]);
+  expect(renderLayers()).toEqual(renderDirectly([]));
+});
+
+test('records only one batch again when a stroke is erased', () => {
+  createRecorder(strokes).setStrokes(strokes.filter((_, index) => index !== 20));
+  jest.runAllTimers();
+  expect(outlineSpy).toHaveBeenCalledTimes(STROKES_PER_BATCH - 1);
+});
+
+test('stops recording when it is disposed of', () => {
+  const { recorder, setStrokes } = createRecorder([]);
+  setStrokes(strokes);
+  recorder.dispose();
+  expect(jest.getTimerCount()).toBe(0);
+});
