@@ -11,7 +11,7 @@ function dispatchTrackpadEvent({ target, clientX, clientY }: WheelEvent, deltaX:
  */
 export function translateWheelEvents(): void {
   function handleWheel(event: WheelEvent): void {
-    const isOverPane = event.target instanceof HTMLElement && event.target.matches('[role="region"] > *');
+    const isOverPane = event.target instanceof HTMLElement && event.target.matches('[role="region"] *');
     if (!event.isTrusted || !isOverPane || event.target.style.touchAction !== 'none') return;
     event.preventDefault();
     event.stopPropagation();
