@@ -1,13 +1,13 @@
 import { getDevelopmentCommands } from './backend/backendCommands';
 import { getApiUrl, getDevelopmentConfig } from './backend/backendConfig';
 import { ADMIN_LOGIN, prepareBackend } from './backend/prepareBackend';
-import { API_PORT, APP_PORT, EXPO_COMMAND } from './runner/expoCommand';
+import { APP_PORT, EXPO_COMMAND } from './runner/expoCommand';
 import { assertPortsAreFree, runScript } from './runner/prerequisites';
 import { startProcessGroup } from './runner/processGroup';
 
 runScript(async () => {
   await assertPortsAreFree([APP_PORT]);
-  const config = getDevelopmentConfig(API_PORT);
+  const config = getDevelopmentConfig();
   const env = await prepareBackend(config);
 
   console.log(`

@@ -1,4 +1,5 @@
 import { join, resolve } from 'node:path';
+import { DEVELOPMENT_API_PORT } from '../developmentApiUrl';
 
 const DATA_DIRECTORY = resolve(__dirname, '../.data');
 const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres:///galpi';
@@ -16,9 +17,9 @@ export interface BackendConfig {
   dataDirectory: string;
 }
 
-export function getDevelopmentConfig(apiPort: number): BackendConfig {
+export function getDevelopmentConfig(): BackendConfig {
   return {
-    apiPort,
+    apiPort: DEVELOPMENT_API_PORT,
     smtpPort: DEVELOPMENT_SMTP_PORT,
     databaseUrl: DATABASE_URL,
     redisKeyPrefix: 'galpi-development',

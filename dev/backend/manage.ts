@@ -1,11 +1,10 @@
 import { spawnSync } from 'node:child_process';
-import { API_PORT } from '../runner/expoCommand';
 import { runScript } from '../runner/prerequisites';
 import { getDevelopmentConfig } from './backendConfig';
 import { createServerEnvironment } from './serverEnvironment';
 
 // Runs a Django management command against the development data.
 runScript(async () => {
-  const env = createServerEnvironment(getDevelopmentConfig(API_PORT));
+  const env = createServerEnvironment(getDevelopmentConfig());
   process.exitCode = spawnSync('django-admin', process.argv.slice(2), { env, stdio: 'inherit' }).status ?? 1;
 });

@@ -3,7 +3,6 @@ import { resolve } from 'node:path';
 import appConfig from '@galpi/mobile/app.json';
 
 export const APP_PORT = 8081;
-export const API_PORT = 8000;
 
 /** Serves the browser preview and, over the LAN, a development build. */
 export const EXPO_COMMAND: ConcurrentlyCommandInput = {

@@ -1,7 +1,5 @@
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
-const KILL_TIMEOUT_MS = 10_000;
-
 export interface ProcessGroup {
   /** Resolves when every process has exited: to 0 if the first to exit succeeded or was interrupted, otherwise to 1. */
   exitCode: Promise<number>;
@@ -16,7 +14,6 @@ export function startProcessGroup(
 ): ProcessGroup {
   const group = concurrently(commands, {
     killOthersOn: ['success', 'failure'],
-    killTimeout: KILL_TIMEOUT_MS,
     successCondition: 'first',
     prefixColors: ['auto'],
     padPrefix: true,

@@ -46,8 +46,11 @@ def request_sign_in_code(*, email: str, language: str) -> None:
     sign_in_code.save()
 
     # The task reads no rows, so it is queued before the commit: a broker failure then leaves the limits unchanged.
-    # argsrepr keeps the code out of Celery's logs.
-    send_sign_in_code.s(email, code, language).set(expires=sign_in_code.expires_at, argsrepr="(redacted)").delay()
+    send_sign_in_code.apply_async(  # type: ignore[call-arg]  # The stubs lack argsrepr.
+        (email, code, language),
+        expires=sign_in_code.expires_at,
+        argsrepr="(redacted)",  # Keeps the code out of Celery's logs.
+    )
 
 
 def verify_sign_in_code(*, email: str, code: str) -> Session:

@@ -7,6 +7,7 @@ admin.site.site_header = "Galpi back office"
 admin.site.site_title = "Galpi"
 admin.site.index_title = "Catalogue and accounts"
 admin.site.site_url = None
+admin.site.enable_nav_sidebar = False
 
 urlpatterns = [
     path("health", HealthView.as_view()),

@@ -17,7 +17,7 @@ class PaperAdmin(admin.ModelAdmin[Paper]):
         ("Questions", {"fields": ("question_count", "choice_count", "duration_minutes", "numeric_question_numbers")}),
         ("Marking", {"fields": ("answer_key", "question_points")}),
     )
-    list_display = ("title", "id", "category", "year", "question_count", "has_answer_key", "format_size", "status")
+    list_display = ("title", "status", "category", "year", "id", "has_answer_key", "format_size")
     list_filter = ("status", "category", "year")
     search_fields = ("id", "title", "keywords")
     actions = ("publish_papers", "unpublish_papers")

@@ -26,12 +26,18 @@ class CatalogueRow:
     extra_values: list[str]
 
 
+@dataclass(frozen=True)
+class CatalogueTable:
+    rows: list[CatalogueRow]
+    ignored_columns: list[str]
+
+
 def normalize_name(name: str) -> str:
     """Makes "Answer key", "answerKey" and "answer_key" equal."""
     return re.sub(r"[\W_]", "", name).lower()
 
 
-def parse_catalogue_rows(text: str) -> list[CatalogueRow]:
+def parse_catalogue(text: str) -> CatalogueTable:
     """Returns the rows below the header. Title rows above it, empty rows and repeated headers are skipped."""
     records, header_index = _split_records(text)
     columns = _parse_header(records[header_index])
@@ -41,7 +47,7 @@ def parse_catalogue_rows(text: str) -> list[CatalogueRow]:
             pairs = list(zip_longest(columns, record, fillvalue=""))
             cells = {column: value for column, value in pairs if column in COLUMNS}
             rows.append(CatalogueRow(number, cells, [value for column, value in pairs if value and not column]))
-    return rows
+    return CatalogueTable(rows, [column for column in columns if column and column not in COLUMNS])
 
 
 def _split_records(text: str) -> tuple[list[list[str]], int]:
@@ -64,15 +70,9 @@ def _is_header(record: list[str]) -> bool:
 
 def _parse_header(record: list[str]) -> list[str]:
     columns_by_name: dict[str, str] = {normalize_name(column): column for column in COLUMNS}
-    # A header that starts with # marks a column of the editor's own notes.
-    columns = [name if name.startswith("#") else columns_by_name.get(normalize_name(name), name) for name in record]
+    columns = [columns_by_name.get(normalize_name(name), name) for name in record]
 
-    messages = [
-        f'Unknown column "{column}". Use one of {", ".join(COLUMNS)}, or start its name with # to ignore it.'
-        for column in columns
-        if column and column not in COLUMNS and not column.startswith("#")
-    ]
-    messages += [f'Column "{column}" is missing.' for column in REQUIRED_COLUMNS if column not in columns]
+    messages = [f'Column "{column}" is missing.' for column in REQUIRED_COLUMNS if column not in columns]
     messages += [f'Column "{column}" appears more than once.' for column in COLUMNS if columns.count(column) > 1]
     if messages:
         raise CatalogueError("\n".join(messages))

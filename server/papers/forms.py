@@ -18,6 +18,7 @@ class PaperForm(forms.ModelForm[Paper]):
     Fields are cleaned in the order of Meta.fields. A check is skipped when a field that it depends on is invalid.
     """
 
+    choice_count = forms.IntegerField(min_value=4, max_value=5, initial=5)
     numeric_question_numbers = _create_list_field("Questions answered with a number from 0 to 999: 16-22 29 30.")
     answer_key = _create_list_field(
         "①③②, 1,3,2 or 1 3 2. Write 2/4 when either is correct and * when every choice is. Optional.", row_count=3

@@ -31,9 +31,13 @@ class AccelRedirectMiddleware:
             if file_response is None:
                 await send(message)
 
+        async def send_file_message(message: Message) -> None:
+            # Starlette answers a malformed byte range with 400, and nginx with 416.
+            await send({**message, "status": 416} if message.get("status") == 400 else message)
+
         await self.app(scope, receive, intercept_message)
         if file_response is not None:
-            await file_response(scope, receive, send)
+            await file_response(scope, receive, send_file_message)
 
 
 def _create_file_response(headers: MutableHeaders) -> FileResponse | None:

@@ -49,7 +49,7 @@ def test_decomposed_title_is_composed() -> None:
     [
         ("id", "CSAT 2023", "lowercase"),
         ("question_count", 201, "200"),
-        ("choice_count", 3, "valid choice"),
+        ("choice_count", 3, "greater than or equal to 4"),
         ("answer_key", "1 2", "Expected 3 values"),
         ("answer_key", "1 6 2", "question 2 is 6"),
         ("answer_key", "1 0 2", "question 2 is 0"),

@@ -4,7 +4,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
-from papers.catalogue_csv import CatalogueError, parse_catalogue_rows
+from papers.catalogue_csv import CatalogueError, parse_catalogue
 from papers.importing import Outcome, apply_import, plan_import
 
 
@@ -18,8 +18,10 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, csv_path: Path, encoding: str, dry_run: bool, **options: Any) -> None:
         try:
-            rows = parse_catalogue_rows(_read_text(csv_path, encoding))
-            planned_papers = plan_import(rows, csv_path.absolute().parent)
+            table = parse_catalogue(_read_text(csv_path, encoding))
+            for column in table.ignored_columns:
+                self.stderr.write(f'Ignoring the unknown column "{column}".', self.style.WARNING)
+            planned_papers = plan_import(table.rows, csv_path.absolute().parent)
         except (CatalogueError, OSError) as error:
             raise CommandError(f"Nothing was imported.\n{error}") from error
 
