@@ -1,4 +1,4 @@
-import { ParseSpeeds, PDFDocument } from 'pdf-lib';
+import { ParseSpeeds, PDFArray, PDFDocument, PDFName } from 'pdf-lib';
 import { groupByKey } from '../../src/domain/collections';
 import type { Size } from '../../src/domain/geometry';
 import { isCopiedPage, type OutputPage } from '../../src/domain/pdfFile';
@@ -46,6 +46,14 @@ async function createBlankPdf(sizes: readonly Size[]): Promise<Uint8Array> {
   return pdf.save(SAVE_OPTIONS);
 }
 
+/** Copies of one page can share their list of content streams, and would then share what is drawn on each. */
+function separateContentLists(pdf: PDFDocument): void {
+  for (const { node } of pdf.getPages()) {
+    const contents = node.Contents();
+    if (contents instanceof PDFArray) node.set(PDFName.Contents, contents.clone());
+  }
+}
+
 /** Builds a document of `pages`. pdf.js merges the sources, which keeps their links, outlines and form fields. */
 export async function assemblePages(
   environment: DocumentEnvironment,
@@ -89,6 +97,7 @@ export async function assemblePages(
 
   assertWithinOutputLimit(bytes.length);
   const pdf = await PDFDocument.load(bytes, LOAD_OPTIONS);
+  separateContentLists(pdf);
   pdf.removePage(requestedPages.length);
   return { pdf, byteCount: bytes.length, pageMatrices };
 }

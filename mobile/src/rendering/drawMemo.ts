@@ -10,7 +10,8 @@ export const MEMO_LINE_HEIGHT = 1.4;
 
 type MemoText = Pick<Memo, 'text' | 'color' | 'fontSize'>;
 
-function layOutMemo({ text, color, fontSize }: MemoText, width: number, fonts: PageFonts): SkParagraph {
+/** The caller disposes of the paragraph. */
+export function layOutMemo({ text, color, fontSize }: MemoText, width: number, fonts: PageFonts): SkParagraph {
   const textStyle = {
     color: Skia.Color(color),
     fontFamilies: [fontFamilies.regular],

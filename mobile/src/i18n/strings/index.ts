@@ -3,6 +3,7 @@ export { common } from './common';
 export { library } from './library';
 export { pane } from './pane';
 export { papers } from './papers';
+export { pdfExport } from './pdfExport';
 export { pdfImport } from './pdfImport';
 export { reader } from './reader';
 export { search } from './search';

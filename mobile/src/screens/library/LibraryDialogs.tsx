@@ -11,6 +11,7 @@ import { MAX_TITLE_LENGTH } from '../../domain/library/itemNames';
 import { TRASH_RETENTION_DAYS } from '../../domain/library/trashEntries';
 import { createFolder } from '../../services/library/createFolder';
 import { renameDocument, renameFolder } from '../../services/library/renameItems';
+import { ExportSheet } from '../export/ExportSheet';
 import { MoveSheet } from './MoveSheet';
 import { NewNoteSheet } from './NewNoteSheet';
 import { useItemActions } from './useItemActions';
@@ -37,6 +38,7 @@ export function LibraryDialogs({ state, folderTree }: LibraryDialogsProps): Reac
     return [
       { ...renameItem, onPress: () => setDialog({ kind: 'renameDocument', document }) },
       { ...moveItem, onPress: () => setDialog({ kind: 'move', items, originId: document.folderId }) },
+      { label: t('pdfExport.action'), icon: 'export-variant', onPress: () => setDialog({ kind: 'export', document }) },
       {
         label: t('library.selection.start'),
         icon: 'check-circle-outline',
@@ -83,6 +85,8 @@ export function LibraryDialogs({ state, folderTree }: LibraryDialogsProps): Reac
           onClose={closeDialog}
         />
       );
+    case 'export':
+      return <ExportSheet documentId={dialog.document.id} onClose={closeDialog} />;
     case 'newNote':
       return <NewNoteSheet folderId={dialog.folderId} onClose={closeDialog} />;
     case 'newFolder':
