@@ -6,8 +6,11 @@ const RASTER_PIXEL_COUNT = 800_000;
 /** Neighbouring pixels that differ by this much are on the edge of a glyph. */
 const MIN_EDGE_CONTRAST = 36;
 const MIN_ROW_EDGE_COUNT = 2;
-/** A row is text when its edge count is this far from the region's lowest count towards its highest. */
+/** A row is text when its edge count is this far from that of a blank row towards the region's highest. */
 const TEXT_ROW_THRESHOLD_RATIO = 0.15;
+const BLANK_ROW_QUANTILE = 0.12;
+const MAX_ASCENT_RATIO = 0.45;
+const MAX_DESCENT_RATIO = 0.35;
 const MIN_LINE_HEIGHT_PX = 5;
 /** A taller band is a figure. */
 const MAX_LINE_HEIGHT_PX = 36;
@@ -35,10 +38,19 @@ function profileRow({ pixels, width }: GrayscaleRaster, y: number, left: number,
   return row;
 }
 
+/** Adds the sparse rows of Latin ascenders and descenders to `band`. */
+function extendBand(band: Rect, inkedRowYs: ReadonlySet<number>): Rect {
+  let ascent = 0;
+  let descent = 0;
+  while (ascent + 1 <= band.h * MAX_ASCENT_RATIO && inkedRowYs.has(band.y - ascent - 1)) ascent += 1;
+  while (descent + 1 <= band.h * MAX_DESCENT_RATIO && inkedRowYs.has(band.y + band.h + descent)) descent += 1;
+  return { ...band, y: band.y - ascent, h: ascent + band.h + descent };
+}
+
 function findTextBands(rows: readonly RowProfile[]): Rect[] {
-  const edgeCounts = rows.map((row) => row.edgeCount);
-  // Vertical rules add the same count to every row.
-  const baseCount = Math.min(...edgeCounts);
+  const edgeCounts = rows.map((row) => row.edgeCount).sort((first, second) => first - second);
+  // Vertical rules add the same count to every row, apart from the few where a horizontal rule crosses them.
+  const baseCount = edgeCounts[Math.floor(rows.length * BLANK_ROW_QUANTILE)] ?? 0;
   const countRange = Math.max(...edgeCounts) - baseCount;
   const threshold = baseCount + Math.max(MIN_ROW_EDGE_COUNT, countRange * TEXT_ROW_THRESHOLD_RATIO);
   const bands: RowProfile[][] = [];
@@ -47,7 +59,8 @@ function findTextBands(rows: readonly RowProfile[]): Rect[] {
     if (band?.at(-1)?.y === row.y - 1) band.push(row);
     else bands.push([row]);
   }
-  return bands.map(getUnionRect);
+  const inkedRows = rows.filter(({ edgeCount }) => edgeCount >= baseCount + MIN_ROW_EDGE_COUNT);
+  return bands.map((band) => extendBand(getUnionRect(band), new Set(inkedRows.map((row) => row.y))));
 }
 
 /**

@@ -36,7 +36,7 @@ const MIN_HIGHLIGHT_LENGTH_RATIO = 0.8;
 const MIN_FREE_HIGHLIGHT_LENGTH_PT = 14;
 
 const UNDER_LINE: LineOffsetRange = { minimum: 0.65, ideal: 1.1, maximum: 1.9 };
-const THROUGH_LINE: LineOffsetRange = { minimum: 0.3, ideal: 0.5, maximum: UNDER_LINE.minimum };
+const THROUGH_LINE: LineOffsetRange = { minimum: 0.38, ideal: 0.5, maximum: UNDER_LINE.minimum };
 export const ON_OR_UNDER_LINE: LineOffsetRange = { minimum: -0.1, ideal: 0.8, maximum: UNDER_LINE.maximum };
 
 /** In line heights. */
