@@ -2,7 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { createDatabase, type Database, type SqlValue } from './database';
 import { migrateDatabase } from './migrateDatabase';
 
-const DATABASE_NAME = 'galpi.db';
+export const DATABASE_NAME = 'galpi.db';
 
 async function executeStatement(
   connection: SQLiteDatabase,
