@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
 import { PAPER_DIMENSIONS, type TemplateOptions } from '../domain/entities/page';
 import { describeTemplate } from '../domain/templates/describeTemplate';
+import { thickenLines } from '../domain/templates/thickenLines';
 import { createThemedStyles } from '../theme/appTheme';
 import { radius } from '../theme/tokens';
 import { fontFamilies } from '../theme/typography';
 
-/** Keeps hairline rules visible at a fraction of the page's size. */
-const STROKE_WIDTH_FACTOR = 3.5;
 /** The distance from the middle of a line of text to its baseline, in font sizes. */
 const BASELINE_OFFSET = 0.35;
 
@@ -23,7 +22,7 @@ export const TemplatePreview = memo(function TemplatePreview({
   const { t } = useTranslation();
   const { width, height } = PAPER_DIMENSIONS[size];
   const labels = t('templateLabels', { returnObjects: true });
-  const { boxes, lines, texts } = describeTemplate({ templateId, width, height }, { labels });
+  const { boxes, lines, texts } = thickenLines(describeTemplate({ templateId, width, height }, { labels }));
   return (
     <View aria-hidden style={[styles.page, { aspectRatio: width / height, backgroundColor }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
@@ -37,19 +36,11 @@ export const TemplatePreview = memo(function TemplatePreview({
             rx={box.cornerRadius}
             fill={box.fillColor ?? 'none'}
             stroke={box.strokeColor ?? 'none'}
-            strokeWidth={box.strokeWidth * STROKE_WIDTH_FACTOR}
+            strokeWidth={box.strokeWidth}
           />
         ))}
         {lines.map(({ start, end, color, width: lineWidth }, index) => (
-          <Line
-            key={index}
-            x1={start.x}
-            y1={start.y}
-            x2={end.x}
-            y2={end.y}
-            stroke={color}
-            strokeWidth={lineWidth * STROKE_WIDTH_FACTOR}
-          />
+          <Line key={index} x1={start.x} y1={start.y} x2={end.x} y2={end.y} stroke={color} strokeWidth={lineWidth} />
         ))}
         {texts.map(({ text, x, y, w, h, fontSize, color, align }, index) => (
           <Text

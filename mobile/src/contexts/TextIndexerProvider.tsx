@@ -11,7 +11,7 @@ const [TextIndexerContext, useTextIndexer] = createRequiredContext<TextIndexer>(
 
 export { useTextIndexer };
 
-/** Keeps the search index current: after launch, when pages are added, and when they move to another file. */
+/** Keeps the search index current: after launch, and when pages are added, unlocked or moved to another file. */
 export function TextIndexerProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [indexer] = useState(() => createTextIndexer(services));
@@ -28,10 +28,12 @@ export function TextIndexerProvider({ children }: { children: ReactNode }): Reac
 
     services.events.on('recordsChanged', scheduleIndexing);
     services.events.on('documentReplaced', indexAllPages);
+    services.events.on('fileUnlocked', indexAllPages);
     return () => {
       clearTimeout(timer);
       services.events.off('recordsChanged', scheduleIndexing);
       services.events.off('documentReplaced', indexAllPages);
+      services.events.off('fileUnlocked', indexAllPages);
     };
   }, [indexer, services]);
 

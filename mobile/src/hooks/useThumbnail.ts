@@ -31,6 +31,5 @@ export function useThumbnail(page: Page): UseQueryResult<string | null> {
       }
     },
     dependsOn: ['page', 'thumbnail'],
-    staleTime: (query) => (query.state.data === null ? 0 : Infinity),
   });
 }

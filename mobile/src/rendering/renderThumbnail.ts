@@ -5,12 +5,14 @@ import { flattenAnnotations } from '../domain/documentContent';
 import { isPdfPage, type Page } from '../domain/entities/page';
 import type { Size } from '../domain/geometry';
 import { filterByOmrSession } from '../domain/pageAnnotations';
-import { getSlotFrames } from '../domain/templates/errorNoteLayout';
+import { describeTemplate } from '../domain/templates/describeTemplate';
 import type { TemplateLabels } from '../domain/templates/templateShapes';
+import { thickenLines } from '../domain/templates/thickenLines';
 import type { Services } from '../services/services';
 import { decodeImage, loadClipImages } from './clipImages';
 import { drawAboveInk, drawBelowInk, drawImage, type PageDrawing } from './drawPage';
 import { drawStroke, orderStrokes } from './drawStroke';
+import { drawTemplate } from './drawTemplate';
 import type { PageFonts } from './pageFonts';
 
 const LONG_SIDE_PX = 560;
@@ -60,7 +62,8 @@ export async function renderThumbnail(
   const annotations = filterByOmrSession(await listAnnotations(services.database, [page.id]), null);
   if (pdfImageBytes && flattenAnnotations(annotations).length === 0) return pdfImageBytes;
 
-  const hasText = annotations.memos.length > 0 || getSlotFrames(page).length > 0;
+  const template = describeTemplate(page, { labels, clips: annotations.clips });
+  const hasText = annotations.memos.length > 0 || template.texts.length > 0;
   const fonts = hasText ? await loadFonts() : null;
   const clipImages = await loadClipImages(
     services.fileStorage,
@@ -75,6 +78,7 @@ export async function renderThumbnail(
     canvas.scale(size.width / page.width, size.height / page.height);
     await yieldToInput(services, signal);
     drawBackground(canvas, page, pdfImageBytes);
+    drawTemplate(canvas, thickenLines(template), null);
     drawBelowInk(canvas, drawing);
     for (const strokes of splitIntoBatches(orderStrokes(annotations.strokes), STROKES_PER_TASK)) {
       for (const stroke of strokes) drawStroke(canvas, stroke, page);

@@ -41,5 +41,6 @@ export async function unlockPdf(
   if (password === null) return false;
   await savePassword(services.secureStorage, filePath, password);
   services.events.emit('fileUnlocked', { filePath });
+  services.events.emit('recordsChanged', ['thumbnail']);
   return true;
 }
