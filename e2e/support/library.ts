@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { type InputFile, pickFiles } from './pdfFiles';
+import { getPane } from './pen';
 
 interface NoteOptions {
   title?: string;
@@ -26,7 +27,7 @@ export async function createNote(page: Page, { title = 'Notes', template = 'Blan
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
   await page.getByRole('radio', { name: template }).click();
   await page.getByRole('button', { name: 'Create note' }).click();
-  await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeVisible();
+  await expect(getPane(page)).toBeVisible();
 }
 
 /** Imports a PDF from the Library, waits until it is listed there, and returns its title. */
@@ -40,7 +41,7 @@ export async function importPdf(page: Page, file: InputFile) {
 
 export async function openDocument(page: Page, title: string) {
   await getDocumentTile(page, title).click();
-  await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeVisible();
+  await expect(getPane(page)).toBeVisible();
 }
 
 export async function returnToLibrary(page: Page) {

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import type { FolderNode } from '../../domain/library/folderTree';
 import type { LibraryScope } from '../../domain/library/libraryItems';
 import type { LibraryDialog } from './libraryDialog';
@@ -49,7 +49,8 @@ export function useLibraryState(folderTree: readonly FolderNode[]): LibraryState
 
   useFocusEffect(
     useCallback(() => {
-      if (!selectedIds && searchText === '' && scope.kind === 'all') return undefined;
+      const isAtRoot = !selectedIds && searchText === '' && scope.kind === 'all';
+      if (Platform.OS !== 'android' || isAtRoot) return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         if (selectedIds) setSelectedIds(null);
         else if (searchText !== '') setSearchText('');
