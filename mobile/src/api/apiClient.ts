@@ -33,7 +33,7 @@ export interface ApiClient {
 export interface ApiClientDependencies {
   /** Null in a build without a server, where every request fails as unreachable. */
   apiUrl: string | null;
-  fetch(request: Request): Promise<Response>;
+  fetch(request: Request, init: RequestInit): Promise<Response>;
   fileTransfer: FileTransfer;
   sessionStore: SessionStore;
   onSessionExpired(): void;
@@ -52,6 +52,11 @@ export function createApiClient({
 }: ApiClientDependencies): ApiClient {
   const enqueueTransfer = pLimit(MAX_CONCURRENT_TRANSFERS);
   const getToken = (): string | undefined => sessionStore.getState().session?.token;
+
+  // React Native's Request drops the `redirect` option, so it has to be passed to `fetch` itself.
+  function fetchWithoutRedirects(request: Request): Promise<Response> {
+    return fetch(request, { redirect: 'error' });
+  }
 
   function getBaseUrl(): string {
     if (!apiUrl) throw new ApiError('unreachable', 'EXPO_PUBLIC_API_URL was not set when the app was built');
@@ -109,7 +114,7 @@ export function createApiClient({
       const token = getToken();
       const headers = createAuthorizationHeader(token);
       const { data, error, response } = await runWithTimeout(
-        ({ signal }) => callRoute(createClient<paths>({ baseUrl, fetch, headers, signal, redirect: 'error' })),
+        ({ signal }) => callRoute(createClient<paths>({ baseUrl, headers, signal, fetch: fetchWithoutRedirects })),
         options.timeoutMs ?? REQUEST_TIMEOUT_MS,
         options.signal,
       );
