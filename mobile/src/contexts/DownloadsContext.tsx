@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { createRevalidationQuery } from '../stores/catalogueRevalidation';
 import { createDownloadStore, type DownloadProgress, type DownloadStore } from '../stores/downloadStore';
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';
@@ -17,6 +19,7 @@ export function useDownloadProgress(fileId: string): DownloadProgress | undefine
 /** Resumes interrupted downloads at launch, on sign-in, in the foreground and when the network returns. */
 export function DownloadsProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
+  const queryClient = useQueryClient();
   const [store] = useState(() => createDownloadStore(services));
 
   useEffect(() => {
@@ -33,6 +36,13 @@ export function DownloadsProvider({ children }: { children: ReactNode }): ReactN
       appStateSubscription.remove();
     };
   }, [services, store]);
+
+  useEffect(() => {
+    // Papers that backup restores need their answer keys before the Past papers screen is first opened.
+    return services.sessionStore.subscribe(({ session }) => {
+      if (session) void queryClient.prefetchQuery(createRevalidationQuery(services));
+    });
+  }, [queryClient, services]);
 
   return <DownloadsContext value={store}>{children}</DownloadsContext>;
 }

@@ -1,19 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { ApiError, isApiError } from '../../api/apiError';
 import { useServices } from '../../contexts/ServicesContext';
 import { listPaperCopies, type PaperCopy } from '../../db/repositories/paperCopyRepository';
 import type { PastPaper } from '../../domain/entities/pastPaper';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { loadCatalogue, refreshCatalogue } from '../../services/papers/catalogue';
-import type { Services } from '../../services/services';
+import { loadCatalogue } from '../../services/papers/catalogue';
+import { createRevalidationQuery, type RevalidationOutcome } from '../../stores/catalogueRevalidation';
 
-type RefreshOutcome = 'current' | 'unreachable' | 'failed';
-
-export type CatalogueStatus = RefreshOutcome | 'refreshing' | 'signedOut' | 'offline';
+export type CatalogueStatus = RevalidationOutcome | 'refreshing' | 'signedOut' | 'offline';
 
 export interface Catalogue {
   status: CatalogueStatus;
@@ -23,16 +20,6 @@ export interface Catalogue {
   isReading: boolean;
   hasReadError: boolean;
   refresh(): Promise<unknown>;
-}
-
-async function attemptRefresh(services: Services): Promise<RefreshOutcome> {
-  try {
-    await refreshCatalogue(services);
-    return 'current';
-  } catch (error) {
-    if (!(error instanceof ApiError)) services.reportError(error);
-    return isApiError(error, 'timeout', 'unreachable') ? 'unreachable' : 'failed';
-  }
 }
 
 /** Reads the cached catalogue, and revalidates it whenever the screen gains focus or the network returns. */
@@ -52,10 +39,8 @@ export function useCatalogue(): Catalogue {
     dependsOn: ['document'],
   });
   const revalidation = useQuery({
-    queryKey: ['catalogueRevalidation'],
-    queryFn: () => attemptRefresh(services),
+    ...createRevalidationQuery(services),
     enabled: isFocused && isOnline && account !== null,
-    staleTime: 0,
   });
 
   function getStatus(): CatalogueStatus {
