@@ -79,6 +79,7 @@ export function createAccountRoutes(state: BackendState): Hono {
   routes.delete('/account', (context) => {
     const { account } = requireSession(state, context);
     state.accountsByEmail.delete(account.email);
+    state.backupsByAccountId.delete(account.id);
     for (const [token, { id }] of state.accountsByToken) {
       if (id === account.id) state.accountsByToken.delete(token);
     }

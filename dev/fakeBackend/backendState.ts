@@ -1,4 +1,6 @@
+import { EventEmitter } from 'node:events';
 import type { Clock } from '@galpi/mobile/src/services/services';
+import type { AccountBackup } from './backupRecords';
 import type { Schemas } from './responses';
 
 export interface SignInMail {
@@ -33,6 +35,10 @@ export interface BackendState extends BackendOptions {
   codesByEmail: Map<string, SignInCode>;
   papersById: Map<string, Schemas['Paper']>;
   filesByUrl: Map<string, ServedFile>;
+  backupsByAccountId: Map<string, AccountBackup>;
+  backupQuotaBytes: number;
+  /** Emits each new backup revision, with the account id as the event name. */
+  revisionEvents: EventEmitter;
 }
 
 export function createBackendState(options: BackendOptions): BackendState {
@@ -43,5 +49,8 @@ export function createBackendState(options: BackendOptions): BackendState {
     codesByEmail: new Map(),
     papersById: new Map(),
     filesByUrl: new Map(),
+    backupsByAccountId: new Map(),
+    backupQuotaBytes: 5 * 1024 ** 3,
+    revisionEvents: new EventEmitter(),
   };
 }

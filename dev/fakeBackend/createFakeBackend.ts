@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { createAccountRoutes } from './accountRoutes';
 import { type BackendOptions, type BackendState, createBackendState } from './backendState';
+import { createBackupRoutes } from './backupRoutes';
 import { createFaultMiddleware, type Fault } from './faults';
 import { createPaperRoutes } from './paperRoutes';
 import { createHttpError } from './responses';
@@ -24,6 +25,7 @@ export function createFakeBackend({
   app.use(createFaultMiddleware(() => activeFault));
   app.route('/', createAccountRoutes(state));
   app.route('/', createPaperRoutes(state));
+  app.route('/', createBackupRoutes(state));
   app.notFound(() => createHttpError(404, 'not_found').getResponse());
 
   return {

@@ -1,8 +1,10 @@
+import type { Server } from 'node:http';
 import { type HttpBindings, serve, type ServerType } from '@hono/node-server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { FakeBackend } from './createFakeBackend';
 import { FAULTS } from './faults';
+import { serveRevisionSocket } from './revisionSocket';
 
 /** Serves `backend` over HTTP, with CORS for the browser preview and `PUT /fault/<name>` to switch faults. */
 export function serveFakeBackend(backend: FakeBackend, address: { port: number; hostname?: string }): ServerType {
@@ -24,5 +26,7 @@ export function serveFakeBackend(backend: FakeBackend, address: { port: number; 
     }),
   );
 
-  return serve({ ...address, fetch: app.fetch, overrideGlobalObjects: false });
+  const server = serve({ ...address, fetch: app.fetch, overrideGlobalObjects: false });
+  serveRevisionSocket(server as Server, backend.state);
+  return server;
 }

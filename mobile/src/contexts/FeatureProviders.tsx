@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import { BackupProvider } from './BackupContext';
 import { DocumentRegistryProvider } from './DocumentRegistryProvider';
 import { DownloadsProvider } from './DownloadsContext';
 import { TextIndexerProvider } from './TextIndexerProvider';
@@ -6,6 +7,7 @@ import { ToolProvider } from './ToolProvider';
 
 /** The providers of state that outlives a screen, outermost first. */
 const PROVIDERS: ComponentType<{ children: ReactNode }>[] = [
+  BackupProvider,
   DocumentRegistryProvider,
   TextIndexerProvider,
   ToolProvider,

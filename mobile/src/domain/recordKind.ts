@@ -2,4 +2,4 @@
 export type VersionedKind = 'folder' | 'document' | 'page' | 'omrSession' | 'reviewRating';
 
 /** The kinds of stored data that a local query can depend on. */
-export type RecordKind = VersionedKind | 'pastPaper' | 'pageText' | 'thumbnail';
+export type RecordKind = VersionedKind | 'pastPaper' | 'remoteChange' | 'pageText' | 'thumbnail';

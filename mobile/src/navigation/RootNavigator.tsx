@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useDownloadFailureToast } from '../hooks/useDownloadFailureToast';
+import { useConflictToast } from '../hooks/useConflictToast';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { ImportHost } from '../screens/import/ImportHost';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
@@ -20,6 +21,7 @@ function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
 export function RootNavigator(): ReactNode {
   const theme = useAppTheme();
   useSessionExpiryToast();
+  useConflictToast();
   useDownloadFailureToast();
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>

@@ -104,6 +104,43 @@ CREATE TABLE `outline_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `outline_entries_document` ON `outline_entries` (`document_id`);--> statement-breakpoint
+CREATE TABLE `file_chunks` (
+	`path` text PRIMARY KEY NOT NULL,
+	`hashes` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `page_chunks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`page_version` integer NOT NULL,
+	`hashes` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `pages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `remote_changes` (
+	`kind` text NOT NULL,
+	`record_id` text NOT NULL,
+	`revision` integer NOT NULL,
+	`title` text,
+	`content` text NOT NULL,
+	PRIMARY KEY(`kind`, `record_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_accounts` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`sync_epoch` text,
+	`cursor` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `synced_records` (
+	`kind` text NOT NULL,
+	`record_id` text NOT NULL,
+	`base_revision` integer DEFAULT 0 NOT NULL,
+	`synced_version` integer DEFAULT 0 NOT NULL,
+	`pending_mutation` text,
+	PRIMARY KEY(`kind`, `record_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`folder_id` text,
@@ -113,6 +150,7 @@ CREATE TABLE `documents` (
 	`file_path` text,
 	`thumb_path` text,
 	`source_paper_id` text,
+	`conflict_source_id` text,
 	`reading_position` text,
 	`last_opened_at` integer,
 	`created_at` integer NOT NULL,
@@ -148,6 +186,21 @@ CREATE TABLE `pages` (
 --> statement-breakpoint
 CREATE INDEX `pages_document_order` ON `pages` (`document_id`,`index`);--> statement-breakpoint
 CREATE INDEX `pages_file` ON `pages` (`file_path`,`source_page_index`);--> statement-breakpoint
+CREATE TABLE `omr_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document_id` text,
+	`question_count` integer NOT NULL,
+	`choice_count` integer NOT NULL,
+	`answers` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`duration_sec` integer,
+	`submitted_at` integer,
+	`submitted_by` text,
+	`score` integer,
+	`state` text NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `page_search_keys` (
 	`page_text_id` integer PRIMARY KEY NOT NULL,
 	`search_key` text NOT NULL,
@@ -188,6 +241,14 @@ CREATE TABLE `record_versions` (
 	PRIMARY KEY(`kind`, `record_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `review_ratings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`clip_id` text NOT NULL,
+	`grade` text NOT NULL,
+	`rated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `review_ratings_clip` ON `review_ratings` (`clip_id`,`rated_at`);--> statement-breakpoint
 CREATE TABLE `thumbnails` (
 	`page_id` text PRIMARY KEY NOT NULL,
 	`path` text NOT NULL,

@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import {
   ANNOTATION_KINDS,
   type AnnotationKind,
@@ -29,4 +29,8 @@ export async function writeAnnotationEdit(transaction: Queryable, { before, afte
     await deleteRows(transaction, annotationTables[kind], getRemovedIds(before[kind], after[kind]));
     await upsertRows(transaction, annotationTables[kind], after[kind] ?? []);
   }
+}
+
+export async function deletePageAnnotations(transaction: Queryable, pageId: string): Promise<void> {
+  for (const table of Object.values(annotationTables)) await transaction.delete(table).where(eq(table.pageId, pageId));
 }

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Document } from '../../domain/entities/document';
 import { deleteRows } from '../batchStatements';
 import type { Queryable } from '../database';
@@ -8,6 +8,14 @@ import { documents } from '../schema/library';
 export async function findDocument(database: Queryable, id: string): Promise<Document | null> {
   const [document] = await database.select().from(documents).where(eq(documents.id, id));
   return document ?? null;
+}
+
+/** Returns the conflict copies that are not in Trash. */
+export async function listConflictCopies(database: Queryable): Promise<Document[]> {
+  return database
+    .select()
+    .from(documents)
+    .where(and(isNotNull(documents.conflictSourceId), isNull(documents.deletedAt)));
 }
 
 export async function insertDocument(database: Queryable, document: Document): Promise<void> {

@@ -23,6 +23,7 @@ export const documents = sqliteTable(
     filePath: text(),
     thumbPath: text(),
     sourcePaperId: text(),
+    conflictSourceId: text(),
     readingPosition: text({ mode: 'json' }).$type<ReadingPosition>(),
     lastOpenedAt: integer(),
     createdAt: integer().notNull(),

@@ -14,6 +14,8 @@ export const documentMetadataSchema = z.object({
   /** The imported PDF; null for a note. Each page names the file that it displays. */
   filePath: storedFilePathSchema.nullable(),
   sourcePaperId: z.string().nullable(),
+  /** The document that this one is a conflict copy of. */
+  conflictSourceId: idSchema.nullable(),
   createdAt: timestampSchema,
   /** When the document was moved to Trash. */
   deletedAt: timestampSchema.nullable(),

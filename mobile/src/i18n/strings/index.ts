@@ -1,3 +1,4 @@
+export { backup } from './backup';
 export { account } from './account';
 export { common } from './common';
 export { library } from './library';

@@ -10,6 +10,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { loadLibraryOverview } from '../../services/library/loadLibraryOverview';
 import { spacing } from '../../theme/tokens';
 import { LibrarySearchResults } from '../search/LibrarySearchResults';
+import { BackupNotices } from './BackupNotices';
 import { DocumentGrid } from './DocumentGrid';
 import { LibraryActions } from './LibraryActions';
 import { LibraryDialogs } from './LibraryDialogs';
@@ -63,6 +64,7 @@ export function LibraryScreen(): ReactNode {
       }
     >
       {!isWide && searchField}
+      <BackupNotices gutter={gutter} />
       {renderContent()}
       <LibraryDialogs state={state} folderTree={folderTree} />
     </TabScreenFrame>

@@ -11,7 +11,7 @@ import { useSetting, useSettingsStore } from '../../contexts/SettingsContext';
 import { APPEARANCES, isFingerDrawingEnabled, LANGUAGES, PAGE_LAYOUTS } from '../../domain/settings';
 import { useScreenGutter } from '../../hooks/useScreenGutter';
 import { spacing } from '../../theme/tokens';
-import { AccountRow } from './AccountRow';
+import { AccountGroup } from './AccountGroup';
 import { useTrashEntries } from './useTrashEntries';
 import { GestureSensitivityRow } from './GestureSensitivityRow';
 
@@ -94,9 +94,7 @@ export function SettingsScreen(): ReactNode {
         contentContainerStyle={[styles.columns, { paddingHorizontal: gutter }]}
       >
         <View style={styles.column}>
-          <RowGroup title={t('settings.groups.account')}>
-            <AccountRow />
-          </RowGroup>
+          <AccountGroup />
           <ReadingGroup />
         </View>
         <View style={styles.column}>

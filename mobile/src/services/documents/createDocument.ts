@@ -22,6 +22,7 @@ export async function createDocument(
   const document: Document = {
     ...fields,
     pageCount: content.pages?.length ?? 0,
+    conflictSourceId: null,
     thumbPath: null,
     readingPosition: null,
     lastOpenedAt: null,

@@ -1,0 +1,80 @@
+import { listPageHashes } from '../../db/repositories/chunkCacheRepository';
+import {
+  getEntryHashes,
+  getPageEntryName,
+  type Manifest,
+  STRUCTURE_ENTRY_NAME,
+} from '../../domain/backup/backupRecord';
+import { createDocumentAdapter } from '../../domain/backup/conflictCopy';
+import { decodeAnnotations, decodeStructure, type DocumentStructure } from '../../domain/backup/documentCodec';
+import { getItemAt } from '../../domain/collections';
+import { type Annotations, NO_ANNOTATIONS } from '../../domain/documentContent';
+import { storedFilePathSchema } from '../../domain/entities/fields';
+import { downloadEntry, downloadStoredFile } from './downloadEntries';
+import type { SyncContext } from './syncContext';
+
+/** A page whose annotations differ from the local ones. They stay on disk until they are written. */
+export interface DownloadedPage {
+  pageId: string;
+  /** Null when the annotations get new ids, and so no longer encode to the downloaded chunks. */
+  hashes: string[] | null;
+  readAnnotations(): Promise<Annotations>;
+}
+
+export interface DownloadedDocument {
+  structure: DocumentStructure;
+  changedPages: DownloadedPage[];
+}
+
+/** Returns a function that gives each entry a context whose progress covers that entry's share of the manifest. */
+function divideProgress(context: SyncContext, manifest: Manifest): (hashes: readonly string[]) => SyncContext {
+  const chunkCount = Object.values(manifest.entries).flat().length;
+  let assignedCount = 0;
+  return (hashes) => {
+    const startCount = assignedCount;
+    assignedCount += hashes.length;
+    return {
+      ...context,
+      reportFraction: (fraction) => context.reportFraction((startCount + fraction * hashes.length) / chunkCount),
+    };
+  };
+}
+
+/** Downloads the files and pages of `manifest` that this device lacks. It changes no row. */
+export async function downloadDocument(
+  context: SyncContext,
+  documentId: string,
+  manifest: Manifest,
+): Promise<DownloadedDocument> {
+  const { database, fileStorage } = context;
+  const createEntryContext = divideProgress(context, manifest);
+  const structureHashes = getEntryHashes(manifest, STRUCTURE_ENTRY_NAME);
+  const structurePath = await downloadEntry(createEntryContext(structureHashes), structureHashes);
+  const remoteStructure = decodeStructure(await fileStorage.readBytes(structurePath));
+  const { structure, adaptAnnotations } = createDocumentAdapter(documentId, remoteStructure);
+
+  for (const [name, hashes] of Object.entries(manifest.entries)) {
+    if (storedFilePathSchema.safeParse(name).success)
+      await downloadStoredFile(createEntryContext(hashes), name, hashes);
+  }
+
+  const localHashes = await listPageHashes(database, documentId);
+  const changedPages: DownloadedPage[] = [];
+  for (const remotePage of remoteStructure.pages) {
+    const pageId = getItemAt(structure.pages, remotePage.index).id;
+    const hashes = manifest.entries[getPageEntryName(remotePage.id)] ?? [];
+    const currentHashes = localHashes.has(pageId) ? localHashes.get(pageId) : [];
+    if (currentHashes?.join() === hashes.join()) continue;
+
+    const path = hashes.length > 0 ? await downloadEntry(createEntryContext(hashes), hashes) : null;
+    changedPages.push({
+      pageId,
+      hashes: pageId === remotePage.id ? hashes : null,
+      readAnnotations: async () =>
+        path === null
+          ? NO_ANNOTATIONS
+          : adaptAnnotations(decodeAnnotations(await fileStorage.readBytes(path), remotePage.id)),
+    });
+  }
+  return { structure, changedPages };
+}

@@ -1,0 +1,14 @@
+import type { BackupApi } from '../../api/backupApi';
+import type { Services } from '../services';
+
+/** What the steps of one sync run share. */
+export interface SyncContext extends Pick<
+  Services,
+  'database' | 'fileStorage' | 'events' | 'clock' | 'createId' | 'hashBytes'
+> {
+  backupApi: BackupApi;
+  /** Waits until the user stops writing, and throws when the run has been cancelled. */
+  yieldToInput(): Promise<void>;
+  /** Reports the 0–1 progress of the record that is being transferred. */
+  reportFraction(fraction: number): void;
+}

@@ -1,0 +1,21 @@
+import type { RemoteChange } from '../../db/repositories/remoteChangeRepository';
+import { MANIFEST_VERSION, type RecordKey } from '../../domain/backup/backupRecord';
+
+/** The record was edited during the step. Nothing is lost: the edit schedules another run. */
+export class RecordChangedError extends Error {
+  constructor(recordId: string) {
+    super(`record ${recordId} changed while it was being synchronised`);
+  }
+}
+
+export class ManifestVersionError extends Error {
+  constructor(recordId: string, version: number) {
+    super(`record ${recordId} has manifest version ${version}, which needs a newer app`);
+  }
+}
+
+/** Keeps this app from reading or overwriting a record that a newer app wrote. */
+export function assertSupportedChange(key: RecordKey, change: RemoteChange | null): void {
+  const version = change?.content.manifest.version ?? MANIFEST_VERSION;
+  if (version > MANIFEST_VERSION) throw new ManifestVersionError(key.recordId, version);
+}
