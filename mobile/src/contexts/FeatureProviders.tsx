@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { BackupProvider } from './BackupContext';
 import { DocumentRegistryProvider } from './DocumentRegistryProvider';
+import { PalmRejectionProvider } from './PalmRejectionProvider';
 import { DownloadsProvider } from './DownloadsContext';
 import { TextIndexerProvider } from './TextIndexerProvider';
 import { ToolProvider } from './ToolProvider';
@@ -9,6 +10,7 @@ import { ToolProvider } from './ToolProvider';
 const PROVIDERS: ComponentType<{ children: ReactNode }>[] = [
   BackupProvider,
   DocumentRegistryProvider,
+  PalmRejectionProvider,
   TextIndexerProvider,
   ToolProvider,
   DownloadsProvider,

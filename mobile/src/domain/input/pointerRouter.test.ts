@@ -43,6 +43,7 @@ function createRouter(overrides: Partial<RouterOptions> = {}) {
     sendSecondFinger: createPointer(2, 'finger'),
     sendMouse: createPointer(3, 'mouse'),
     advanceTime: (durationMs: number) => (timestamp += durationMs),
+    rejectPalms: () => (state = { ...state, palmRejectionEndTime: Infinity }),
     getActions,
     getDrawEvents: () => getActions('draw').map(({ sample }) => `${sample.kind} ${sample.phase}`),
   };
@@ -90,6 +91,14 @@ describe('drawing', () => {
     sendFinger('down', 0);
     sendFinger('move', 100);
     expect(getActions('moveViewport')).toHaveLength(expectedCount);
+  });
+
+  test('ignores a resting palm once the stylus lands in another pane', () => {
+    const { sendFinger, rejectPalms, getActions } = createRouter();
+    sendFinger('down', 0);
+    rejectPalms();
+    sendFinger('move', 100);
+    expect(getActions('moveViewport')).toEqual([]);
   });
 
   test('ends a stylus stroke once when the system cancels it twice', () => {

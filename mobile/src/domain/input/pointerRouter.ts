@@ -15,6 +15,9 @@ import type { PointerAction, PointerSample } from './pointerTypes';
 /** A touch this soon after a stylus stroke is the writing hand shifting. */
 export const PALM_REJECTION_MS = 250;
 
+/** A stylus that is held still sends no events, and its pane can close before it lifts. */
+const STYLUS_CONTACT_TIMEOUT_MS = 2000;
+
 /** The two fingers of a pinch land within this time of each other. */
 export const PINCH_START_WINDOW_MS = 200;
 
@@ -81,12 +84,10 @@ function addFingerToDrawing(state: RouterState, drawing: DrawingGesture, sample:
 function routePointerDown(state: RouterState, sample: PointerSample, options: RouterOptions): RouterResult {
   'worklet';
   const { gesture } = state;
-  const isFinger = sample.kind === 'finger';
-  if (isFinger && sample.timestamp < state.palmRejectionEndTime) return { state, actions: [] };
   if (!gesture) return beginGesture(state, sample, options);
   if (!isFingerGesture(gesture)) return { state, actions: [] };
 
-  if (!isFinger) {
+  if (sample.kind !== 'finger') {
     // The fingers that landed before the stylus were a palm.
     const result = beginGesture(state, sample, options);
     return gesture.type === 'drawing'
@@ -113,17 +114,25 @@ function continueDrawing(state: RouterState, drawing: DrawingGesture, sample: Po
     phase: isStylus ? 'up' : sample.phase,
     pressure: lastSample.pressure,
   };
-  return {
-    state: { gesture: null, palmRejectionEndTime: isStylus ? sample.timestamp + PALM_REJECTION_MS : 0 },
-    actions: [{ type: 'draw', sample: finalSample }],
-  };
+  return { state: { ...state, gesture: null }, actions: [{ type: 'draw', sample: finalSample }] };
 }
 
-export function routePointer(state: RouterState, sample: PointerSample, options: RouterOptions): RouterResult {
+function updateGesture(state: RouterState, sample: PointerSample, options: RouterOptions): RouterResult {
   'worklet';
   if (sample.phase === 'down') return routePointerDown(state, sample, options);
   if (!state.gesture) return { state, actions: [] };
   if (state.gesture.type === 'drawing') return continueDrawing(state, state.gesture, sample);
   const { gesture, actions } = continueNavigation(state.gesture, sample);
   return { state: { ...state, gesture }, actions };
+}
+
+export function routePointer(state: RouterState, sample: PointerSample, options: RouterOptions): RouterResult {
+  'worklet';
+  const { kind, phase, timestamp } = sample;
+  if (kind === 'stylus' && options.hasDrawingTool) {
+    const durationMs = phase === 'down' || phase === 'move' ? STYLUS_CONTACT_TIMEOUT_MS : PALM_REJECTION_MS;
+    return updateGesture({ ...state, palmRejectionEndTime: timestamp + durationMs }, sample, options);
+  }
+  const isPalm = kind === 'finger' && timestamp < state.palmRejectionEndTime;
+  return updateGesture(state, isPalm ? { ...sample, phase: 'cancel' } : sample, options);
 }

@@ -54,9 +54,10 @@ function createWheelGesture(viewport: SharedViewport): PanGesture {
 export function createPaneGesture(
   viewport: SharedViewport,
   drawingOptions: SharedValue<DrawingOptions>,
+  palmRejectionEndTime: SharedValue<number>,
   onAction: (action: PointerAction) => void,
 ): ComposedGesture {
-  const routerState = makeMutable(INITIAL_ROUTER_STATE);
+  const activeGesture = makeMutable(INITIAL_ROUTER_STATE.gesture);
 
   function performAction(action: PointerAction): void {
     'worklet';
@@ -70,8 +71,10 @@ export function createPaneGesture(
     'worklet';
     for (const touch of event.changedTouches) {
       const options = { ...drawingOptions.get(), isFlinging: performance.now() < viewport.flingEndTime.get() };
-      const { state, actions } = routePointer(routerState.get(), createSample(touch, phase), options);
-      routerState.set(state);
+      const previousState = { gesture: activeGesture.get(), palmRejectionEndTime: palmRejectionEndTime.get() };
+      const { state, actions } = routePointer(previousState, createSample(touch, phase), options);
+      activeGesture.set(state.gesture);
+      palmRejectionEndTime.set(state.palmRejectionEndTime);
       for (const action of actions) performAction(action);
     }
     // The gesture never activates, because that would cancel a press on the toolbar while a palm rests on the page.

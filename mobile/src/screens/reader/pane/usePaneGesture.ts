@@ -1,6 +1,7 @@
 import { useLayoutEffect, useMemo } from 'react';
 import type { ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { usePalmRejectionEndTime } from '../../../contexts/PalmRejectionProvider';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSetting, useSettingsStore } from '../../../contexts/SettingsContext';
 import type { PointerAction } from '../../../domain/input/pointerTypes';
@@ -12,6 +13,7 @@ import { createPointerDispatcher, type PointerListeners } from './pointerDispatc
 export function usePaneGesture(pane: PaneController, listeners: PointerListeners): ComposedGesture {
   const { inputActivity } = useServices();
   const settingsStore = useSettingsStore();
+  const palmRejectionEndTime = usePalmRejectionEndTime();
   const canFingerDraw = useSetting(isFingerDrawingEnabled);
   const hasDrawingTool = Boolean(listeners.pointerHandler) && !listeners.isReadOnly;
   const drawingOptions = useSharedValue<DrawingOptions>({ hasDrawingTool, isFingerDrawingEnabled: canFingerDraw });
@@ -31,6 +33,6 @@ export function usePaneGesture(pane: PaneController, listeners: PointerListeners
       const isStylus = 'sample' in action && action.sample.kind === 'stylus';
       if (isStylus && !settingsStore.getState().hasDetectedStylus) settingsStore.setState({ hasDetectedStylus: true });
     }
-    return createPaneGesture(pane.viewport, drawingOptions, handleAction);
-  }, [pane, dispatcher, drawingOptions, inputActivity, settingsStore]);
+    return createPaneGesture(pane.viewport, drawingOptions, palmRejectionEndTime, handleAction);
+  }, [pane, dispatcher, drawingOptions, palmRejectionEndTime, inputActivity, settingsStore]);
 }
