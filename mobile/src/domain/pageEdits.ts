@@ -1,14 +1,6 @@
 import type { DocumentEdit } from './documentEdit';
 import { DEFAULT_PAGE_COLOR, type Page, type TemplateOptions } from './entities/page';
 
-export function createPageInsertion(page: Page): DocumentEdit {
-  return { documentId: page.documentId, before: {}, after: { pages: [page] } };
-}
-
-export function createPageDeletion(page: Page): DocumentEdit {
-  return { documentId: page.documentId, before: { pages: [page] }, after: {} };
-}
-
 /** `index` is the index that the page has after the move. */
 export function createPageMove(page: Page, index: number): DocumentEdit {
   return { documentId: page.documentId, before: { pages: [page] }, after: { pages: [{ ...page, index }] } };

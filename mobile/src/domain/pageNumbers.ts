@@ -12,6 +12,17 @@ export function parsePageNumber(text: string, pageCount: number): number | null 
   return pageNumber >= 1 && pageNumber <= pageCount ? pageNumber - 1 : null;
 }
 
+/** Returns the range between two typed page numbers, or null unless both pages exist and are in order. */
+export function parsePageBounds(firstText: string, lastText: string, pageCount: number): PageRange | null {
+  const firstIndex = parsePageNumber(firstText, pageCount);
+  const lastIndex = parsePageNumber(lastText, pageCount);
+  return firstIndex !== null && lastIndex !== null && firstIndex <= lastIndex ? { firstIndex, lastIndex } : null;
+}
+
+export function countPages({ firstIndex, lastIndex }: PageRange): number {
+  return lastIndex - firstIndex + 1;
+}
+
 /** Returns "3" or "3–4". */
 export function formatPageRange({ firstIndex, lastIndex }: PageRange): string {
   return firstIndex === lastIndex ? `${firstIndex + 1}` : `${firstIndex + 1}–${lastIndex + 1}`;

@@ -1,7 +1,9 @@
-export { backup } from './backup';
 export { account } from './account';
+export { backup } from './backup';
 export { common } from './common';
+export { lectures } from './lectures';
 export { library } from './library';
+export { links } from './links';
 export { pane } from './pane';
 export { papers } from './papers';
 export { pdfExport } from './pdfExport';

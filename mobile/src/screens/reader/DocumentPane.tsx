@@ -1,9 +1,8 @@
-import { type ReactNode, useCallback, useLayoutEffect } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useSetting } from '../../contexts/SettingsContext';
-import { PageIndicator } from './chrome/PageIndicator';
+import { DocumentEditor } from './DocumentEditor';
 import { DocumentStatus } from './DocumentStatus';
-import { ReaderPane } from './pane/ReaderPane';
 import { usePaneController } from './pane/usePaneController';
 import { useReaderStore } from './ReaderContext';
 import type { DocumentPaneContent, PaneEntry } from './readerStore';
@@ -17,22 +16,30 @@ interface DocumentPaneProps {
   bottomInset: number;
 }
 
-export function DocumentPane({ entry, content, bottomInset }: DocumentPaneProps): ReactNode {
+export function DocumentPane({
+  entry,
+  content: { documentId, initialPosition },
+  bottomInset,
+}: DocumentPaneProps): ReactNode {
   const paneId = entry.id;
   const { updatePane, activatePane, openDialog } = useReaderStore();
-  const pane = usePaneController(content.documentId, { initialPosition: content.initialPosition });
+  const pane = usePaneController(documentId, { initialPosition });
   const status = useStore(pane.documentStore, (state) => state.status);
   const title = useDocumentTitle(pane.documentStore);
-  const isFocusMode = useSetting((settings) => settings.focusMode);
-  const handleActivate = useCallback(() => activatePane(paneId), [activatePane, paneId]);
 
   useLayoutEffect(() => updatePane(paneId, { controller: pane }), [updatePane, paneId, pane]);
 
+  /** Observes a touch on any of the pane's buttons without claiming it. */
+  function activateOnTouch(): boolean {
+    activatePane(paneId);
+    return false;
+  }
+
   return (
-    <>
+    <View onStartShouldSetResponderCapture={activateOnTouch} style={styles.pane}>
       <PaneHeader paneId={paneId} title={title} />
       {status === 'ready' ? (
-        <ReaderPane key={content.documentId} pane={pane} layout={entry.layout} onActivate={handleActivate} />
+        <DocumentEditor key={documentId} entry={entry} pane={pane} bottomInset={bottomInset} />
       ) : (
         <DocumentStatus
           status={status}
@@ -40,7 +47,10 @@ export function DocumentPane({ entry, content, bottomInset }: DocumentPaneProps)
           onChooseDocument={() => openDialog({ kind: 'paneContent', paneId })}
         />
       )}
-      {status === 'ready' && !isFocusMode && <PageIndicator pane={pane} bottomInset={bottomInset} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+});

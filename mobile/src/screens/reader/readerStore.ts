@@ -3,6 +3,7 @@ import type { LectureLink, ReadingPosition } from '../../domain/entities/documen
 import type { PageLayout } from '../../domain/settings';
 import type { PaneController } from './pane/paneController';
 import type { ReaderDialog } from './readerDialog';
+import type { SidebarTab } from './sidebar/sidebarTab';
 
 export interface DocumentPaneContent {
   kind: 'document';
@@ -33,6 +34,7 @@ export interface ReaderState {
   /** The document pane that was last touched, on which the top bar and the sidebar act. */
   activePaneId: number;
   isSidebarOpen: boolean;
+  sidebarTab: SidebarTab;
   dialog: ReaderDialog | null;
 }
 
@@ -69,6 +71,7 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
     panes: [firstPane],
     activePaneId: firstPane.id,
     isSidebarOpen: false,
+    sidebarTab: 'pages',
     dialog: null,
   }));
 

@@ -5,9 +5,10 @@ import { deleteDocuments, updateDocument } from '../../db/repositories/documentR
 import { listPages } from '../../db/repositories/pageRepository';
 import { getItemAt } from '../../domain/collections';
 import { NO_ANNOTATIONS } from '../../domain/documentContent';
-import { createPageDeletion, createPageMove } from '../../domain/pageEdits';
+import { createPageMove } from '../../domain/pageEdits';
 import type { PageRange } from '../../domain/pageNumbers';
 import { applyDocumentEdit } from '../documents/applyDocumentEdit';
+import { preparePageDeletion } from '../documents/preparePageDeletion';
 import { prepareMerge } from '../merge/prepareMerge';
 import { findTappedLink } from './findTappedLink';
 
@@ -63,7 +64,7 @@ test('leads to the same page after the target pages are reordered', async () => 
 test('has no target after the page is deleted', async () => {
   const { services, targetPage, tapPage } = await createLinkFixture();
 
-  await applyDocumentEdit(services, createPageDeletion(targetPage));
+  await applyDocumentEdit(services, await preparePageDeletion(services, targetPage));
 
   expect(await tapPage()).toMatchObject({ target: null });
 });

@@ -11,8 +11,8 @@ import { type DocumentContent, invertEdit, PageLimitError } from '../../domain/d
 import { MAX_PAGE_COUNT } from '../../domain/entities/document';
 import type { Page } from '../../domain/entities/page';
 import { arrangeOutline } from '../../domain/outline';
-import { createPageDeletion } from '../../domain/pageEdits';
 import { applyDocumentEdit } from '../documents/applyDocumentEdit';
+import { preparePageDeletion } from '../documents/preparePageDeletion';
 import { STORED_FILES_DIRECTORY } from '../storedFiles';
 import { type MergeRequest, prepareMerge } from './prepareMerge';
 
@@ -89,7 +89,7 @@ test('keeps the merged pages when a source page is deleted', async () => {
   await mergeSource();
   const expectedPages = await listTargetPages();
 
-  await applyDocumentEdit(services, createPageDeletion(getSourcePage(0)));
+  await applyDocumentEdit(services, await preparePageDeletion(services, getSourcePage(0)));
 
   expect(await listTargetPages()).toEqual(expectedPages);
 });
@@ -191,7 +191,7 @@ test('restores a deleted merged page with its file on undo', async () => {
   await mergeSource();
   const expectedPages = await listTargetPages();
 
-  const deletion = await applyDocumentEdit(services, createPageDeletion(getItemAt(expectedPages, 3)));
+  const deletion = await applyDocumentEdit(services, await preparePageDeletion(services, getItemAt(expectedPages, 3)));
   await applyDocumentEdit(services, invertEdit(deletion));
 
   expect(await listTargetPages()).toEqual(expectedPages);

@@ -7,7 +7,7 @@ import { type DocumentEdit, PageLimitError } from '../../domain/documentEdit';
 import { type Document, MAX_PAGE_COUNT } from '../../domain/entities/document';
 import { createMergeEdit } from '../../domain/mergeEdit';
 import { arrangeOutline } from '../../domain/outline';
-import type { PageRange } from '../../domain/pageNumbers';
+import { countPages, type PageRange } from '../../domain/pageNumbers';
 import { DocumentNotFoundError } from '../documents/applyDocumentEdit';
 import type { Services } from '../services';
 
@@ -39,11 +39,11 @@ export async function prepareMerge(
 ): Promise<DocumentEdit> {
   const targetDocument = await getDocument(database, targetDocumentId);
   const sourceDocument = await getDocument(database, sourceDocumentId);
-  const { firstIndex, lastIndex } = sourceRange ?? { firstIndex: 0, lastIndex: sourceDocument.pageCount - 1 };
-  const mergedPageCount = targetDocument.pageCount + lastIndex - firstIndex + 1;
+  const range = sourceRange ?? { firstIndex: 0, lastIndex: sourceDocument.pageCount - 1 };
+  const mergedPageCount = targetDocument.pageCount + countPages(range);
   if (mergedPageCount > MAX_PAGE_COUNT) throw new PageLimitError(mergedPageCount);
 
-  const pages = (await listPages(database, sourceDocumentId)).slice(firstIndex, lastIndex + 1);
+  const pages = (await listPages(database, sourceDocumentId)).slice(range.firstIndex, range.lastIndex + 1);
   const pageIds = pages.map((page) => page.id);
   const annotations = await listAnnotations(database, pageIds);
   const outlineEntries = await listOutlineEntries(database, sourceDocumentId);

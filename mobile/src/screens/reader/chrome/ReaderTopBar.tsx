@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { spacing } from '../../../theme/tokens';
 import type { PaneController } from '../pane/paneController';
+import { ToolButtons } from '../tools/toolbar/ToolButtons';
 import { useDocumentTitle } from '../useDocumentTitle';
 import { type ReaderAction, useReaderActions } from './useReaderActions';
 import { useTopBarLayout } from './useTopBarLayout';
@@ -20,7 +21,7 @@ export function ReaderTopBar({ pane }: { pane: PaneController }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCondensed } = useTopBarLayout();
+  const { isCondensed, toolPosition } = useTopBarLayout();
   const actions = useReaderActions(pane);
   const title = useDocumentTitle(pane.documentStore);
   const trailingActions = isCondensed
@@ -39,13 +40,22 @@ export function ReaderTopBar({ pane }: { pane: PaneController }): ReactNode {
             <BarButton action={actions.redo} />
           </>
         )}
-        <AppText role="heading" variant="bodyStrong" numberOfLines={1} isCentered={!isCondensed} style={styles.title}>
-          {title}
-        </AppText>
+        {toolPosition === 'firstRow' ? (
+          <ToolButtons />
+        ) : (
+          <AppText role="heading" variant="bodyStrong" numberOfLines={1} isCentered={!isCondensed} style={styles.title}>
+            {title}
+          </AppText>
+        )}
         {trailingActions.map((action) => (
           <BarButton key={action.icon} action={action} />
         ))}
       </View>
+      {toolPosition === 'secondRow' && (
+        <View style={[styles.row, styles.secondRow]}>
+          <ToolButtons />
+        </View>
+      )}
     </SafeAreaView>
   );
 }
@@ -53,6 +63,7 @@ export function ReaderTopBar({ pane }: { pane: PaneController }): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
   row: { minHeight: 55, flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: spacing.sm },
+  secondRow: { borderTopWidth: 1, borderColor: colors.divider },
   separator: { width: 1, height: spacing.xl, marginHorizontal: 6, backgroundColor: colors.divider },
   title: { flex: 1, marginHorizontal: spacing.xs },
 }));

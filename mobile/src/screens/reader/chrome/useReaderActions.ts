@@ -22,6 +22,7 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
   const { t } = useTranslation();
   const readerStore = useReaderStore();
   const settingsStore = useSettingsStore();
+  const isReady = useStore(documentStore, (state) => state.status === 'ready');
   const canUndo = useStore(documentStore, (state) => state.canUndo);
   const canRedo = useStore(documentStore, (state) => state.canRedo);
   const isSidebarOpen = useReaderState((state) => state.isSidebarOpen);
@@ -58,6 +59,11 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
       icon: 'fullscreen',
       onPress: () => settingsStore.setState({ focusMode: true }),
     },
-    more: { label: t('reader.more'), icon: 'dots-horizontal', onPress: () => readerStore.openDialog({ kind: 'more' }) },
+    more: {
+      label: t('reader.more'),
+      icon: 'dots-horizontal',
+      disabled: !isReady,
+      onPress: () => readerStore.openDialog({ kind: 'more' }),
+    },
   };
 }

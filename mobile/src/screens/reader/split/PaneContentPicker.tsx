@@ -43,6 +43,12 @@ export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactN
       disabled: creation.isPending,
       onPress: () => creation.mutate(),
     },
+    {
+      label: t('lectures.title'),
+      description: t('lectures.hint'),
+      icon: 'play-box-outline',
+      onPress: () => readerStore.openDialog({ kind: 'lectures' }),
+    },
   ];
   return (
     <DocumentPickerSheet

@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { DocumentPane } from '../DocumentPane';
+import { LecturePane } from '../lectures/LecturePane';
 import { useReaderState } from '../ReaderContext';
 import { SplitDivider } from './SplitDivider';
 
@@ -37,7 +38,9 @@ export function SplitView({ bottomInset }: { bottomInset: number }): ReactNode {
           <Fragment key={entry.id}>
             {index > 0 && <SplitDivider isStacked={isStacked} splitRatio={splitRatio} totalLength={totalLength} />}
             <SplitSection isFirst={index === 0} splitRatio={splitRatio}>
-              {entry.content.kind === 'document' && (
+              {entry.content.kind === 'lecture' ? (
+                <LecturePane paneId={entry.id} lecture={entry.content.lecture} />
+              ) : (
                 <DocumentPane entry={entry} content={entry.content} bottomInset={isAtBottom ? bottomInset : 0} />
               )}
             </SplitSection>

@@ -1,0 +1,48 @@
+import { defineStrings } from '../defineStrings';
+
+export const lectures = defineStrings({
+  en: {
+    title: 'Lectures',
+    hint: 'Watch a lecture while you write',
+    emptyTitle: 'No lectures yet',
+    emptyMessage: 'Save a lecture’s web address with this document, and watch it beside the page while you write.',
+    add: 'Add lecture',
+    editTitle: 'Edit lecture',
+    edit: 'Edit {{title}}',
+    deleted: 'Lecture deleted',
+    address: 'Web address',
+    name: 'Name (optional)',
+    addressErrors: {
+      invalid: 'Enter the address of the lecture’s web page.',
+      insecure: 'Only addresses that start with https:// can be opened.',
+    },
+    reload: 'Reload',
+    openInBrowser: 'Open in browser',
+    offlineTitle: 'You’re offline',
+    offlineMessage: 'The lecture will load when you reconnect. You can keep writing.',
+    failedTitle: 'This lecture couldn’t be loaded',
+    failedMessage: 'Check the address, or try it in your browser.',
+  },
+  ko: {
+    title: '인강',
+    hint: '강의를 들으면서 필기해요',
+    emptyTitle: '아직 저장한 인강이 없어요',
+    emptyMessage: '강의 주소를 이 문서에 저장해 두면 옆에 띄워 놓고 필기할 수 있어요.',
+    add: '인강 추가',
+    editTitle: '인강 수정',
+    edit: '{{title}} 수정',
+    deleted: '인강을 삭제했어요',
+    address: '웹 주소',
+    name: '이름(선택)',
+    addressErrors: {
+      invalid: '강의 페이지의 주소를 입력해 주세요.',
+      insecure: 'https://로 시작하는 주소만 열 수 있어요.',
+    },
+    reload: '새로고침',
+    openInBrowser: '브라우저에서 열기',
+    offlineTitle: '오프라인 상태예요',
+    offlineMessage: '다시 연결되면 강의를 불러올게요. 필기는 계속할 수 있어요.',
+    failedTitle: '강의를 불러오지 못했어요',
+    failedMessage: '주소를 확인하거나 브라우저에서 열어 보세요.',
+  },
+});

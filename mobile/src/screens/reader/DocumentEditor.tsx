@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useSetting } from '../../contexts/SettingsContext';
+import { PageIndicator } from './chrome/PageIndicator';
+import { BackChip } from './links/BackChip';
+import { returnFromJump } from './links/linkJumps';
+import { useLinkExtension } from './links/useLinkExtension';
+import { AddPageButton } from './pages/AddPageButton';
+import type { PaneController } from './pane/paneController';
+import { ReaderPane } from './pane/ReaderPane';
+import { useReaderStore } from './ReaderContext';
+import type { PaneEntry } from './readerStore';
+import { useToolHost } from './tools/useToolHost';
+
+interface DocumentEditorProps {
+  entry: PaneEntry;
+  pane: PaneController;
+  bottomInset: number;
+}
+
+/** The pages of a loaded document, connected to the tools, with the controls that float over them. */
+export function DocumentEditor({ entry, pane, bottomInset }: DocumentEditorProps): ReactNode {
+  const readerStore = useReaderStore();
+  const isFocusMode = useSetting((settings) => settings.focusMode);
+  const endsWithTemplate = useStore(pane.documentStore, (state) => state.pages.at(-1)?.source === 'template');
+  const { overlay, ...toolProps } = useToolHost(pane, [useLinkExtension(entry.id, pane)]);
+  const jumpOrigin = entry.backStack.at(-1);
+
+  return (
+    <ReaderPane
+      {...toolProps}
+      pane={pane}
+      layout={entry.layout}
+      footer={endsWithTemplate && !isFocusMode && <AddPageButton pane={pane} />}
+      onActivate={() => readerStore.activatePane(entry.id)}
+    >
+      {!isFocusMode && (
+        <PageIndicator pane={pane} bottomInset={bottomInset}>
+          {jumpOrigin && <BackChip origin={jumpOrigin} onPress={() => returnFromJump(readerStore, entry.id)} />}
+        </PageIndicator>
+      )}
+      {overlay}
+    </ReaderPane>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/ToastHost';
+import { useServices } from '../../../contexts/ServicesContext';
+import { normalizePoint } from '../../../domain/pageSpace';
+import { PdfError } from '../../../domain/pdfError';
+import { type LinkResult, linkTool } from '../../../domain/tools/linkTool';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { findTappedLink, type TappedLink } from '../../../services/links/findTappedLink';
+import type { PaneController } from '../pane/paneController';
+import type { PanePointerEvent } from '../pane/panePointer';
+import { useReaderStore } from '../ReaderContext';
+import { bindTool, type ToolExtension } from '../tools/toolExtension';
+import { jumpToPosition } from './linkJumps';
+
+/** Adds the link tool to a pane, and follows the link, clip or internal PDF link under a tap in read mode. */
+export function useLinkExtension(paneId: number, pane: PaneController): ToolExtension {
+  const { t } = useTranslation();
+  const services = useServices();
+  const readerStore = useReaderStore();
+  const showError = useErrorToast();
+
+  function followLink({ target, offsetY }: TappedLink): void {
+    if (target)
+      jumpToPosition(readerStore, paneId, { documentId: target.document.id, pageId: target.page.id, offsetY });
+    else showToast({ tone: 'warning', message: t('links.missingTarget') });
+  }
+
+  async function followLinkAt({ page, pagePoint }: PanePointerEvent): Promise<void> {
+    const tap = { page, annotations: pane.getAnnotations(page.id), point: normalizePoint(pagePoint, page) };
+    try {
+      const link = await findTappedLink(services, tap);
+      if (link) followLink(link);
+    } catch (error) {
+      // Most taps are on no link, so an unreadable PDF page is not worth a message each time.
+      if (error instanceof PdfError) services.reportError(error);
+      else showError(error);
+    }
+  }
+
+  function handleToolResult(result: LinkResult): void {
+    if (!result) showToast({ message: t('links.hint') });
+    else if (result.kind === 'create') readerStore.openDialog({ kind: 'linkTarget', area: result.area });
+    else readerStore.openDialog({ kind: 'linkMenu', link: result.link });
+  }
+
+  return {
+    tools: { link: bindTool(linkTool, handleToolResult) },
+    onTap(event) {
+      void followLinkAt(event);
+      return true;
+    },
+  };
+}
