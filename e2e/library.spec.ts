@@ -1,4 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
+import { expectRows } from './support/database';
 import { PHONE_VIEWPORT } from './support/environment';
 import {
   chooseItemAction,
@@ -12,7 +13,8 @@ import {
   returnToLibrary,
 } from './support/library';
 import { createPdfFile } from './support/pdfFiles';
-import { getDocumentPage, getPane } from './support/pen';
+import { convertToScreen, drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
+import { hasInkAt } from './support/pixels';
 
 async function createFolder(page: Page, name: string) {
   await page.getByRole('button', { name: 'New folder' }).click();
@@ -40,6 +42,19 @@ test('an imported PDF is listed with its page count and opens in the reader', as
 
   await openDocument(page, 'Cell Biology');
   await expect(getDocumentPage(getPane(page), 1)).toHaveAccessibleName('Page 1 of 10');
+});
+
+test('a grid note keeps its stroke after a restart', async ({ page }) => {
+  await createNote(page, { title: 'Lecture 12', template: 'Grid' });
+  await expectRows(page, 'select template_id from pages').toEqual([{ template_id: 'grid' }]);
+  const notePage = getDocumentPage(getPane(page), 1);
+  await drawOnPage(notePage, interpolateLine({ x: 0.2, y: 0.1 }, { x: 0.4, y: 0.3 }));
+  await expectRows(page, 'select id from strokes').toHaveLength(1);
+
+  await openApp(page);
+  await openDocument(page, 'Lecture 12');
+  const [midpoint] = await convertToScreen(notePage, [{ x: 0.3, y: 0.2 }]);
+  await expect.poll(() => hasInkAt(page, midpoint!)).toBe(true);
 });
 
 test('a deleted folder is restored from Trash with its documents', async ({ page }) => {

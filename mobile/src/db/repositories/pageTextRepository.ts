@@ -1,6 +1,7 @@
 import { and, count, countDistinct, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { getItemAt } from '../../domain/collections';
 import type { PdfPageReference } from '../../domain/pdfFile';
+import type { PageMatch } from '../../domain/search/matchNavigation';
 import { createSearchKey } from '../../domain/search/searchKey';
 import type { Queryable } from '../database';
 import { pages } from '../schema/library';
@@ -13,13 +14,6 @@ export interface PageText extends PdfPageReference {
 export interface UnindexedFile {
   filePath: string;
   pageCount: number;
-}
-
-export interface PageMatch {
-  documentId: string;
-  pageId: string;
-  pageIndex: number;
-  matchCount: number;
 }
 
 export interface TextCoverage {

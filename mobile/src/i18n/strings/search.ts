@@ -4,7 +4,6 @@ export const search = defineStrings({
   en: {
     libraryPlaceholder: 'Search titles and text',
     inDocument: 'Search in document',
-    close: 'Close search',
     nextMatch: 'Next match',
     previousMatch: 'Previous match',
     position: '{{matchNumber}} of {{matchCount}}',
@@ -26,7 +25,6 @@ export const search = defineStrings({
   ko: {
     libraryPlaceholder: '제목과 본문 검색',
     inDocument: '문서에서 검색',
-    close: '검색 닫기',
     nextMatch: '다음 결과',
     previousMatch: '이전 결과',
     position: '{{matchNumber}} / {{matchCount}}',

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Document } from '../../domain/entities/document';
 import { formatDocumentSummary } from '../../i18n/formatDocumentSummary';
 import { createThemedStyles } from '../../theme/appTheme';
+import { lightPalette } from '../../theme/palettes';
 import { MIN_TOUCH_TARGET_DP, radius, spacing } from '../../theme/tokens';
 import { useLibraryLayout } from './useLibraryLayout';
 import type { LibraryState } from './useLibraryState';
@@ -94,8 +95,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
     borderWidth: 2,
-    borderColor: colors.tertiaryLabel,
-    backgroundColor: colors.card,
+    // The page under it is light in both themes.
+    borderColor: lightPalette.tertiaryLabel,
+    backgroundColor: lightPalette.card,
   },
   checkedCheckbox: { borderColor: colors.onPrimary, backgroundColor: colors.primary },
 }));

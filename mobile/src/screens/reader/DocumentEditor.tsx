@@ -9,7 +9,8 @@ import { AddPageButton } from './pages/AddPageButton';
 import type { PaneController } from './pane/paneController';
 import { ReaderPane } from './pane/ReaderPane';
 import { useReaderStore } from './ReaderContext';
-import type { PaneEntry } from './readerStore';
+import { getPaneSearch, type PaneEntry } from './readerStore';
+import { SearchMarks } from './search/SearchMarks';
 import { useToolHost } from './tools/useToolHost';
 
 interface DocumentEditorProps {
@@ -24,6 +25,7 @@ export function DocumentEditor({ entry, pane, bottomInset }: DocumentEditorProps
   const isFocusMode = useSetting((settings) => settings.focusMode);
   const endsWithTemplate = useStore(pane.documentStore, (state) => state.pages.at(-1)?.source === 'template');
   const { overlay, ...toolProps } = useToolHost(pane, [useLinkExtension(entry.id, pane)]);
+  const search = getPaneSearch(entry);
   const jumpOrigin = entry.backStack.at(-1);
 
   return (
@@ -34,6 +36,7 @@ export function DocumentEditor({ entry, pane, bottomInset }: DocumentEditorProps
       footer={endsWithTemplate && !isFocusMode && <AddPageButton pane={pane} />}
       onActivate={() => readerStore.activatePane(entry.id)}
     >
+      {search && !isFocusMode && <SearchMarks pane={pane} search={search} />}
       {!isFocusMode && (
         <PageIndicator pane={pane} bottomInset={bottomInset}>
           {jumpOrigin && <BackChip origin={jumpOrigin} onPress={() => returnFromJump(readerStore, entry.id)} />}

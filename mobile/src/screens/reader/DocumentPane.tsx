@@ -6,6 +6,7 @@ import { DocumentStatus } from './DocumentStatus';
 import { usePaneController } from './pane/usePaneController';
 import { useReaderStore } from './ReaderContext';
 import type { DocumentPaneContent, PaneEntry } from './readerStore';
+import { DocumentSearchBar } from './search/DocumentSearchBar';
 import { PaneHeader } from './split/PaneHeader';
 import { useDocumentTitle } from './useDocumentTitle';
 
@@ -18,11 +19,11 @@ interface DocumentPaneProps {
 
 export function DocumentPane({
   entry,
-  content: { documentId, initialPosition },
+  content: { documentId, initialPosition, search },
   bottomInset,
 }: DocumentPaneProps): ReactNode {
   const paneId = entry.id;
-  const { updatePane, activatePane, openDialog } = useReaderStore();
+  const { updatePane, activatePane, openDialog, setSearch } = useReaderStore();
   const pane = usePaneController(documentId, { initialPosition });
   const status = useStore(pane.documentStore, (state) => state.status);
   const title = useDocumentTitle(pane.documentStore);
@@ -38,6 +39,14 @@ export function DocumentPane({
   return (
     <View onStartShouldSetResponderCapture={activateOnTouch} style={styles.pane}>
       <PaneHeader paneId={paneId} title={title} />
+      {status === 'ready' && search && (
+        <DocumentSearchBar
+          pane={pane}
+          documentId={documentId}
+          search={search}
+          onChange={(nextSearch) => setSearch(paneId, nextSearch)}
+        />
+      )}
       {status === 'ready' ? (
         <DocumentEditor key={documentId} entry={entry} pane={pane} bottomInset={bottomInset} />
       ) : (

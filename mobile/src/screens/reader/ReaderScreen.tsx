@@ -9,12 +9,13 @@ import { createReaderStore, type ReaderStore } from './readerStore';
 type ReaderParams = StackRoutes['Reader'];
 
 function createStoreForRoute(
-  { documentId, pageId, offsetY = 0, secondDocumentId }: ReaderParams,
+  { documentId, pageId, offsetY = 0, secondDocumentId, searchText }: ReaderParams,
   defaultLayout: PageLayout,
 ): ReaderStore {
   const initialPosition = pageId === undefined ? undefined : { pageId, offsetY };
+  const search = searchText ? { text: searchText, currentMatch: pageId ? { pageId, matchIndex: 0 } : null } : null;
   const store = createReaderStore(
-    { kind: 'document', documentId, initialPosition },
+    { kind: 'document', documentId, initialPosition, search },
     secondDocumentId ? 1 : defaultLayout,
   );
   if (secondDocumentId) store.openInOtherPane({ kind: 'document', documentId: secondDocumentId });

@@ -3,6 +3,7 @@ import type { LectureLink, ReadingPosition } from '../../domain/entities/documen
 import type { PageLayout } from '../../domain/settings';
 import type { PaneController } from './pane/paneController';
 import type { ReaderDialog } from './readerDialog';
+import type { DocumentSearch } from './search/documentSearch';
 import type { SidebarTab } from './sidebar/sidebarTab';
 
 export interface DocumentPaneContent {
@@ -10,6 +11,7 @@ export interface DocumentPaneContent {
   documentId: string;
   /** Overrides the document's last reading position. */
   initialPosition?: ReadingPosition;
+  search?: DocumentSearch | null;
 }
 
 export type PaneContent = DocumentPaneContent | { kind: 'lecture'; lecture: LectureLink };
@@ -45,6 +47,8 @@ export interface ReaderStore extends StoreApi<ReaderState> {
   /** Displays `content` in the pane that is not active, and splits the view when there is none. */
   openInOtherPane(content: PaneContent): void;
   closePane(paneId: number): void;
+  /** Null closes the pane's search. */
+  setSearch(paneId: number, search: DocumentSearch | null): void;
   openDialog(dialog: ReaderDialog): void;
   closeDialog(): void;
 }
@@ -53,6 +57,10 @@ export function getActivePane({ panes, activePaneId }: ReaderState): PaneEntry {
   const activePane = panes.find((pane) => pane.id === activePaneId);
   if (!activePane) throw new Error(`no pane has activePaneId ${activePaneId}`);
   return activePane;
+}
+
+export function getPaneSearch({ content }: PaneEntry): DocumentSearch | null {
+  return content.kind === 'document' ? (content.search ?? null) : null;
 }
 
 export function findOtherPane({ panes }: ReaderState, paneId: number): PaneEntry | undefined {
@@ -104,6 +112,10 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
     closePane(paneId) {
       const otherPane = findOtherPane(store.getState(), paneId);
       if (otherPane?.content.kind === 'document') store.setState({ panes: [otherPane], activePaneId: otherPane.id });
+    },
+    setSearch(paneId, search) {
+      const content = store.getState().panes.find((pane) => pane.id === paneId)?.content;
+      if (content?.kind === 'document') updatePane(paneId, { content: { ...content, search } });
     },
     openDialog: (dialog) => store.setState({ dialog }),
     closeDialog: () => store.setState({ dialog: null }),

@@ -13,7 +13,9 @@ import { searchPages } from './searchPages';
 /** Keeps each statement short, because saving ink shares the database's queue. */
 const PAGES_PER_BATCH = 500;
 
-export const MAX_RESULTS_PER_DOCUMENT = 3;
+const MAX_RESULTS_PER_DOCUMENT = 3;
+
+type SearchServices = Pick<Services, 'database' | 'inputActivity'>;
 
 export type SearchResult =
   | { kind: 'title'; document: Document }
@@ -45,7 +47,7 @@ function takeBatch(documents: readonly DocumentSummary[]): DocumentSummary[] {
 }
 
 async function searchTitles(
-  { database }: Pick<Services, 'database'>,
+  { database }: SearchServices,
   documents: readonly DocumentSummary[],
   searchKey: string,
 ): Promise<SearchResult[]> {
@@ -54,7 +56,7 @@ async function searchTitles(
 }
 
 async function searchContent(
-  services: Pick<Services, 'database'>,
+  services: SearchServices,
   documents: readonly DocumentSummary[],
   searchKey: string,
 ): Promise<SearchResult[]> {
@@ -80,7 +82,7 @@ async function searchContent(
  * as soon as it has any, so the first results do not wait for the rest of the library.
  */
 export async function searchLibrary(
-  services: Pick<Services, 'database'>,
+  services: SearchServices,
   searchKey: string,
   options: SearchOptions = {},
 ): Promise<SearchResultBatch> {

@@ -1,9 +1,10 @@
 import { listMemoTexts, listPageMemos } from '../../db/repositories/memoRepository';
 import { findPage } from '../../db/repositories/pageRepository';
-import { findPageText, listPdfTextMatches, type PageMatch } from '../../db/repositories/pageTextRepository';
+import { findPageText, listPdfTextMatches } from '../../db/repositories/pageTextRepository';
 import { isPdfPage, type Page } from '../../domain/entities/page';
 import type { Rect } from '../../domain/geometry';
 import { denormalizeRect } from '../../domain/pageSpace';
+import type { PageMatch } from '../../domain/search/matchNavigation';
 import { findMatchRects } from '../../domain/search/pageMatches';
 import { createSearchKey, findMatchRanges } from '../../domain/search/searchKey';
 import { createSnippet, type Snippet } from '../../domain/search/snippet';
@@ -17,11 +18,14 @@ export interface PagePreview {
 
 /** Returns the pages of the documents that have `searchKey` in their PDF text or memos, by page index. */
 export async function searchPages(
-  { database }: Pick<Services, 'database'>,
+  { database, inputActivity }: Pick<Services, 'database' | 'inputActivity'>,
   documentIds: readonly string[],
   searchKey: string,
+  signal?: AbortSignal,
 ): Promise<PageMatch[]> {
-  if (searchKey === '') return [];
+  // Each saved stroke restarts an open search, and aborts the previous one.
+  await inputActivity.waitUntilIdle();
+  if (searchKey === '' || signal?.aborted) return [];
   const pdfMatches = await listPdfTextMatches(database, documentIds, searchKey);
   const matchesByPageId = new Map(pdfMatches.map((match) => [match.pageId, match]));
   for (const { text, ...page } of await listMemoTexts(database, documentIds)) {
@@ -51,11 +55,12 @@ export async function loadPagePreview(
 
 /** Returns the rectangles of each match in page points: those in the PDF text, then the box of each matching memo. */
 export async function locateMatches(
-  { database, pdfClient }: Pick<Services, 'database' | 'pdfClient'>,
+  { database, pdfClient, inputActivity }: Pick<Services, 'database' | 'pdfClient' | 'inputActivity'>,
   page: Page,
   searchKey: string,
   signal?: AbortSignal,
 ): Promise<Rect[][]> {
+  await inputActivity.waitUntilIdle();
   const pdfMatches = isPdfPage(page) ? findMatchRects(await pdfClient.getText(page, { signal }), searchKey) : [];
   const memoMatches = (await listPageMemos(database, page.id)).flatMap((memo) =>
     findMatchRanges(memo.text, searchKey).map(() => [denormalizeRect(memo, page)]),

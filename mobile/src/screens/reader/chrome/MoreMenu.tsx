@@ -30,7 +30,9 @@ export function MoreMenu({ pane }: { pane: PaneController }): ReactNode {
     ];
   }
 
-  const overflowActions = isCondensed ? [actions.sidebar, actions.redo, actions.layout, actions.split] : [];
+  const overflowActions = isCondensed
+    ? [actions.sidebar, actions.search, actions.redo, actions.layout, actions.split]
+    : [];
   const items: MenuItem[] = [
     ...overflowActions.map(({ label, icon, disabled, onPress }) => ({ label, icon, disabled, onPress })),
     { label: t('reader.goTo.title'), icon: 'dialpad', onPress: () => openDialog({ kind: 'goToPage' }) },

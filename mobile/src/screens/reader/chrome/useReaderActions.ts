@@ -4,7 +4,8 @@ import type { AppIconName } from '../../../components/AppIcon';
 import { useSettingsStore } from '../../../contexts/SettingsContext';
 import type { PaneController } from '../pane/paneController';
 import { useReaderState, useReaderStore } from '../ReaderContext';
-import { findOtherPane } from '../readerStore';
+import { findOtherPane, getActivePane, getPaneSearch } from '../readerStore';
+import { EMPTY_SEARCH } from '../search/documentSearch';
 
 export interface ReaderAction {
   label: string;
@@ -15,7 +16,7 @@ export interface ReaderAction {
   onPress(): void;
 }
 
-type ActionName = 'sidebar' | 'undo' | 'redo' | 'layout' | 'split' | 'focus' | 'more';
+type ActionName = 'sidebar' | 'undo' | 'redo' | 'search' | 'layout' | 'split' | 'focus' | 'more';
 
 /** Returns the actions of the top bar. Those that a narrow bar has no room for are listed in the More menu. */
 export function useReaderActions({ documentStore }: PaneController): Record<ActionName, ReaderAction> {
@@ -26,6 +27,7 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
   const canUndo = useStore(documentStore, (state) => state.canUndo);
   const canRedo = useStore(documentStore, (state) => state.canRedo);
   const isSidebarOpen = useReaderState((state) => state.isSidebarOpen);
+  const isSearchOpen = useReaderState((state) => getPaneSearch(getActivePane(state)) !== null);
   const otherPaneId = useReaderState((state) => findOtherPane(state, state.activePaneId)?.id);
   const isSplit = otherPaneId !== undefined;
 
@@ -43,6 +45,12 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
     },
     undo: { label: t('common.undo'), icon: 'undo-variant', disabled: !canUndo, onPress: documentStore.undoEdit },
     redo: { label: t('reader.redo'), icon: 'redo-variant', disabled: !canRedo, onPress: documentStore.redoEdit },
+    search: {
+      label: t('search.inDocument'),
+      icon: 'magnify',
+      isExpanded: isSearchOpen,
+      onPress: () => readerStore.setSearch(readerStore.getState().activePaneId, isSearchOpen ? null : EMPTY_SEARCH),
+    },
     layout: {
       label: t('reader.layout'),
       icon: 'book-open-outline',
