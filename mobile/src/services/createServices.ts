@@ -29,7 +29,7 @@ export async function createServices(platform: AppPlatform): Promise<Services> {
     questionFinder: createQuestionFinder({ pdfClient, inputActivity, reportError }),
     apiClient: createApiClient({
       apiUrl,
-      fetch: (request) => fetch(request),
+      fetch,
       fileTransfer,
       sessionStore,
       onSessionExpired: () => events.emit('sessionExpired'),
