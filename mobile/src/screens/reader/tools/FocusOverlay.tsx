@@ -10,7 +10,7 @@ import type { LiveLayer } from './liveLayer';
 import { MemoEditor } from './memo/MemoEditor';
 import { PasteMenu } from './selection/PasteMenu';
 import { SelectionOverlay } from './selection/SelectionOverlay';
-import { selectItems, type ToolFocusStore } from './toolFocus';
+import { selectItems, type ToolFocus, type ToolFocusStore } from './toolFocus';
 
 interface FocusOverlayProps {
   pane: PaneController;
@@ -18,11 +18,9 @@ interface FocusOverlayProps {
   liveLayer: LiveLayer;
 }
 
-/** Displays the selection, the paste button or the memo editor. */
-export function FocusOverlay({ pane, focusStore, liveLayer }: FocusOverlayProps): ReactNode {
-  const focus = useStore(focusStore, (state) => state.focus);
+function FocusView({ focus, pane, focusStore, liveLayer }: FocusOverlayProps & { focus: ToolFocus }): ReactNode {
   const { data: fonts } = useQuery(pageFontsQuery);
-  if (!focus || !fonts) return null;
+  if (!fonts) return null;
   const { page } = focus;
 
   switch (focus.kind) {
@@ -40,4 +38,10 @@ export function FocusOverlay({ pane, focusStore, liveLayer }: FocusOverlayProps)
       return <MemoEditor pane={pane} page={page} initialMemo={focus.memo} onSave={saveMemo} onClose={closeEditor} />;
     }
   }
+}
+
+/** Displays the selection, the paste button or the memo editor. */
+export function FocusOverlay(props: FocusOverlayProps): ReactNode {
+  const focus = useStore(props.focusStore, (state) => state.focus);
+  return focus && <FocusView {...props} focus={focus} />;
 }

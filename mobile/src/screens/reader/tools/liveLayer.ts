@@ -24,6 +24,7 @@ export function createLiveLayer(): LiveLayer {
   const picture = makeMutable(emptyPicture);
   const renderer = createToolPreviewRenderer();
 
+  /** The UI thread may still be drawing the replaced picture, which is small, so the garbage collector frees it. */
   function drawOnPage({ pageFrame, scale }: PagePlacement, draw: (canvas: SkCanvas) => void): void {
     picture.set(
       recordPicture(PICTURE_BOUNDS, (canvas) => {
