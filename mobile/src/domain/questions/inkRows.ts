@@ -6,6 +6,9 @@ const INK_BRIGHTNESS_RATIO = 0.82;
 const PAPER_SAMPLE_STEP_PX = 499;
 /** Gaps up to this width are inside a character or a word. */
 const MAX_SPAN_GAP_PX = 2;
+const PIXELS_PER_WORD = 4;
+/** Four bytes of 255, read as a signed integer. */
+const WHITE_WORD = -1;
 
 /** A horizontal run of ink from pixel `start` up to, and not including, pixel `end`. */
 export interface InkSpan {
@@ -24,25 +27,35 @@ export function getInkThreshold({ pixels }: GrayscaleRaster): number {
   return (samples[Math.floor(samples.length * 0.75)] ?? 255) * INK_BRIGHTNESS_RATIO;
 }
 
+/** `words` is a view of `pixels`. Most of a page is white, and without a JIT it pays to skip four pixels at once. */
+function findRowSpans(pixels: Uint8Array, words: Int32Array, threshold: number): InkSpan[] {
+  const spans: InkSpan[] = [];
+  const wordCount = words.length;
+  let start = 0;
+  let end = 0;
+  for (let wordIndex = 0; wordIndex < wordCount; wordIndex++) {
+    if (words[wordIndex] === WHITE_WORD) continue;
+    for (let x = wordIndex * PIXELS_PER_WORD, wordEnd = x + PIXELS_PER_WORD; x < wordEnd; x++) {
+      if (pixels[x]! >= threshold) continue;
+      if (end === 0 || x - end > MAX_SPAN_GAP_PX) {
+        if (end > 0) spans.push({ start, end });
+        start = x;
+      }
+      end = x + 1;
+    }
+  }
+  if (end > 0) spans.push({ start, end });
+  return spans;
+}
+
 /** The only pass over every pixel. Later steps read spans, of which a page has far fewer. */
 export function findInkRows({ pixels, width, height }: GrayscaleRaster, threshold: number): InkRows {
-  const rows: InkSpan[][] = [];
-  for (let y = 0; y < height; y++) {
-    const rowPixels = pixels.subarray(y * width, (y + 1) * width);
-    const spans: InkSpan[] = [];
-    let span: InkSpan | undefined;
-    for (let x = 0; x < width; x++) {
-      if (rowPixels[x]! >= threshold) continue;
-      if (span && x - span.end <= MAX_SPAN_GAP_PX) {
-        span.end = x + 1;
-      } else {
-        span = { start: x, end: x + 1 };
-        spans.push(span);
-      }
-    }
-    rows.push(spans);
-  }
-  return rows;
+  const rowPixels = new Uint8Array(Math.ceil(width / PIXELS_PER_WORD) * PIXELS_PER_WORD).fill(255);
+  const rowWords = new Int32Array(rowPixels.buffer);
+  return Array.from({ length: height }, (_, y) => {
+    rowPixels.set(pixels.subarray(y * width, (y + 1) * width));
+    return findRowSpans(rowPixels, rowWords, threshold);
+  });
 }
 
 /** Returns the bounds of each run of consecutive rows that hold ink inside `area`, from top to bottom. */

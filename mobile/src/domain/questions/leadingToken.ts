@@ -47,15 +47,14 @@ function getWordBounds(word: readonly InkSlice[]): Rect {
 }
 
 function endsWithPeriod(word: readonly InkSlice[], em: number): boolean {
-  const { y, w, h } = getWordBounds(word);
+  const { x, y, w, h } = getWordBounds(word);
   const isLow = ({ top, bottom }: InkSlice): boolean => top >= y + PERIOD_TOP_RATIO * h && bottom >= y + 0.75 * h;
-  const periodWidth = word.length - 1 - word.findLastIndex((slice) => !isLow(slice));
-  return (
-    h >= MIN_NUMBER_HEIGHT_EM * em &&
-    w <= MAX_NUMBER_WIDTH_EM * em &&
-    periodWidth >= 0.1 * em &&
-    periodWidth <= 0.6 * em
-  );
+  const digitEndIndex = word.findLastIndex((slice) => !isLow(slice));
+  const periodWidth = word.length - 1 - digitEndIndex;
+  // One low pixel column that touches the digit is the foot of a "2".
+  const overhangWidth = x + w - 1 - (word[digitEndIndex]?.x ?? x);
+  const isPeriod = overhangWidth >= 2 && periodWidth <= MAX_DIGIT_WIDTH_EM * em;
+  return isPeriod && h >= MIN_NUMBER_HEIGHT_EM * em && w <= MAX_NUMBER_WIDTH_EM * em;
 }
 
 /** The stem may follow the period without a space, so each gap inside `word` is tried as the end of the number. */

@@ -1,12 +1,12 @@
 import type { Rect, Size } from '../geometry';
 import type { GrayscaleRaster, PositionedText, TextRun } from '../pageText';
-import { type ColumnKind, findColumnAreas, selectRunsInArea } from './columns';
+import { type ColumnKind, findColumnAreas } from './columns';
 import { findCleanBands } from './inkNoise';
 import { findInkBands, type InkRows } from './inkRows';
 import { classifyLeadingToken, type TokenShape } from './leadingToken';
 import { extractPageInk, type PageInk } from './pageInk';
 import { skewPoint } from './skew';
-import { getCenterY, groupIntoLines, type TextLine } from './textLines';
+import { findLinesInArea, getCenterY, type TextLine } from './textLines';
 import { type NumberLabel, parseLastChoice, parseNumberLabel, parsePassageRange } from './textPatterns';
 
 /** A circled digit that is not text cannot be read, so it counts as the last choice that a paper can have. */
@@ -15,6 +15,13 @@ const UNREADABLE_CHOICE = 5;
 const MIN_LINE_HEIGHT = 0.006;
 const MAX_LINE_HEIGHT = 0.025;
 const DEFAULT_LINE_HEIGHT = 0.012;
+const MAX_LINE_INDENT_EM = 3;
+const MAX_LABEL_INDENT_EM = 1.5;
+const MIN_BOX_PADDING_EM = 0.25;
+/** A fraction or an integral in the first line of a question rises this far above its number. */
+const MAX_FORMULA_RISE_EM = 2.5;
+/** Hangul is taller than the digits that start its line. */
+const CUT_CLEARANCE_EM = 0.25;
 
 export interface DetectionPage {
   text: PositionedText;
@@ -85,13 +92,24 @@ function selectLinesInBand(lines: readonly TextLine[], band: Rect): TextLine[] {
   return lines.filter((line) => getCenterY(line) >= band.y && getCenterY(line) < band.y + band.h);
 }
 
-/** Splits `band` above each number or passage heading, which tight line spacing or a border joins to earlier ink. */
-function splitBand(rows: InkRows, band: Rect, lines: readonly TextLine[], em: number): Rect[] {
-  const leftLines = selectLinesInBand(lines, band).filter((line) => line.x - band.x < 3 * em);
-  const cuts = leftLines
-    .filter((line, index) => index > 0 || line.y - band.y > 2.5 * em)
+/** Returns the rows inside `band` where a number or a passage heading starts. */
+function findTextCuts(band: Rect, lines: readonly TextLine[], em: number): number[] {
+  return selectLinesInBand(lines, band)
+    .filter((line) => line.x - band.x < MAX_LINE_INDENT_EM * em)
+    .filter((line, index) => index > 0 || line.y - band.y > MAX_FORMULA_RISE_EM * em)
     .filter((line) => parseNumberLabel(line.text) ?? parsePassageRange(line.text))
     .map((line) => Math.max(band.y, Math.floor(line.y)));
+}
+
+/** Returns the rows inside `band` of a scan where a line starts, judging by the ink along its left edge. */
+function findScanCuts(band: Rect, rows: InkRows, em: number): number[] {
+  const glyphs = findInkBands(rows, { ...band, w: Math.ceil(em / 2) });
+  const areAllText = glyphs.every(({ h }) => h > em / 2 && h < 1.5 * em);
+  return areAllText ? glyphs.slice(1).map(({ y }) => y - Math.round(CUT_CLEARANCE_EM * em)) : [];
+}
+
+/** Splits a band whose lines are joined by tight spacing, a border or a watermark at the rows in `cuts`. */
+function splitBand(rows: InkRows, band: Rect, cuts: readonly number[]): Rect[] {
   if (cuts.length === 0) return [band];
   return [band.y, ...cuts].flatMap((y, index) =>
     findInkBands(rows, { ...band, y, h: (cuts[index] ?? band.y + band.h) - y }),
@@ -99,9 +117,11 @@ function splitBand(rows: InkRows, band: Rect, lines: readonly TextLine[], em: nu
 }
 
 function findBlockLabel(band: Rect, lines: readonly TextLine[], em: number): BlockLabel | null {
-  const line = lines.find(({ x }) => x - band.x < 1.5 * em);
+  const line = lines.find(({ x }) => x - band.x < MAX_LABEL_INDENT_EM * em);
   const label = line && parseNumberLabel(line.text);
-  return label ? { ...label, x: line.x, fontSize: line.h, isEnclosed: line.x - band.x > 0.25 * em } : null;
+  return label
+    ? { ...label, x: line.x, fontSize: line.h, isEnclosed: line.x - band.x > MIN_BOX_PADDING_EM * em }
+    : null;
 }
 
 /** Reduces a page to columns of blocks. This is the costly step of detection, and it needs no other page. */
@@ -137,9 +157,15 @@ export function analyzePage({ text, raster }: DetectionPage): PageLayout {
   }
 
   const columns = areas.map(({ kind, area, bands }) => {
-    const lines = groupIntoLines(selectRunsInArea(runs, area));
+    const lines = findLinesInArea(runs, area);
     const blocks = bands
-      .flatMap((band) => splitBand(rows, band, lines, em))
+      .flatMap((band) =>
+        splitBand(
+          rows,
+          band,
+          isScan && lines.length === 0 ? findScanCuts(band, rows, em) : findTextCuts(band, lines, em),
+        ),
+      )
       .map((band) => createBlock(band, selectLinesInBand(lines, band)));
     return { kind, area, blocks };
   });

@@ -1,12 +1,14 @@
 import { getItemAt, groupByKey } from '../collections';
 import { getUnionRect } from '../geometry';
-import type { FlowBlock } from './readingFlow';
+import { type FlowBlock, startsParagraph } from './readingFlow';
 import { isPartTitle, parsePassageRange } from './textPatterns';
 
 /** A gap that separates two items, where smaller gaps separate the parts of one. */
 const ITEM_GAP_EM = 1.6;
 /** A gap that is working space or the unused end of a column. */
 const BLANK_SPACE_EM = 5;
+const MIN_BOX_HEIGHT_EM = 2.2;
+const ALIGNMENT_TOLERANCE_EM = 0.3;
 const MAX_ATTACHED_GAP_EM = 0.5;
 const MAX_HEADING_HEIGHT_EM = 4.5;
 /** Notices and footers end below this share of the page height. */
@@ -32,12 +34,17 @@ function isHeading(blocks: readonly FlowBlock[]): boolean {
   );
 }
 
-/** Splits the blocks of one column wherever more than `ITEM_GAP_EM` lies between two of them. */
+function startsItem(block: FlowBlock): boolean {
+  const isFullWidthBox = block.h > MIN_BOX_HEIGHT_EM * block.em && block.indentEm < ALIGNMENT_TOLERANCE_EM;
+  return block.gapAboveEm > ITEM_GAP_EM || (isFullWidthBox && startsParagraph(block));
+}
+
+/** Splits `blocks` at each column break, wide gap and full-width box, which is where a question may end. */
 function splitAtGaps(blocks: readonly FlowBlock[]): FlowBlock[][] {
   const groups: FlowBlock[][] = [];
   for (const block of blocks) {
     const group = groups.at(-1);
-    if (group && block.gapAboveEm <= ITEM_GAP_EM) group.push(block);
+    if (group && !startsItem(block)) group.push(block);
     else groups.push([block]);
   }
   return groups;
@@ -54,7 +61,7 @@ function endsAtPageFoot(block: FlowBlock): boolean {
 /** Returns whether `block` is a scanned choice with a broken circle, judging by its alignment with earlier choices. */
 function isUnreadChoice(block: FlowBlock, question: readonly FlowBlock[]): boolean {
   const isAligned = question.some(
-    ({ lastChoice, indentEm }) => lastChoice > 0 && Math.abs(indentEm - block.indentEm) < 0.3,
+    ({ lastChoice, indentEm }) => lastChoice > 0 && Math.abs(indentEm - block.indentEm) < ALIGNMENT_TOLERANCE_EM,
   );
   return isAligned && block.text === '' && block.tokenShape !== 'other';
 }
@@ -93,9 +100,10 @@ function continuesQuestion(
         previous.y + previous.h + first.h + 4 * first.em > PAGE_FOOT_START * previous.column.page.height)
     );
   }
-  if (isComplete) return first.gapAboveEm < BLANK_SPACE_EM && isFigure(group);
+  const isFootNotice = first.gapAboveEm > BLANK_SPACE_EM && endsAtPageFoot(last);
+  if (isComplete) return isFigure(group) && !isFootNotice;
   if (group.length < columnRemainder.length) return true;
-  return !(first.gapAboveEm > BLANK_SPACE_EM && endsAtPageFoot(last)) && !(first.text === '' && isHeading(group));
+  return !isFootNotice && !(first.text === '' && isHeading(group));
 }
 
 /**

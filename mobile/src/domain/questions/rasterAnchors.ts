@@ -9,6 +9,7 @@ const MIN_HANG_EM = 0.4;
 const HANG_BLOCK_COUNT = 3;
 /** Tightly set lines form one block. A taller block is a figure. */
 const MAX_STEM_HEIGHT_EM = 7;
+const QUESTION_GAP_EM = 1.5;
 const MAX_HEADING_HEIGHT_EM = 1.6;
 const MIN_PASSAGE_BOX_HEIGHT_EM = 4;
 
@@ -23,10 +24,20 @@ function isHanging(flow: readonly FlowBlock[], block: FlowBlock, blockCount: num
     .slice(block.index + 1, block.index + 1 + blockCount)
     .filter(({ column }) => column === block.column);
   const end = following.findIndex(
-    (other, index) => index > 0 && other.gapAboveEm > 1.5 && other.tokenShape !== 'circled',
+    (other, index) => index > 0 && other.gapAboveEm > QUESTION_GAP_EM && other.tokenShape !== 'circled',
   );
   const body = end < 0 ? following : following.slice(0, end);
   return body.length > 0 && body.every(({ indentEm }) => indentEm - block.indentEm >= MIN_HANG_EM);
+}
+
+function isBesideChoice(flow: readonly FlowBlock[], { index }: FlowBlock): boolean {
+  return [flow[index - 1], flow[index + 1]].some((block) => block?.tokenShape === 'circled');
+}
+
+/** Leaves out a first page that has no choices when the second has them, since its numbers are instructions. */
+function omitCover(blocks: readonly FlowBlock[]): readonly FlowBlock[] {
+  const firstChoice = blocks.find((block) => block.tokenShape === 'circled');
+  return firstChoice?.column.pageIndex === 1 ? blocks.filter((block) => block.column.pageIndex > 0) : blocks;
 }
 
 /** Returns the blocks whose first word is at the left edge of their column. */
@@ -51,12 +62,15 @@ function isPassageHeading(flow: readonly FlowBlock[], block: FlowBlock): boolean
 /** Returns those of `blocks`, a part of `flow`, that start a paragraph with the shape of a number and a period. */
 export function selectNumberedBlocks(flow: readonly FlowBlock[], blocks: readonly FlowBlock[]): FlowBlock[] {
   return selectEdgeBlocks(blocks).filter(
-    (block) => block.tokenShape === 'numberWithPeriod' && (startsParagraph(block) || isHanging(flow, block, 1)),
+    (block) =>
+      block.tokenShape === 'numberWithPeriod' &&
+      (startsParagraph(block) || isHanging(flow, block, 1) || isBesideChoice(flow, block)),
   );
 }
 
-/** Finds question numbers by their shape and position among `blocks`, the blocks of `flow` without readable text. */
-export function findRasterAnchors(flow: readonly FlowBlock[], blocks: readonly FlowBlock[]): RasterAnchors {
+/** Finds question numbers by their shape and position among `unreadableBlocks`, the blocks of `flow` without readable text. */
+export function findRasterAnchors(flow: readonly FlowBlock[], unreadableBlocks: readonly FlowBlock[]): RasterAnchors {
+  const blocks = omitCover(unreadableBlocks);
   const edgeBlocks = selectEdgeBlocks(blocks);
   const numberedBlocks = selectNumberedBlocks(flow, blocks);
   const hangingCount = numberedBlocks.filter((block) => isHanging(flow, block, HANG_BLOCK_COUNT)).length;

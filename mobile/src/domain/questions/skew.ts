@@ -8,6 +8,8 @@ const SEARCH_STEPS = [0.008, 0.004, 0.002];
 const STRIP_COUNT = 16;
 /** A smaller gain in sharpness can be a coincidence of the layout. */
 const MIN_SHARPNESS_GAIN = 1.02;
+/** The steeper a real skew, the more it blurs the lines. */
+const MIN_GAIN_PER_SKEW = 25;
 
 /** Returns, for each vertical strip of the page, how much more ink each row has than the row above it. */
 function measureStripEdges(rows: InkRows, width: number): Int16Array[] {
@@ -39,7 +41,8 @@ function measureSharpness(strips: readonly Int16Array[], skew: number, { width, 
 /** Returns the slope of the text lines, which is 0 unless the page was scanned at an angle. */
 export function estimateSkew(rows: InkRows, size: Size): number {
   const strips = measureStripEdges(rows, size.width);
-  let best = { skew: 0, sharpness: measureSharpness(strips, 0, size) };
+  const levelSharpness = measureSharpness(strips, 0, size);
+  let best = { skew: 0, sharpness: levelSharpness };
   for (const step of SEARCH_STEPS.flatMap((distance) => [distance, -distance])) {
     for (let skew = best.skew + step; Math.abs(skew) <= MAX_SKEW; skew += step) {
       const sharpness = measureSharpness(strips, skew, size);
@@ -47,7 +50,7 @@ export function estimateSkew(rows: InkRows, size: Size): number {
       best = { skew, sharpness };
     }
   }
-  return best.skew;
+  return best.sharpness >= levelSharpness * (1 + MIN_GAIN_PER_SKEW * Math.abs(best.skew)) ? best.skew : 0;
 }
 
 /** Rotates `point` about the centre of the page by the small angle `skew`. */

@@ -1,4 +1,4 @@
-import type { Rect } from '../geometry';
+import { containsPoint, type Rect } from '../geometry';
 import type { TextRun } from '../pageText';
 
 const WORD_GAP_EM = 0.2;
@@ -12,10 +12,11 @@ export function getCenterY(rect: Rect): number {
   return rect.y + rect.h / 2;
 }
 
-/** Joins `runs` into lines, from top to bottom. Content order is ignored, since it often differs from the layout. */
-export function groupIntoLines(runs: readonly TextRun[]): TextLine[] {
+/** Joins the runs in `area` into lines, from top to bottom. Content order often differs from the layout. */
+export function findLinesInArea(runs: readonly TextRun[], area: Rect): TextLine[] {
+  const areaRuns = runs.filter((run) => containsPoint(area, { x: run.x + run.w / 2, y: getCenterY(run) }));
   const lines: TextLine[] = [];
-  for (const run of [...runs].sort((first, second) => first.x - second.x)) {
+  for (const run of areaRuns.sort((first, second) => first.x - second.x)) {
     const centerY = getCenterY(run);
     const line = lines.find(({ y, h }) => centerY > y && centerY < y + h);
     if (!line) {

@@ -19,11 +19,12 @@ const LABEL_PATTERNS: readonly (readonly [LabelStyle, RegExp])[] = [
   ['bare', /^(\d{1,4})(?:\s|$)/],
 ];
 
-const RANGE = String.raw`(?:문제?\s*)?(\d{1,4})\s*[.번]?\s*[~∼～〜\-–―,·]\s*(?:문제?\s*)?(\d{1,4})\s*[.번]?`;
+const RANGE = String.raw`(?:문제?\s*)?(\d{1,4})\s*[.번]?\s*[~∼～〜\-–―]\s*(?:문제?\s*)?(\d{1,4})\s*[.번]?`;
 
 const PASSAGE_PATTERNS = [
   new RegExp(String.raw`^(?:※\s*)?[[［【(<]\s*${RANGE}\s*[\]］】)>]`),
   new RegExp(String.raw`(?:^※|물음|답하|시오).*[[［【(<]\s*${RANGE}\s*[\]］】)>]`),
+  /^[[［【(<]\s*(\d{1,4})\s*[,·]\s*(\d{1,4})\s*[\]］】)>]\s*다음/,
   /\bquestions\s+(\d{1,4})\s*(?:through|and|to|[-–~])\s*(\d{1,4})\b/i,
   /\banswers? to question\s+(\d{1,4})\s+on\b/i,
 ];

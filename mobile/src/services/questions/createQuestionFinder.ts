@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import QuickLRU from 'quick-lru';
-import type { Page } from '../../domain/entities/page';
+import { splitIntoBatches } from '../../domain/collections';
+import type { Page, PdfPage } from '../../domain/entities/page';
 import type { DetectedQuestion } from '../../domain/questions/detectedQuestion';
 import { detectQuestionsInLayouts } from '../../domain/questions/detectQuestions';
 import type { PageLayout } from '../../domain/questions/pageLayout';
@@ -13,6 +14,8 @@ import type { ListSectionsOptions, QuestionFinder, QuestionSection } from './que
 
 /** Two panes of four pages. Older prefetches are for pages that have left the screen. */
 const MAX_VISIBLE_PAGE_COUNT = 8;
+/** Lets the PDF worker render the next page while this thread analyses the last. */
+const CONCURRENT_PAGE_COUNT = 3;
 
 export function createQuestionFinder(
   services: Pick<Services, 'pdfClient' | 'inputActivity' | 'reportError'>,
@@ -45,13 +48,19 @@ export function createQuestionFinder(
     const totalPageCount = sequences.flat().length;
     const sections: QuestionSection[] = [];
     let completedPageCount = 0;
+
+    async function loadLayout(page: PdfPage): Promise<PageLayout> {
+      const layout = await getLayoutOrBlank(page);
+      completedPageCount++;
+      onProgress?.(completedPageCount, totalPageCount);
+      return layout;
+    }
+
     for (const pages of sequences) {
       const layouts: PageLayout[] = [];
-      for (const page of pages) {
+      for (const batch of splitIntoBatches(pages, CONCURRENT_PAGE_COUNT)) {
         if (signal?.aborted) return null;
-        layouts.push(await getLayoutOrBlank(page));
-        completedPageCount++;
-        onProgress?.(completedPageCount, totalPageCount);
+        layouts.push(...(await Promise.all(batch.map(loadLayout))));
       }
       sections.push(...detectSections(pages, layouts, sections.length));
     }
