@@ -11,6 +11,7 @@ import { getItemAt } from '../../domain/collections';
 import { type Annotations, NO_ANNOTATIONS } from '../../domain/documentContent';
 import { storedFilePathSchema } from '../../domain/entities/fields';
 import { downloadEntry, downloadStoredFile } from './downloadEntries';
+import { snapshotStructure } from './snapshotDocument';
 import type { SyncContext } from './syncContext';
 
 /** A page whose annotations differ from the local ones. They stay on disk until they are written. */
@@ -40,6 +41,12 @@ function divideProgress(context: SyncContext, manifest: Manifest): (hashes: read
   };
 }
 
+async function loadStructure(context: SyncContext, documentId: string, hashes: string[]): Promise<DocumentStructure> {
+  const localEntry = await snapshotStructure(context, documentId);
+  if (localEntry.hashes.join() === hashes.join()) return localEntry.structure;
+  return decodeStructure(await context.fileStorage.readBytes(await downloadEntry(context, hashes)));
+}
+
 /** Downloads the files and pages of `manifest` that this device lacks. It changes no row. */
 export async function downloadDocument(
   context: SyncContext,
@@ -49,8 +56,7 @@ export async function downloadDocument(
   const { database, fileStorage } = context;
   const createEntryContext = divideProgress(context, manifest);
   const structureHashes = getEntryHashes(manifest, STRUCTURE_ENTRY_NAME);
-  const structurePath = await downloadEntry(createEntryContext(structureHashes), structureHashes);
-  const remoteStructure = decodeStructure(await fileStorage.readBytes(structurePath));
+  const remoteStructure = await loadStructure(createEntryContext(structureHashes), documentId, structureHashes);
   const { structure, adaptAnnotations } = createDocumentAdapter(documentId, remoteStructure);
 
   for (const [name, hashes] of Object.entries(manifest.entries)) {

@@ -10,7 +10,7 @@ import { listDocumentClips } from '../../db/repositories/clipRepository';
 import { findPage, listPages } from '../../db/repositories/pageRepository';
 import { getVersion } from '../../db/repositories/recordVersionRepository';
 import { CHUNK_SIZE_BYTES, getPageEntryName, STRUCTURE_ENTRY_NAME } from '../../domain/backup/backupRecord';
-import { encodeAnnotations, encodeStructure } from '../../domain/backup/documentCodec';
+import { type DocumentStructure, encodeAnnotations, encodeStructure } from '../../domain/backup/documentCodec';
 import { flattenAnnotations } from '../../domain/documentContent';
 import type { Document } from '../../domain/entities/document';
 import type { SyncContext } from './syncContext';
@@ -80,31 +80,38 @@ async function snapshotFile(context: SyncContext, path: string): Promise<Snapsho
   return { name: path, hashes, readChunk };
 }
 
+export async function snapshotStructure(
+  context: SyncContext,
+  documentId: string,
+): Promise<SnapshotEntry & { structure: DocumentStructure }> {
+  const { database } = context;
+  const structure = {
+    documentId,
+    pages: await listPages(database, documentId),
+    ...(await listAttachments(database, documentId)),
+  };
+  const bytes = encodeStructure(structure);
+  const readChunk = async (chunkIndex: number): Promise<Uint8Array> => sliceChunk(bytes, chunkIndex);
+  return {
+    structure,
+    name: STRUCTURE_ENTRY_NAME,
+    hashes: await hashChunks(context, bytes.length, readChunk),
+    readChunk,
+  };
+}
+
 /**
  * Describes a document's content as chunks, reading only the pages that changed since the last snapshot. It holds no
  * transaction, so the caller must check that the document's version is unchanged afterwards.
  */
 export async function snapshotDocument(context: SyncContext, document: Document): Promise<SnapshotEntry[]> {
-  const { database } = context;
-  const pages = await listPages(database, document.id);
-  const structureBytes = encodeStructure({
-    documentId: document.id,
-    pages,
-    ...(await listAttachments(database, document.id)),
-  });
-  const readChunk = async (chunkIndex: number): Promise<Uint8Array> => sliceChunk(structureBytes, chunkIndex);
-
+  const structureEntry = await snapshotStructure(context, document.id);
   // Pages come first, so that they upload before a further edit can outdate them.
-  const entries = await snapshotPages(context, document.id);
-  entries.push({
-    name: STRUCTURE_ENTRY_NAME,
-    hashes: await hashChunks(context, structureBytes.length, readChunk),
-    readChunk,
-  });
+  const entries = [...(await snapshotPages(context, document.id)), structureEntry];
 
-  const clips = await listDocumentClips(database, document.id);
-  const filePaths = [document.filePath, ...pages.map((page) => page.filePath), ...clips.map((clip) => clip.imagePath)];
-  for (const path of new Set(filePaths)) {
+  const clips = await listDocumentClips(context.database, document.id);
+  const pagePaths = structureEntry.structure.pages.map((page) => page.filePath);
+  for (const path of new Set([document.filePath, ...pagePaths, ...clips.map((clip) => clip.imagePath)])) {
     if (path !== null) entries.push(await snapshotFile(context, path));
   }
   return entries;

@@ -1,0 +1,116 @@
+import { applyDocumentEdit } from '@galpi/mobile/src/services/documents/applyDocumentEdit';
+import { createFolder } from '@galpi/mobile/src/services/library/createFolder';
+import { deletePermanently } from '@galpi/mobile/src/services/library/deletePermanently';
+import { loadLibraryOverview } from '@galpi/mobile/src/services/library/loadLibraryOverview';
+import { moveItems } from '@galpi/mobile/src/services/library/moveItems';
+import { listTrashEntries, moveToTrash } from '@galpi/mobile/src/services/library/trash';
+import { resolvePageTarget } from '@galpi/mobile/src/services/links/resolvePageTarget';
+import { buildPage } from '@galpi/mobile/test/fixtures';
+import { countStrokesByTitle, drawStroke, readLibrary, setUpSharedNote, syncInOrder } from './support/backupDevice';
+
+const TEN_MINUTES_MS = 600_000;
+
+const moveFolder = (device, folder, destination) =>
+  moveItems(device, [{ folderIds: [folder.id], documentIds: [], destinationId: destination?.id ?? null }]);
+
+/** The tablet draws one stroke. The phone, whose clock is ten minutes ahead, draws two. */
+async function setUpOfflineEdits() {
+  const setup = await setUpSharedNote();
+  await drawStroke(setup.tablet, setup.pages[0]);
+  setup.phone.clock.advanceTime(TEN_MINUTES_MS);
+  for (const page of setup.pages) await drawStroke(setup.phone, page);
+  return setup;
+}
+
+describe('two offline edits', () => {
+  test('both survive, the older as the conflict copy', async () => {
+    const { tablet, phone } = await setUpOfflineEdits();
+    await syncInOrder(phone, tablet);
+    expect(await countStrokesByTitle(tablet)).toEqual({ Note: 2, 'Note (conflict copy)': 1 });
+  });
+
+  test('leave the same rows on both devices', async () => {
+    const { tablet, phone } = await setUpOfflineEdits();
+    await syncInOrder(tablet, phone, tablet);
+    expect(await readLibrary(tablet)).toEqual(await readLibrary(phone));
+  });
+
+  test('tell the user about the copy', async () => {
+    const { tablet, phone } = await setUpOfflineEdits();
+    const listener = jest.fn();
+    tablet.events.on('conflictCopyReceived', listener);
+    await syncInOrder(phone, tablet);
+    expect(listener.mock.calls).toEqual([[{ title: 'Note (conflict copy)' }]]);
+  });
+
+  test('keep a link to a page that exists only in the copy', async () => {
+    const { tablet, phone, document } = await setUpOfflineEdits();
+    const linkedPage = buildPage(document.id, 2);
+    await applyDocumentEdit(tablet, { documentId: document.id, before: {}, after: { pages: [linkedPage] } });
+    await syncInOrder(phone, tablet);
+    expect(await resolvePageTarget(tablet, linkedPage.id)).toMatchObject({
+      document: { title: 'Note (conflict copy)' },
+      page: { index: 2 },
+    });
+  });
+});
+
+test('an edit stays in the library when another device deletes its folder', async () => {
+  const { tablet, phone, document, pages } = await setUpSharedNote();
+  const folder = await createFolder(tablet, { name: 'Biology', parentId: null });
+  await moveItems(tablet, [{ folderIds: [], documentIds: [document.id], destinationId: folder.id }]);
+  await syncInOrder(tablet, phone);
+  await drawStroke(phone, pages[0]);
+  tablet.clock.advanceTime(TEN_MINUTES_MS);
+  await moveToTrash(tablet, { folderIds: [folder.id], documentIds: [] });
+  await syncInOrder(phone, tablet);
+  const { documents } = await readLibrary(tablet);
+  expect(documents.find(({ id }) => id === document.id)).toMatchObject({ deletedAt: null, strokes: [{}] });
+});
+
+test('an edit survives a permanent deletion on another device', async () => {
+  const { tablet, phone, document, pages } = await setUpSharedNote();
+  await drawStroke(phone, pages[0]);
+  await moveToTrash(tablet, { folderIds: [], documentIds: [document.id] });
+  await deletePermanently(tablet, await listTrashEntries(tablet.database));
+  await syncInOrder(tablet, phone, tablet);
+  expect(await countStrokesByTitle(tablet)).toEqual({ Note: 1 });
+});
+
+describe('folder moves', () => {
+  async function setUpFolders() {
+    const { tablet, phone } = await setUpSharedNote();
+    const [x, y] = [
+      await createFolder(tablet, { name: 'X', parentId: null }),
+      await createFolder(tablet, { name: 'Y', parentId: null }),
+    ];
+    await syncInOrder(tablet, phone);
+    await moveFolder(tablet, x, y);
+    await tablet.syncNow();
+    return { tablet, phone, x, y };
+  }
+
+  const listFolderDepths = async (device) =>
+    (await loadLibraryOverview(device)).folderTree.map(({ name, ancestorIds }) => [name, ancestorIds.length]);
+
+  test('X into Y and Y into X keep both folders reachable', async () => {
+    const { phone, x, y } = await setUpFolders();
+    await moveFolder(phone, y, x);
+    await phone.syncNow();
+    expect(await listFolderDepths(phone)).toEqual([
+      ['Y', 0],
+      ['X', 1],
+    ]);
+  });
+
+  test('one device can swap a parent and its child', async () => {
+    const { tablet, phone, x, y } = await setUpFolders();
+    await moveFolder(tablet, x, null);
+    await moveFolder(tablet, y, x);
+    await syncInOrder(tablet, phone);
+    expect(await listFolderDepths(phone)).toEqual([
+      ['X', 0],
+      ['Y', 1],
+    ]);
+  });
+});

@@ -1,0 +1,169 @@
+import { randomBytes } from 'node:crypto';
+import { listArrivingDocuments } from '@galpi/mobile/src/db/repositories/remoteChangeRepository';
+import { CHUNK_SIZE_BYTES } from '@galpi/mobile/src/domain/backup/backupRecord';
+import { createDocument } from '@galpi/mobile/src/services/documents/createDocument';
+import { storeBytes } from '@galpi/mobile/src/services/storedFiles';
+import { buildPage } from '@galpi/mobile/test/fixtures';
+import { saveVersion } from '../fakeBackend/backupRecords';
+import {
+  countStrokesByTitle,
+  countSyncRequests,
+  createBackupDevice,
+  drawStroke,
+  dropRequest,
+  dropResponse,
+  interceptAfter,
+  interceptRoute,
+  setUpSharedNote,
+  syncInOrder,
+} from './support/backupDevice';
+
+/** Stores a document whose file has three chunks. */
+async function createLargeDocument(device) {
+  const filePath = await storeBytes(device, randomBytes(2.5 * CHUNK_SIZE_BYTES), 'pdf');
+  const fields = { id: 'book', title: 'Book', kind: 'pdf', filePath, folderId: null, sourcePaperId: null } as const;
+  return createDocument(device, fields, { pages: [buildPage('book', 0)] });
+}
+
+const getServerBackup = (backend) => [...backend.state.backupsByAccountId.values()][0];
+
+function drawDuring(route, device, page) {
+  let hasDrawn = false;
+  return interceptRoute(route, async (_request, forwardRequest) => {
+    if (!hasDrawn) await drawStroke(device, page);
+    hasDrawn = true;
+    return forwardRequest();
+  });
+}
+
+describe('an upload that is cut halfway', () => {
+  async function cutUpload() {
+    const setup = await setUpSharedNote();
+    for (const page of setup.pages) await drawStroke(setup.tablet, page);
+    setup.tablet.clock.advanceTime(1000);
+    await setup.tablet.syncNow(interceptRoute('PUT', interceptAfter(1, dropRequest)));
+    return setup;
+  }
+
+  test('leaves the old version on the server', async () => {
+    const { phone } = await cutUpload();
+    await phone.syncNow();
+    expect(await countStrokesByTitle(phone)).toEqual({ Note: 0 });
+  });
+
+  test('leaves the last sync time unchanged', async () => {
+    const { tablet } = await cutUpload();
+    expect(tablet.settingsStore.getState().lastSyncAt).toBe(tablet.clock.getTime() - 1000);
+  });
+
+  test('resumes with the remaining chunk', async () => {
+    const { tablet } = await cutUpload();
+    expect(await countSyncRequests(tablet, 'PUT /backup/chunks')).toBe(1);
+  });
+});
+
+describe('a download that is cut halfway', () => {
+  async function cutDownload() {
+    const { tablet, phone } = await setUpSharedNote();
+    await createLargeDocument(tablet);
+    await tablet.syncNow();
+    await phone.syncNow(interceptRoute('GET /backup/chunks', interceptAfter(3, dropRequest)));
+    return phone;
+  }
+
+  test('lists the document as arriving', async () => {
+    expect(await listArrivingDocuments((await cutDownload()).database)).toEqual([{ id: 'book', title: 'Book' }]);
+  });
+
+  test('resumes with the remaining chunk', async () => {
+    expect(await countSyncRequests(await cutDownload(), 'GET /backup/chunks')).toBe(1);
+  });
+});
+
+test('a stroke after a lost commit response makes no conflict copy', async () => {
+  const { tablet, phone, pages } = await setUpSharedNote();
+  await drawStroke(tablet, pages[0]);
+  await tablet.syncNow(interceptRoute('PUT /backup/documents', dropResponse));
+  await drawStroke(tablet, pages[0]);
+  await syncInOrder(tablet, phone);
+  expect(await countStrokesByTitle(phone)).toEqual({ Note: 2 });
+});
+
+test.each(['POST /backup/chunks/missing', 'PUT /backup/documents'])(
+  'a stroke drawn during %s is backed up next',
+  async (route) => {
+    const { tablet, phone, pages } = await setUpSharedNote();
+    await drawStroke(tablet, pages[0]);
+    await tablet.syncNow(drawDuring(route, tablet, pages[0]));
+    await syncInOrder(tablet, phone);
+    expect(await countStrokesByTitle(phone)).toEqual({ Note: 2 });
+  },
+);
+
+test('a stroke drawn during a download is backed up next', async () => {
+  const { tablet, phone, pages } = await setUpSharedNote();
+  await drawStroke(tablet, pages[0]);
+  await tablet.syncNow();
+  await phone.syncNow(drawDuring('GET /backup/chunks', phone, pages[0]));
+  await syncInOrder(phone, tablet);
+  expect(await countStrokesByTitle(tablet)).toEqual({ Note: 1, 'Note (conflict copy)': 1 });
+});
+
+test('everything is uploaded again after the server is reset', async () => {
+  const { backend, tablet, phone, pages } = await setUpSharedNote();
+  await drawStroke(tablet, pages[0]);
+  await syncInOrder(tablet, phone);
+  backend.state.backupsByAccountId.clear();
+  const newDevice = await createBackupDevice(backend);
+  await syncInOrder(tablet, phone, newDevice);
+  expect(await countStrokesByTitle(newDevice)).toEqual({ Note: 1 });
+});
+
+describe('a document over the quota', () => {
+  async function exceedQuota() {
+    const setup = await setUpSharedNote();
+    setup.backend.state.backupQuotaBytes = 100_000;
+    await createLargeDocument(setup.tablet);
+    return setup;
+  }
+
+  test('is reported', async () => {
+    const { tablet } = await exceedQuota();
+    expect((await tablet.syncNow()).failure).toBe('quotaExceeded');
+  });
+
+  test('does not block other documents', async () => {
+    const { tablet, phone, pages } = await exceedQuota();
+    await drawStroke(tablet, pages[0]);
+    await syncInOrder(tablet, phone);
+    expect(await countStrokesByTitle(phone)).toEqual({ Note: 1 });
+  });
+});
+
+test('a corrupted chunk changes nothing', async () => {
+  const { backend } = await setUpSharedNote();
+  const newDevice = await createBackupDevice(backend, { reportError: jest.fn() });
+  await newDevice.syncNow(interceptRoute('GET /backup/chunks', async () => new Response('<html>Wi-Fi login</html>')));
+  expect(await countStrokesByTitle(newDevice)).toEqual({});
+});
+
+describe('a record from a newer app', () => {
+  async function setUpNewerRecord() {
+    const setup = await setUpSharedNote();
+    const backup = getServerBackup(setup.backend);
+    const [record] = backup.recordsByKey.values();
+    saveVersion(backup, { ...record, manifest: { version: 2, entries: {} } });
+    return setup;
+  }
+
+  test('asks for an app update', async () => {
+    const { phone } = await setUpNewerRecord();
+    expect((await phone.syncNow()).failure).toBe('updateRequired');
+  });
+
+  test('is not overwritten by a local edit', async () => {
+    const { phone, pages } = await setUpNewerRecord();
+    await drawStroke(phone, pages[0]);
+    expect(await countSyncRequests(phone, 'PUT')).toBe(0);
+  });
+});
