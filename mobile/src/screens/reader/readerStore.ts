@@ -102,7 +102,11 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
     ...store,
     updatePane,
     replaceContent,
-    activatePane: (paneId) => store.setState({ activePaneId: paneId }),
+    activatePane(paneId) {
+      // A gesture reports from the UI thread, so its pane may have closed in the meantime.
+      const isOpen = store.getState().panes.some((pane) => pane.id === paneId);
+      if (isOpen) store.setState({ activePaneId: paneId });
+    },
     openInOtherPane(content) {
       const state = store.getState();
       const otherPane = findOtherPane(state, state.activePaneId);
