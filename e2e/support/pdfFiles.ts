@@ -1,3 +1,4 @@
+import { PDFDocument as EncryptingDocument } from '@cantoo/pdf-lib';
 import type { Locator } from '@playwright/test';
 import { PDFDocument, type PDFFont, type PDFPage, PageSizes, StandardFonts } from 'pdf-lib';
 
@@ -30,6 +31,13 @@ export function createInputFile(name: string, bytes: Uint8Array): InputFile {
 
 export async function createPdfFile(name: string, options?: PdfOptions) {
   return createInputFile(name, await (await buildPdf(options)).save());
+}
+
+/** An empty `userPassword` gives a file that has only an owner password. */
+export async function encryptPdf(pdf: PDFDocument, userPassword: string) {
+  const encryptingPdf = await EncryptingDocument.load(await pdf.save());
+  encryptingPdf.encrypt({ userPassword, ownerPassword: 'owner' });
+  return encryptingPdf.save();
 }
 
 /** Presses `button` and answers the file picker that it opens. A string is a path on disk. */

@@ -1,0 +1,175 @@
+import { expect } from '@playwright/test';
+import { randomBytes } from 'node:crypto';
+import { degrees, PDFDocument, PDFName } from 'pdf-lib';
+import { encodeBase64 } from '../mobile/src/domain/base64';
+import { PAPER_DIMENSIONS } from '../mobile/src/domain/entities/page';
+import type { InkShape, TextLine } from '../mobile/src/domain/export/pageGraphics';
+import { getDistance, type Point, type Size } from '../mobile/src/domain/geometry';
+import { encodePoints } from '../mobile/src/domain/ink/strokeCodec';
+import { buildLinePoints } from '../mobile/test/strokeFixtures';
+import { buildPdf, encryptPdf } from './support/pdfFiles';
+import { findInkCenter, getBrightness, listDarkPoints, test } from './support/pdfWorker';
+
+const { A4 } = PAPER_DIMENSIONS;
+
+function buildInk(corners: Point[], pageSize: Size, fields: Partial<InkShape> = {}): InkShape {
+  const points = corners.slice(1).flatMap((corner, index) => buildLinePoints(corners[index]!, corner));
+  const encodedPoints = encodeBase64(encodePoints(points, pageSize));
+  return { tool: 'pen', color: '#000000', width: 2, opacity: 1, encodedPoints, ...fields };
+}
+
+function buildTextLine(text: string): TextLine {
+  const width = 20 * [...text].length;
+  return { text, x: 0, baselineY: 50, width, fontSize: 24, fontWeight: 'regular', color: '#000000' };
+}
+
+function selectPages(filePath: string, indexes: number[]) {
+  return indexes.map((sourcePageIndex) => ({ filePath, sourcePageIndex }));
+}
+
+/** Registers an image that does not compress. */
+function registerNoiseImage({ context }: PDFDocument, byteCount: number) {
+  const dictionary = {
+    Subtype: 'Image',
+    Width: 1000,
+    Height: byteCount / 1000,
+    ColorSpace: 'DeviceGray',
+    BitsPerComponent: 8,
+  };
+  return context.register(context.stream(randomBytes(byteCount), dictionary));
+}
+
+test('places ink within 1 pt on an asymmetric crop box at every rotation', async ({ pdfTools }) => {
+  const pdf = await buildPdf({
+    pageCount: 4,
+    drawPage(page, pageIndex) {
+      page.setCropBox(30, 110, 400, 500);
+      page.setRotation(degrees(pageIndex * 90));
+    },
+  });
+  const sourcePath = await pdfTools.addFile(await pdf.save());
+  const graphics = (await pdfTools.client.getPageSizes(sourcePath)).map((pageSize) => ({
+    pageSize,
+    inkShapes: [
+      buildInk(
+        [
+          { x: 60, y: 120 },
+          { x: 100, y: 120 },
+        ],
+        pageSize,
+      ),
+    ],
+  }));
+
+  const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0, 1, 2, 3]), graphics);
+
+  for (const pageIndex of graphics.keys()) {
+    const inkCenter = findInkCenter(await pdfTools.renderPage(outputPath, pageIndex));
+    expect(getDistance(inkCenter, { x: 80, y: 120 })).toBeLessThan(1);
+  }
+});
+
+test('draws a self-crossing highlight in one even colour that leaves black content black', async ({ pdfTools }) => {
+  const pdf = await buildPdf({ drawPage: (page) => page.drawCircle({ x: 130, y: A4.height - 200, size: 4 }) });
+  const sourcePath = await pdfTools.addFile(await pdf.save());
+  const corners = [
+    { x: 100, y: 200 },
+    { x: 300, y: 200 },
+    { x: 200, y: 100 },
+    { x: 200, y: 300 },
+  ];
+  const highlight = buildInk(corners, A4, { tool: 'highlighter', color: '#00AAFF', width: 14, opacity: 0.4 });
+
+  const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0]), [{ pageSize: A4, inkShapes: [highlight] }]);
+
+  const raster = await pdfTools.renderPage(outputPath);
+  expect(getBrightness(raster, { x: 160, y: 200 })).toBeLessThan(240);
+  expect(getBrightness(raster, { x: 200, y: 200 })).toBe(getBrightness(raster, { x: 160, y: 200 }));
+  expect(getBrightness(raster, { x: 130, y: 200 })).toBe(0);
+});
+
+test('draws every glyph of a Korean memo', async ({ pdfTools }) => {
+  const line = buildTextLine('오답노트다시풀기똠뷁쀍');
+
+  const outputPath = await pdfTools.writeFile([A4], [{ pageSize: A4, memoLines: [line] }]);
+
+  const darkPoints = listDarkPoints(await pdfTools.renderPage(outputPath));
+  const glyphShapes = [...line.text].map((_, index) =>
+    darkPoints
+      .filter(({ x }) => Math.floor(x / 20) === index)
+      .map(({ x, y }) => [x % 20, y])
+      .join(),
+  );
+  expect(glyphShapes).not.toContain('');
+  // Missing glyphs would all be the same box.
+  expect(new Set(glyphShapes).size).toBe(glyphShapes.length);
+});
+
+test('draws a character that the typeface lacks with a system font', async ({ pdfTools }) => {
+  const outputPath = await pdfTools.writeFile([A4], [{ pageSize: A4, memoLines: [buildTextLine('א')] }]);
+
+  expect(listDarkPoints(await pdfTools.renderPage(outputPath))).not.toHaveLength(0);
+  expect(await pdfTools.readTexts(outputPath)).toEqual(['']);
+});
+
+test('orders repeated, blank and encrypted pages from several files as requested', async ({ pdfTools }) => {
+  const encryptedPath = await pdfTools.addFile(await encryptPdf(await buildPdf({ pageCount: 3 }), 'secret'), 'secret');
+  const plainPath = await pdfTools.addFile(await (await buildPdf({ pageCount: 9 })).save());
+
+  const outputPath = await pdfTools.writeFile([
+    ...selectPages(encryptedPath, [2, 0]),
+    A4,
+    ...selectPages(plainPath, [8, 6, 8]),
+    ...selectPages(encryptedPath, [2]),
+  ]);
+
+  expect(await pdfTools.readTexts(outputPath)).toEqual([
+    'Page 3',
+    'Page 1',
+    '',
+    'Page 9',
+    'Page 7',
+    'Page 9',
+    'Page 3',
+  ]);
+});
+
+test('draws on only one of two copies of a page', async ({ pdfTools }) => {
+  const sourcePath = await pdfTools.addFile(await (await buildPdf()).save());
+  const ink = buildInk(
+    [
+      { x: 60, y: 300 },
+      { x: 100, y: 300 },
+    ],
+    A4,
+  );
+
+  const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0, 0]), [{ pageSize: A4, inkShapes: [ink] }]);
+
+  expect(getBrightness(await pdfTools.renderPage(outputPath, 0), { x: 80, y: 300 })).toBe(0);
+  expect(getBrightness(await pdfTools.renderPage(outputPath, 1), { x: 80, y: 300 })).toBe(255);
+});
+
+test('keeps one copy of an image that 50 pages share', async ({ pdfTools }) => {
+  const pdf = await buildPdf({ pageCount: 50 });
+  const image = registerNoiseImage(pdf, 500_000);
+  for (const page of pdf.getPages()) page.node.setXObject(PDFName.of('Figure'), image);
+  const sourceBytes = await pdf.save();
+
+  const outputPath = await pdfTools.writeFile(selectPages(await pdfTools.addFile(sourceBytes), pdf.getPageIndices()));
+
+  expect(await pdfTools.fileStorage.getSize(outputPath)).toBeLessThan(sourceBytes.length * 1.1);
+});
+
+// This fails without patches/pdfjs-dist.
+test('copies a page when the structure tree lies in a range that is not loaded', async ({ pdfTools }) => {
+  const pdf = await buildPdf();
+  const { context } = pdf;
+  registerNoiseImage(pdf, 100_000);
+  const classMap = context.register(context.obj({}));
+  registerNoiseImage(pdf, 100_000);
+  pdf.catalog.set(PDFName.of('StructTreeRoot'), context.obj({ Type: 'StructTreeRoot', ClassMap: classMap }));
+  const sourcePath = await pdfTools.addFile(await pdf.save({ useObjectStreams: false }));
+
+  expect(await pdfTools.readTexts(await pdfTools.writeFile(selectPages(sourcePath, [0])))).toEqual(['Page 1']);
+});
