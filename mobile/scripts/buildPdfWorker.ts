@@ -46,8 +46,9 @@ const embeddedPaths = [
   ...listPdfjsFiles('cmaps', /\.bcmap$/),
   ...listPdfjsFiles('standard_fonts', /\.(pfb|ttf)$/),
   ...listPdfjsFiles('wasm', /^(jbig2|openjpeg)\.wasm$/),
-  require.resolve('pretendard/dist/web/static/woff2/Pretendard-Regular.woff2'),
-  require.resolve('pretendard/dist/web/static/woff2/Pretendard-SemiBold.woff2'),
+  // The smallest format that fontkit can subset: a WOFF2 subset has no glyphs.
+  require.resolve('pretendard/dist/web/static/woff/Pretendard-Regular.woff'),
+  require.resolve('pretendard/dist/web/static/woff/Pretendard-SemiBold.woff'),
 ];
 
 const script = bundleScript('pdf-worker/main.ts', {

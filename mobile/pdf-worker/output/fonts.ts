@@ -4,8 +4,8 @@ import type { FontWeight } from '../../src/domain/export/pageGraphics';
 import { readEmbeddedFile } from '../embeddedFiles';
 
 const FONT_FILE_NAMES: Record<FontWeight, string> = {
-  regular: 'Pretendard-Regular.woff2',
-  semiBold: 'Pretendard-SemiBold.woff2',
+  regular: 'Pretendard-Regular.woff',
+  semiBold: 'Pretendard-SemiBold.woff',
 };
 
 type PdfLibFont = ReturnType<Parameters<PDFDocument['registerFontkit']>[0]['create']>;
@@ -26,7 +26,7 @@ function adaptFont(font: Font): PdfLibFont {
     },
   };
   const createSubset = (): unknown => Object.assign(subset, { encodeStream: () => stream });
-  return Object.assign(font, { cff: 'CFF ' in font, createSubset }) as unknown as PdfLibFont;
+  return Object.assign(font, { createSubset }) as unknown as PdfLibFont;
 }
 
 /** Embeds the app's typeface. Only the glyphs that are drawn are saved. */

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ExportSheet } from '../export/ExportSheet';
 import { LayoutMenu } from './chrome/LayoutMenu';
 import { MoreMenu } from './chrome/MoreMenu';
 import { RenameSheet } from './chrome/RenameSheet';
@@ -27,6 +28,8 @@ export function ReaderDialogs({ pane }: { pane: PaneController }): ReactNode {
       return <GoToPageSheet pane={pane} onClose={closeDialog} />;
     case 'rename':
       return <RenameSheet documentStore={documentStore} onClose={closeDialog} />;
+    case 'export':
+      return <ExportSheet documentId={documentStore.documentId} onClose={closeDialog} />;
     case 'paneContent':
       return <PaneContentPicker paneId={dialog.paneId} />;
     case 'pageMenu':

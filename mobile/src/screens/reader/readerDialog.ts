@@ -15,6 +15,7 @@ export type ReaderDialog =
   | { kind: 'layout' }
   | { kind: 'goToPage' }
   | { kind: 'rename' }
+  | { kind: 'export' }
   /** A null `paneId` splits the view. */
   | { kind: 'paneContent'; paneId: number | null }
   | { kind: 'linkTarget'; area: LinkArea; replacedLink?: Link }

@@ -39,6 +39,7 @@ export function MoreMenu({ pane }: { pane: PaneController }): ReactNode {
     ...(currentPage ? listPageItems(currentPage) : []),
     { label: t('lectures.title'), icon: 'play-box-outline', onPress: () => openDialog({ kind: 'lectures' }) },
     { label: t('library.rename'), icon: 'pencil-outline', onPress: () => openDialog({ kind: 'rename' }) },
+    { label: t('pdfExport.action'), icon: 'export-variant', onPress: () => openDialog({ kind: 'export' }) },
   ];
   return <MenuSheet title={title} items={items} onClose={closeDialog} />;
 }
