@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
-import { degrees, PDFDocument, PDFName } from 'pdf-lib';
+import { degrees, type PDFDocument, PDFName } from 'pdf-lib';
 import { encodeBase64 } from '../mobile/src/domain/base64';
 import { PAPER_DIMENSIONS } from '../mobile/src/domain/entities/page';
 import type { InkShape, TextLine } from '../mobile/src/domain/export/pageGraphics';

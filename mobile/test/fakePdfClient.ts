@@ -13,6 +13,7 @@ import { storeBytes } from '../src/services/storedFiles';
 import { paintRaster } from './paintRaster';
 
 const HEADER = '%PDF-fake\n';
+const TRAILER = '\n%%EOF';
 
 const WHITE_PIXEL_PNG = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGP4DwABAQEAsTj2FAAAAABJRU5ErkJggg==';
 
@@ -32,12 +33,12 @@ export interface FakePdf {
 
 /** Returns the bytes of a file that only the fake client can read. */
 export function encodeFakePdf(pdf: FakePdf) {
-  return new Uint8Array(Buffer.from(HEADER + JSON.stringify(pdf)));
+  return new Uint8Array(Buffer.from(HEADER + JSON.stringify(pdf) + TRAILER));
 }
 
 export function decodeFakePdf(bytes: Uint8Array): FakePdf {
   try {
-    return JSON.parse(Buffer.from(bytes).toString().slice(HEADER.length));
+    return JSON.parse(Buffer.from(bytes).toString().slice(HEADER.length, -TRAILER.length));
   } catch (error) {
     throw new PdfError('damaged', String(error));
   }
