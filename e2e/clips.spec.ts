@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { createNote, deleteDocument, importPdf, openApp, openDocument, returnToLibrary } from './support/library';
 import { createPdfFile } from './support/pdfFiles';
-import { drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
+import { convertToScreen, drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
 import { getPageIndicator, pickDocument, pressButton } from './support/reader';
 import { selectTool } from './support/tools';
 
@@ -9,7 +9,11 @@ test.beforeEach(({ page }) => openApp(page));
 
 test.describe('a link from a note to page 3 of a textbook', () => {
   const getNotePage = (page: Page) => getDocumentPage(getPane(page), 1);
-  const tapLink = (page: Page) => drawOnPage(getNotePage(page), [{ x: 0.3, y: 0.15 }]);
+
+  async function tapLink(page: Page) {
+    const [point] = await convertToScreen(getNotePage(page), [{ x: 0.3, y: 0.15 }]);
+    await page.touchscreen.tap(point!.x, point!.y);
+  }
 
   test.beforeEach(async ({ page }) => {
     await importPdf(page, await createPdfFile('Textbook.pdf', { pageCount: 5 }));

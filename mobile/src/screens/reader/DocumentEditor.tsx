@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useSetting } from '../../contexts/SettingsContext';
 import { PageIndicator } from './chrome/PageIndicator';
 import { BackChip } from './links/BackChip';
+import { JumpHighlight } from './links/JumpHighlight';
 import { returnFromJump } from './links/linkJumps';
 import { useLinkExtension } from './links/useLinkExtension';
 import { AddPageButton } from './pages/AddPageButton';
@@ -37,6 +38,7 @@ export function DocumentEditor({ entry, pane, bottomInset }: DocumentEditorProps
       onActivate={() => readerStore.activatePane(entry.id)}
     >
       {search && !isFocusMode && <SearchMarks pane={pane} search={search} />}
+      {entry.highlightedRegion && <JumpHighlight paneId={entry.id} pane={pane} region={entry.highlightedRegion} />}
       {!isFocusMode && (
         <PageIndicator pane={pane} bottomInset={bottomInset}>
           {jumpOrigin && <BackChip origin={jumpOrigin} onPress={() => returnFromJump(readerStore, entry.id)} />}

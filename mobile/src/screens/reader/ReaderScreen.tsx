@@ -14,10 +14,7 @@ function createStoreForRoute(
 ): ReaderStore {
   const initialPosition = pageId === undefined ? undefined : { pageId, offsetY };
   const search = searchText ? { text: searchText, currentMatch: pageId ? { pageId, matchIndex: 0 } : null } : null;
-  const store = createReaderStore(
-    { kind: 'document', documentId, initialPosition, search },
-    secondDocumentId ? 1 : defaultLayout,
-  );
+  const store = createReaderStore({ kind: 'document', documentId, initialPosition, search }, defaultLayout);
   if (secondDocumentId) store.openInOtherPane({ kind: 'document', documentId: secondDocumentId });
   return store;
 }

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { LectureLink, ReadingPosition } from '../../domain/entities/document';
+import type { Page } from '../../domain/entities/page';
+import type { Rect } from '../../domain/geometry';
 import type { PageLayout } from '../../domain/settings';
 import type { PaneController } from './pane/paneController';
 import type { ReaderDialog } from './readerDialog';
@@ -20,12 +22,19 @@ export interface DocumentPosition extends ReadingPosition {
   documentId: string;
 }
 
+export interface PageRegion {
+  page: Page;
+  /** In 0–1 coordinates over `page`. */
+  rect: Rect;
+}
+
 export interface PaneEntry {
   id: number;
   content: PaneContent;
   layout: PageLayout;
   /** The positions that link jumps left, oldest first. */
   backStack: readonly DocumentPosition[];
+  highlightedRegion: PageRegion | null;
   /** Null for a lecture, and until a document's pane has mounted. */
   controller: PaneController | null;
 }
@@ -74,6 +83,8 @@ export function canClosePane(state: ReaderState, paneId: number): boolean {
 
 export function createReaderStore(firstContent: DocumentPaneContent, firstLayout: PageLayout): ReaderStore {
   let lastPaneId = 0;
+  // Spreads are too small to write on in half of the screen, so a split starts with single pages.
+  let layoutBeforeSplit = firstLayout;
   const firstPane = createPane(firstContent, firstLayout);
   const store = createStore<ReaderState>(() => ({
     panes: [firstPane],
@@ -85,7 +96,7 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
 
   function createPane(content: PaneContent, layout: PageLayout): PaneEntry {
     lastPaneId += 1;
-    return { id: lastPaneId, content, layout, backStack: [], controller: null };
+    return { id: lastPaneId, content, layout, backStack: [], highlightedRegion: null, controller: null };
   }
 
   function updatePane(paneId: number, fields: Partial<PaneEntry>): void {
@@ -96,6 +107,11 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
 
   function replaceContent(paneId: number, content: PaneContent): void {
     updatePane(paneId, { content, backStack: [], ...(content.kind === 'lecture' && { controller: null }) });
+  }
+
+  function splitPane(pane: PaneEntry, secondContent: PaneContent): void {
+    layoutBeforeSplit = pane.layout;
+    store.setState({ panes: [{ ...pane, layout: 1 }, createPane(secondContent, 1)] });
   }
 
   return {
@@ -111,11 +127,12 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
       const state = store.getState();
       const otherPane = findOtherPane(state, state.activePaneId);
       if (otherPane) replaceContent(otherPane.id, content);
-      else store.setState({ panes: [...state.panes, createPane(content, 1)] });
+      else splitPane(getActivePane(state), content);
     },
     closePane(paneId) {
       const otherPane = findOtherPane(store.getState(), paneId);
-      if (otherPane?.content.kind === 'document') store.setState({ panes: [otherPane], activePaneId: otherPane.id });
+      if (otherPane?.content.kind !== 'document') return;
+      store.setState({ panes: [{ ...otherPane, layout: layoutBeforeSplit }], activePaneId: otherPane.id });
     },
     setSearch(paneId, search) {
       const content = store.getState().panes.find((pane) => pane.id === paneId)?.content;

@@ -18,6 +18,8 @@ export interface PageTap {
 export interface TappedLink extends Pick<ReadingPosition, 'offsetY'> {
   /** Null when the linked page no longer exists. */
   target: PageTarget | null;
+  /** The region of the target page that a clip was taken from. */
+  rect?: Rect;
 }
 
 /** `records` are in stacking order, so the last match is on top. */
@@ -57,6 +59,9 @@ export async function findTappedLink(
   const link = findTopmostRecord(annotations.links, point);
   if (link) return { target: await resolvePageTarget(services, link.targetPageId), offsetY: 0 };
   const clip = findTopmostRecord(annotations.clips, point);
-  if (clip) return { target: await resolvePageTarget(services, clip.fromPageId), offsetY: clip.sourceRect.y };
+  if (clip) {
+    const rect = clip.sourceRect;
+    return { target: await resolvePageTarget(services, clip.fromPageId), offsetY: rect.y, rect };
+  }
   return isPdfPage(page) ? findTappedPdfLink(services, page, point) : null;
 }

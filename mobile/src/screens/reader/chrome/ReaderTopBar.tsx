@@ -26,7 +26,7 @@ export function ReaderTopBar({ pane }: { pane: PaneController }): ReactNode {
   const title = useDocumentTitle(pane.documentStore);
   const trailingActions = isCondensed
     ? [actions.undo, actions.focus, actions.more]
-    : [actions.search, actions.layout, actions.split, actions.focus, actions.more];
+    : [actions.layout, actions.split, actions.focus, actions.more];
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
@@ -35,6 +35,7 @@ export function ReaderTopBar({ pane }: { pane: PaneController }): ReactNode {
         {!isCondensed && (
           <>
             <BarButton action={actions.sidebar} />
+            <BarButton action={actions.search} />
             <View style={styles.separator} />
             <BarButton action={actions.undo} />
             <BarButton action={actions.redo} />

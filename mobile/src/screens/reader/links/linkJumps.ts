@@ -1,4 +1,4 @@
-import type { DocumentPosition, PaneEntry, ReaderStore } from '../readerStore';
+import type { DocumentPosition, PageRegion, PaneEntry, ReaderStore } from '../readerStore';
 
 function displaysDocument({ controller }: PaneEntry, documentId: string): boolean {
   return controller?.documentStore.documentId === documentId;
@@ -14,7 +14,12 @@ function showPosition(store: ReaderStore, pane: PaneEntry, { documentId, ...posi
  * Follows a link from the pane `paneId`. When only the other pane displays the target document, that pane jumps, so
  * that the link's own page stays in view.
  */
-export function jumpToPosition(store: ReaderStore, paneId: number, target: DocumentPosition): void {
+export function jumpToPosition(
+  store: ReaderStore,
+  paneId: number,
+  target: DocumentPosition,
+  highlightedRegion: PageRegion | null = null,
+): void {
   const { panes } = store.getState();
   const sourcePane = panes.find((pane) => pane.id === paneId);
   if (!sourcePane) return;
@@ -22,7 +27,7 @@ export function jumpToPosition(store: ReaderStore, paneId: number, target: Docum
   const position = pane.controller?.getReadingPosition();
   if (pane.controller && position) {
     const origin = { ...position, documentId: pane.controller.documentStore.documentId };
-    store.updatePane(pane.id, { backStack: [...pane.backStack, origin] });
+    store.updatePane(pane.id, { backStack: [...pane.backStack, origin], highlightedRegion });
   }
   showPosition(store, pane, target);
 }

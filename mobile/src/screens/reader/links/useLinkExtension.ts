@@ -19,10 +19,18 @@ export function useLinkExtension(paneId: number, pane: PaneController): ToolExte
   const readerStore = useReaderStore();
   const showError = useErrorToast();
 
-  function followLink({ target, offsetY }: TappedLink): void {
-    if (target)
-      jumpToPosition(readerStore, paneId, { documentId: target.document.id, pageId: target.page.id, offsetY });
-    else showToast({ tone: 'warning', message: t('links.missingTarget') });
+  function followLink({ target, offsetY, rect }: TappedLink): void {
+    if (!target) {
+      showToast({ tone: 'warning', message: t('links.missingTarget') });
+      return;
+    }
+    const { page } = target;
+    jumpToPosition(
+      readerStore,
+      paneId,
+      { documentId: page.documentId, pageId: page.id, offsetY },
+      rect && { page, rect },
+    );
   }
 
   async function followLinkAt({ page, pagePoint }: PanePointerEvent): Promise<void> {

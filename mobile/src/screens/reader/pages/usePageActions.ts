@@ -7,6 +7,7 @@ import { createTemplatePage, type Page, type TemplateOptions } from '../../../do
 import { createPageMove } from '../../../domain/pageEdits';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { preparePageDeletion } from '../../../services/documents/preparePageDeletion';
+import type { ContentChange } from '../../../stores/documentState';
 import type { PaneController } from '../pane/paneController';
 
 /** Each action is one undo entry. */
@@ -22,26 +23,34 @@ export function usePageActions({ documentStore, scrollToPage }: PaneController):
   const services = useServices();
   const showError = useErrorToast();
 
-  function addPage(index: number, template: TemplateOptions): void {
+  /** Applies an edit that adds one page, and returns false when the document is full. */
+  function applyInsertion(insertion: ContentChange): boolean {
     const pageCount = documentStore.getState().pages.length + 1;
-    if (pageCount > MAX_PAGE_COUNT) {
-      showToast({ tone: 'warning', message: t('reader.merge.pageLimit', { limit: MAX_PAGE_COUNT, pageCount }) });
-      return;
-    }
+    const hasRoom = pageCount <= MAX_PAGE_COUNT;
+    if (hasRoom) documentStore.applyEdit(insertion);
+    else showToast({ tone: 'warning', message: t('reader.merge.pageLimit', { limit: MAX_PAGE_COUNT, pageCount }) });
+    return hasRoom;
+  }
+
+  function hasPage({ id }: Page): boolean {
+    return documentStore.getState().pages.some((page) => page.id === id);
+  }
+
+  function addPage(index: number, template: TemplateOptions): void {
     const page = createTemplatePage({ id: services.createId(), documentId: documentStore.documentId, index }, template);
-    documentStore.applyEdit({ before: {}, after: { pages: [page] } });
-    scrollToPage(page.id);
+    if (applyInsertion({ before: {}, after: { pages: [page] } })) scrollToPage(page.id);
   }
 
   async function deletePage(page: Page): Promise<void> {
     if (!(await documentStore.flushEdits())) throw documentStore.getState().saveError;
     const deletion = await preparePageDeletion(services, page);
+    // Another deletion may have been applied while this one was being prepared.
+    if (!hasPage(page) || documentStore.getState().pages.length === 1) return;
     documentStore.applyEdit(deletion);
 
     // Not `undoEdit`, which would remove a stroke drawn while the toast is visible.
     function restorePage(): void {
-      const isRestored = documentStore.getState().pages.some(({ id }) => id === page.id);
-      if (!isRestored) documentStore.applyEdit(invertEdit(deletion));
+      if (!hasPage(page)) applyInsertion(invertEdit(deletion));
     }
     showToast({
       message: t('reader.pages.deleted', { pageNumber: page.index + 1 }),

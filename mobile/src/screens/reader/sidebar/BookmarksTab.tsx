@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { ActionButton } from '../../../components/ActionButton';
+import { LoadFailure } from '../../../components/LoadFailure';
 import { PageThumbnail } from '../../../components/PageThumbnail';
 import { StatusMessage } from '../../../components/StatusMessage';
-import { ROW_THUMBNAIL_SIZE, ThumbnailRow } from '../../../components/ThumbnailRow';
+import { ROW_THUMBNAIL_SIZE, ThumbnailRow, ThumbnailRowSkeletons } from '../../../components/ThumbnailRow';
 import { Touchable } from '../../../components/Touchable';
 import { listOutlineEntries } from '../../../db/repositories/attachmentRepository';
 import { arrangeOutline, findSectionIndex } from '../../../domain/outline';
@@ -23,7 +24,7 @@ export function BookmarksTab({ pane, onSelectPage }: SidebarTabProps): ReactNode
   const title = useDocumentTitle(documentStore);
   const pages = useStore(documentStore, (state) => state.pages);
   const currentPage = useStore(pane.store, (state) => state.currentPages[0]);
-  const { bookmarkedPageIds } = useBookmarks(documentStore);
+  const { query, bookmarkedPageIds } = useBookmarks(documentStore);
   const bookmarkedPages = useMemo(
     () => pages.filter(({ id }) => bookmarkedPageIds.has(id)),
     [pages, bookmarkedPageIds],
@@ -33,6 +34,8 @@ export function BookmarksTab({ pane, onSelectPage }: SidebarTabProps): ReactNode
   const buildMenuItems = usePageMenuItems(pane);
   const toggleItem = currentPage && buildMenuItems(currentPage).bookmark;
 
+  if (query.isPending) return <ThumbnailRowSkeletons />;
+  if (query.isError) return <LoadFailure onRetry={query.refetch} />;
   return (
     <>
       {bookmarkedPages.length === 0 ? (

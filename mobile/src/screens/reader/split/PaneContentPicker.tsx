@@ -8,13 +8,14 @@ import type { Document } from '../../../domain/entities/document';
 import { DEFAULT_PAGE_COLOR } from '../../../domain/entities/page';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { createNote } from '../../../services/documents/createDocument';
-import { useReaderStore } from '../ReaderContext';
+import { useReaderState, useReaderStore } from '../ReaderContext';
 
 /** Chooses what the pane `paneId` displays. A null `paneId` splits the view. */
 export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const readerStore = useReaderStore();
+  const adjacentPane = useReaderState((state) => state.panes.find((pane) => pane.id !== paneId));
 
   function showDocument({ id }: Document): void {
     readerStore.closeDialog();
@@ -24,7 +25,6 @@ export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactN
 
   /** The note is named after, and filed with, the document that it will be displayed beside. */
   function createErrorNote(): Promise<Document> {
-    const adjacentPane = readerStore.getState().panes.find((pane) => pane.id !== paneId);
     const paper = adjacentPane?.controller?.documentStore.getState().document;
     return createNote(services, {
       title: paper ? t('reader.split.errorNoteTitle', { title: paper.title }) : t('library.untitledNote'),
@@ -33,6 +33,12 @@ export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactN
       size: 'A4',
       backgroundColor: DEFAULT_PAGE_COLOR,
     });
+  }
+
+  /** A lecture belongs to the active document, and opens beside it. */
+  function listLectures(): void {
+    if (adjacentPane?.content.kind === 'document') readerStore.activatePane(adjacentPane.id);
+    readerStore.openDialog({ kind: 'lectures' });
   }
 
   const creation = useMutation({ mutationFn: createErrorNote, onSuccess: showDocument, onError: useErrorToast() });
@@ -47,7 +53,7 @@ export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactN
       label: t('lectures.title'),
       description: t('lectures.hint'),
       icon: 'play-box-outline',
-      onPress: () => readerStore.openDialog({ kind: 'lectures' }),
+      onPress: listLectures,
     },
   ];
   return (
