@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SignInSheet } from '../../components/account/SignInSheet';
@@ -22,7 +22,6 @@ export function PastPapersScreen(): ReactNode {
   const gutter = useScreenGutter(MAX_CONTENT_WIDTH_DP);
   const catalogue = useCatalogue();
   const [filter, setFilter] = useState(EMPTY_PAPER_FILTER);
-  const deferredFilter = useDeferredValue(filter);
   const [isSigningIn, setIsSigningIn] = useState(false);
   const startSignIn = (): void => setIsSigningIn(true);
   const hasPapers = catalogue.papers.length > 0;
@@ -61,7 +60,7 @@ export function PastPapersScreen(): ReactNode {
       {hasPapers ? (
         <PaperList
           catalogue={catalogue}
-          filter={deferredFilter}
+          filter={filter}
           gutter={gutter}
           onClearFilter={() => setFilter(EMPTY_PAPER_FILTER)}
         />
