@@ -8,7 +8,7 @@ import { convertToScreen, drawOnPage, getDocumentPage, getPane, interpolateLine 
 import { hasInkAt } from './support/pixels';
 
 const STROKE_COUNTS_SQL = `
-  SELECT title, count(*) FROM strokes
+  SELECT title, count(*) AS strokeCount FROM strokes
   JOIN pages ON pages.id = page_id JOIN documents ON documents.id = document_id
   GROUP BY title ORDER BY title`;
 
@@ -74,7 +74,7 @@ test('the older of two offline edits is kept as a conflict copy', async ({ page,
 
   await expect(getDocumentTile(page, 'Notes (conflict copy)')).toBeVisible();
   await expectRows(otherDevice, STROKE_COUNTS_SQL).toEqual([
-    ['Notes', 2],
-    ['Notes (conflict copy)', 1],
+    { title: 'Notes', strokeCount: 2 },
+    { title: 'Notes (conflict copy)', strokeCount: 1 },
   ]);
 });

@@ -35,7 +35,9 @@ async function checkSchedule(steps) {
   const [library, ...otherLibraries] = await Promise.all(simulation.devices.map(readLibrary));
   expect(simulation.reportedErrors).toEqual([]);
   expect(otherLibraries).toEqual([library, library]);
-  expect(listStrokeNumbers(library)).toEqual(expect.arrayContaining([...simulation.expectedStrokeNumbers]));
+  expect(await listStrokeNumbers(simulation.devices[0])).toEqual(
+    expect.arrayContaining([...simulation.expectedStrokeNumbers]),
+  );
 }
 
 test(

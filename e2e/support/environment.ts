@@ -8,7 +8,7 @@ export const APP_URL = `http://localhost:${BASE_PORT}`;
 export const BACKEND_CONFIG = getTestConfig(BASE_PORT);
 export const API_URL = getApiUrl(BACKEND_CONFIG);
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const executablePath =

@@ -1,3 +1,7 @@
+import { listAnnotations } from '@galpi/mobile/src/db/repositories/annotationRepository';
+import { listFolders } from '@galpi/mobile/src/db/repositories/folderRepository';
+import { listPages } from '@galpi/mobile/src/db/repositories/pageRepository';
+import { documents } from '@galpi/mobile/src/db/schema/library';
 import { applyDocumentEdit } from '@galpi/mobile/src/services/documents/applyDocumentEdit';
 import { createFolder } from '@galpi/mobile/src/services/library/createFolder';
 import { deletePermanently } from '@galpi/mobile/src/services/library/deletePermanently';
@@ -6,24 +10,28 @@ import { renameDocument } from '@galpi/mobile/src/services/library/renameItems';
 import { listTrashEntries, moveToTrash } from '@galpi/mobile/src/services/library/trash';
 import { buildPage, createTestNote } from '@galpi/mobile/test/fixtures';
 import { buildStroke } from '@galpi/mobile/test/strokeFixtures';
-import { type BackupDevice, createBackupBackend, createBackupDevice, readLibrary, syncInOrder } from './backupDevice';
+import { isNull, sql } from 'drizzle-orm';
+import { type BackupDevice, createBackupBackend, createBackupDevice, syncInOrder } from './backupDevice';
 
 const chooseItem = (items, choice) => items[choice % items.length];
 
 /** A conflict copy gives a stroke a new id, so strokes are identified by a serial number in `createdAt`. */
-export function listStrokeNumbers(library) {
-  return library.documents.flatMap((document) => document.strokes.map((stroke) => stroke.createdAt));
+export async function listStrokeNumbers({ database }) {
+  return (await database.all(sql`SELECT created_at FROM strokes`)).flat();
 }
 
 /** What a user can do on one device. `choice` selects the target; `serialNumber` is unique per step. */
 export const USER_ACTIONS = {
   drawStroke: ({ device, page, applyEdit, serialNumber }) =>
     applyEdit({}, { strokes: [buildStroke(page.id, { id: device.createId(), createdAt: serialNumber })] }),
-  eraseStroke: ({ document, applyEdit }) => applyEdit({ strokes: document.strokes.slice(-1) }, {}),
+  async eraseStroke({ device, page, applyEdit }) {
+    const { strokes } = await listAnnotations(device.database, [page.id]);
+    await applyEdit({ strokes: strokes.slice(-1) }, {});
+  },
   addPage: ({ device, page, applyEdit }) =>
     applyEdit({}, { pages: [{ ...buildPage(page.documentId, page.index), id: device.createId() }] }),
   movePage: ({ page, applyEdit }) => applyEdit({ pages: [page] }, { pages: [{ ...page, index: 0 }] }),
-  deletePage: ({ document, page, applyEdit }) => document.pages.length > 1 && applyEdit({ pages: [page] }, {}),
+  deletePage: ({ document, page, applyEdit }) => document.pageCount > 1 && applyEdit({ pages: [page] }, {}),
   createNote: ({ device }) => createTestNote(device),
   renameDocument: ({ device, document, serialNumber }) => renameDocument(device, document.id, `Note ${serialNumber}`),
   trashDocument: ({ device, document }) => moveToTrash(device, { folderIds: [], documentIds: [document.id] }),
@@ -56,25 +64,25 @@ export async function createSyncSimulation() {
   await syncInOrder(...devices);
 
   async function runUserAction(device, actionName, choice) {
-    const libraryBefore = await readLibrary(device);
+    const numbersBefore = await listStrokeNumbers(device);
     const document = chooseItem(
-      libraryBefore.documents.filter(({ deletedAt }) => deletedAt === null),
+      await device.database.select().from(documents).where(isNull(documents.deletedAt)),
       choice,
     );
-    const folders = libraryBefore.folders.filter(({ deletedAt }) => deletedAt === null);
+    const folders = (await listFolders(device.database)).filter(({ deletedAt }) => deletedAt === null);
     device.clock.advanceTime(1000);
     await USER_ACTIONS[document ? actionName : 'createNote']({
       device,
       document,
       choice,
       serialNumber: (serialNumber += 1),
-      page: document && chooseItem(document.pages, choice >> 2),
+      page: document && chooseItem(await listPages(device.database, document.id), Math.floor(choice / 4)),
       folder: chooseItem(folders, choice),
       otherFolder: chooseItem(folders, choice + 1),
       applyEdit: (before, after) => applyDocumentEdit(device, { documentId: document.id, before, after }),
     });
 
-    const [numbersBefore, numbersAfter] = [libraryBefore, await readLibrary(device)].map(listStrokeNumbers);
+    const numbersAfter = await listStrokeNumbers(device);
     const countOccurrences = (numbers, number) => numbers.filter((candidate) => candidate === number).length;
     for (const number of numbersAfter) if (!numbersBefore.includes(number)) expectedStrokeNumbers.add(number);
     for (const number of numbersBefore) {
