@@ -19,7 +19,7 @@ FILE_URL = "/files/paper-1.pdf"
 
 
 @pytest.fixture(autouse=True)
-def paper(deployment: Deployment, settings: Settings) -> Paper:
+def published_paper(deployment: Deployment, settings: Settings) -> Paper:
     settings.MEDIA_ROOT = deployment.media_root
     return create_paper()
 
@@ -49,18 +49,18 @@ def test_download_resumes_with_range_and_if_range(https_client: httpx.Client) ->
     assert first.content + second.content == create_pdf()
 
 
-def test_file_replaced_during_a_download_is_sent_whole(https_client: httpx.Client, paper: Paper) -> None:
+def test_file_replaced_during_a_download_is_sent_whole(https_client: httpx.Client, published_paper: Paper) -> None:
     etag = https_client.get(FILE_URL, headers={"Range": "bytes=0-99"}).headers["ETag"]
-    paper.file = create_pdf_file(5)
-    paper.save()
+    published_paper.file = create_pdf_file(5)
+    published_paper.save()
 
     response = https_client.get(FILE_URL, headers={"Range": "bytes=100-", "If-Range": etag})
 
     assert (response.status_code, response.content) == (200, create_pdf(5))
 
 
-def test_range_past_the_end_gets_416(https_client: httpx.Client, paper: Paper) -> None:
-    assert https_client.get(FILE_URL, headers={"Range": f"bytes={paper.size_bytes}-"}).status_code == 416
+def test_range_past_the_end_gets_416(https_client: httpx.Client, published_paper: Paper) -> None:
+    assert https_client.get(FILE_URL, headers={"Range": f"bytes={published_paper.size_bytes}-"}).status_code == 416
 
 
 def test_file_needs_a_token(https_client: httpx.Client) -> None:
@@ -69,8 +69,8 @@ def test_file_needs_a_token(https_client: httpx.Client) -> None:
     assert https_client.get(FILE_URL).status_code == 401
 
 
-def test_internal_location_is_not_public(https_client: httpx.Client, paper: Paper) -> None:
-    assert https_client.get(f"/protected/{paper.file.name}").status_code == 404
+def test_internal_location_is_not_public(https_client: httpx.Client, published_paper: Paper) -> None:
+    assert https_client.get(f"/protected/{published_paper.file.name}").status_code == 404
 
 
 def test_compressed_catalogue_revalidates(https_client: httpx.Client) -> None:
