@@ -5,7 +5,7 @@ import { findRasterAnchors, selectNumberedBlocks } from './rasterAnchors';
 import type { FlowBlock, QuestionAnchor } from './readingFlow';
 
 /** A scan may still have a header or a watermark as text. */
-const MAX_SCANNED_TEXT_SHARE = 0.2;
+const MAX_SCANNED_TEXT_RATIO = 0.2;
 const MIN_GARBLED_CHOICE_COUNT = 4;
 
 export interface Anchors {
@@ -20,7 +20,7 @@ function isUnreadablePage(blocks: readonly FlowBlock[]): boolean {
   const isGarbled =
     textBlocks.every((block) => block.lastChoice === 0) &&
     textBlocks.filter((block) => block.tokenShape === 'circled').length >= MIN_GARBLED_CHOICE_COUNT;
-  return isGarbled || textBlocks.length <= MAX_SCANNED_TEXT_SHARE * blocks.length;
+  return isGarbled || textBlocks.length <= MAX_SCANNED_TEXT_RATIO * blocks.length;
 }
 
 function selectUnreadableBlocks(flow: readonly FlowBlock[], textAnchors: readonly QuestionAnchor[]): FlowBlock[] {

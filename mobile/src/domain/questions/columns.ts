@@ -59,7 +59,9 @@ function hasRightColumn({ rows, runs, width, height }: PageContent, gutter: Gutt
   const pageInkHeight = measureInkHeight(rows, { x: 0, y: 0, w: width, h: height });
   const inkRatio = measureInkHeight(rows, { ...area, x: 0, w: width }) / pageInkHeight;
   if (hasNumberAtLeftEdge(lines)) {
-    return gutter.isRuled || inkRatio > MIN_NUMBERED_INK_RATIO || lines.some((line) => containsPrompt(line.text));
+    const hasPrompt = lines.some((line) => containsPrompt(line.text));
+    // A single line without a prompt is the label of a figure.
+    return hasPrompt || (lines.length > 1 && (gutter.isRuled || inkRatio > MIN_NUMBERED_INK_RATIO));
   }
   if (inkRatio <= MIN_UNNUMBERED_INK_RATIO) return false;
   const choiceLines = lines.filter((line) => parseLastChoice(line.text) > 0);

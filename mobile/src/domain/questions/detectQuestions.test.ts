@@ -62,6 +62,11 @@ describe('question numbers', () => {
     expect(listNumbers(typesetLines(createNumberedLines(1, 2, 4, 5)))).toEqual([1, 2, 4, 5]);
   });
 
+  test('gives a question that takes two numbers the first of them', () => {
+    const lines = ['51–52', '53', '54–55'].flatMap((label) => [`${label} Calculate the speed.`, '']);
+    expect(listNumbers(typesetLines(lines))).toEqual([51, 53, 54]);
+  });
+
   test('finds questions without choices that follow each other without a gap', () => {
     const lines = ['1. 12 + 30', '2. 7 × 8', '3. 81 ÷ 9', '4. 15 − 6'];
     expect(listNumbers(typesetLines(lines))).toEqual([1, 2, 3, 4]);
@@ -180,8 +185,6 @@ describe('columns', () => {
 });
 
 describe('the extent of a question', () => {
-  const figure = { x: 100, y: 160, w: 120, h: 90 };
-
   test('leaves out the header and footer between the two pages of a question', () => {
     const lines = createNumberedLines(1);
     const margins = [
@@ -208,9 +211,33 @@ describe('the extent of a question', () => {
     expect(question?.text.at(-1)).toBe('and the rest of it');
   });
 
-  test('keeps a figure under the choices', () => {
+  test.each([20, 90])('keeps a figure %d points tall under the choices', (height) => {
+    const figure = { x: 100, y: 160, w: 120, h: height };
     const { regions } = getItemAt(detectOnPages([...typesetLines(createNumberedLines(1)), figure]), 0);
     expect(containsItem(getItemAt(regions, 0), figure)).toBe(true);
+  });
+
+  test('keeps the limit of a sum above the first line', () => {
+    const items = [createRun('10', 90, 80, 7), ...typesetLines(createNumberedLines(1))];
+    expect(detectOnPages(items)[0]?.text).toContain('10');
+  });
+
+  test('leaves out a title that follows the last choice without a gap', () => {
+    const items = [
+      ...typesetLines([...createNumberedLines(1), '', ...createNumberedLines(2)]),
+      createRun('민법', 120, 138, 14),
+    ];
+    expect(detectOnPages(items)[0]?.text).not.toContain('민법');
+  });
+
+  test('leaves out the answer that a workbook prints under the choices', () => {
+    const lines = createNumberedLines(1).with(-1, '  정답 ③');
+    expect(detectOnPages(typesetLines(lines))[0]?.text).not.toContain('정답 ③');
+  });
+
+  test('leaves out a lesson with circled digits on the next page', () => {
+    const lesson = typesetLines(['Key points', '① Cells divide.', '', ...createNumberedLines(2)]);
+    expect(detectOnPages(typesetLines(createNumberedLines(1)), lesson)[0]?.regions).toHaveLength(1);
   });
 
   test('trims the working space under a question', () => {

@@ -2,10 +2,10 @@ import type { Block, Column, PageLayout } from './pageLayout';
 import { isPageNumber, parsePassageRange } from './textPatterns';
 
 /** Shares of the page height, measured from the nearer edge. */
-const MARGIN_HEIGHT = 0.15;
-const PAGE_NUMBER_MARGIN_HEIGHT = 0.1;
-const SCANNER_MARK_HEIGHT = 0.025;
-const TITLE_AREA_HEIGHT = 0.3;
+const MARGIN_HEIGHT_RATIO = 0.15;
+const PAGE_NUMBER_MARGIN_HEIGHT_RATIO = 0.1;
+const SCANNER_MARK_HEIGHT_RATIO = 0.025;
+const TITLE_AREA_HEIGHT_RATIO = 0.3;
 /** Odd and even pages often have different headers. */
 const NEIGHBOUR_OFFSETS = [-2, -1, 1, 2];
 const POSITION_TOLERANCE_EM = 0.3;
@@ -33,7 +33,7 @@ function isScannedBodyLine(block: Block, { kind, blocks }: Column, em: number): 
 
 function isCenteredFooter(block: Block, { width, height, em }: PageLayout): boolean {
   const isCentered = Math.abs(block.x + block.w / 2 - width / 2) < 2 * em && block.w < 0.65 * width;
-  return isCentered && block.y >= (1 - PAGE_NUMBER_MARGIN_HEIGHT) * height;
+  return isCentered && block.y >= (1 - PAGE_NUMBER_MARGIN_HEIGHT_RATIO) * height;
 }
 
 /** Drops the page number and the order of the words, which mirrored pages reverse. */
@@ -61,7 +61,7 @@ function countMarginBlocks(
     const next = blocks[index + 1];
     const gap = next ? Math.max(next.y - block.y - block.h, block.y - next.y - next.h) : Infinity;
     const isBoxed = block.h > 1.6 * em;
-    const isOuterText = block.text !== '' && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT);
+    const isOuterText = block.text !== '' && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT_RATIO);
     if (gap >= MIN_BODY_GAP_EM * em || isHorizontalRule(block, em) || isBoxed || isOuterText) count = index + 1;
   }
   return count;
@@ -70,14 +70,14 @@ function countMarginBlocks(
 function isTitleOrFooterArea({ kind, blocks }: Column, page: PageLayout): boolean {
   return (
     kind === 'spanning' &&
-    blocks.every((block) => isWithinMargin(block, page, TITLE_AREA_HEIGHT) && !isQuestionContent(block))
+    blocks.every((block) => isWithinMargin(block, page, TITLE_AREA_HEIGHT_RATIO) && !isQuestionContent(block))
   );
 }
 
 /** Returns `pages` without titles above two columns, running headers, footers and page numbers. */
 export function removeHeadersAndFooters(pages: readonly PageLayout[]): PageLayout[] {
   const marginBlocks = pages.map((page) =>
-    page.columns.flatMap(({ blocks }) => blocks.filter((block) => isWithinMargin(block, page, MARGIN_HEIGHT))),
+    page.columns.flatMap(({ blocks }) => blocks.filter((block) => isWithinMargin(block, page, MARGIN_HEIGHT_RATIO))),
   );
   return pages.map((page, pageIndex) => {
     function isRepeatedAt(block: Block, offset: number): boolean {
@@ -90,11 +90,11 @@ export function removeHeadersAndFooters(pages: readonly PageLayout[]): PageLayou
     }
 
     function isMarginBlock(block: Block, column: Column): boolean {
-      if (!isWithinMargin(block, page, MARGIN_HEIGHT) || isQuestionContent(block)) return false;
-      if (block.text === '' && isWithinMargin(block, page, SCANNER_MARK_HEIGHT)) return true;
+      if (!isWithinMargin(block, page, MARGIN_HEIGHT_RATIO) || isQuestionContent(block)) return false;
+      if (block.text === '' && isWithinMargin(block, page, SCANNER_MARK_HEIGHT_RATIO)) return true;
       if (block.text === '' && isScannedBodyLine(block, column, page.em)) return false;
       if (block.text === '' && isCenteredFooter(block, page)) return true;
-      if (isPageNumber(block.text) && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT)) return true;
+      if (isPageNumber(block.text) && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT_RATIO)) return true;
       return NEIGHBOUR_OFFSETS.some((offset) => isRepeatedAt(block, offset));
     }
 

@@ -2,9 +2,9 @@ import type { Rect } from '../geometry';
 import { countCoverage, findInkBands, type InkRows, type InkSpan } from './inkRows';
 
 /** Index tabs, page borders and scanner shadows lie within this share of the width from a side of the page. */
-const SIDE_MARGIN_WIDTH = 0.09;
-const MIN_BORDER_HEIGHT = 0.8;
-const MIN_TAB_HEIGHT = 0.03;
+const SIDE_MARGIN_WIDTH_RATIO = 0.09;
+const MIN_BORDER_HEIGHT_RATIO = 0.8;
+const MIN_TAB_HEIGHT_RATIO = 0.03;
 const MAX_BORDER_WIDTH_PX = 4;
 /** Levelling a scan moves its shadow this far from the edge. */
 const EDGE_TOLERANCE_PX = 8;
@@ -22,7 +22,7 @@ function measureTabWidths(outerSpans: readonly (InkSpan | undefined)[]): Uint16A
     if (span && span.start <= EDGE_TOLERANCE_PX) {
       tabWidth = Math.max(tabWidth, span.end);
     } else {
-      if (y - top >= MIN_TAB_HEIGHT * outerSpans.length) tabWidths.fill(tabWidth, top, y);
+      if (y - top >= MIN_TAB_HEIGHT_RATIO * outerSpans.length) tabWidths.fill(tabWidth, top, y);
       top = y + 1;
       tabWidth = 0;
     }
@@ -32,13 +32,14 @@ function measureTabWidths(outerSpans: readonly (InkSpan | undefined)[]): Uint16A
 
 /** Drops ink along the sides of the page, which would join all the lines beside it into one band. */
 export function removeSideInk(rows: InkRows, width: number): InkRows {
-  const marginWidth = SIDE_MARGIN_WIDTH * width;
+  const marginWidth = SIDE_MARGIN_WIDTH_RATIO * width;
   const marginRows = rows.map((spans) =>
     spans.filter(({ start, end }) => end <= marginWidth || start >= width - marginWidth),
   );
   const coverage = countCoverage(marginRows, width);
   const isBorder = ({ start, end }: InkSpan): boolean =>
-    end - start <= MAX_BORDER_WIDTH_PX && coverage[Math.floor((start + end) / 2)]! >= MIN_BORDER_HEIGHT * rows.length;
+    end - start <= MAX_BORDER_WIDTH_PX &&
+    coverage[Math.floor((start + end) / 2)]! >= MIN_BORDER_HEIGHT_RATIO * rows.length;
   const mirrorSpan = (span?: InkSpan): InkSpan | undefined =>
     span && { start: width - span.end, end: width - span.start };
   const leftWidths = measureTabWidths(marginRows.map((spans) => spans[0]));

@@ -1,11 +1,15 @@
 import { groupByKey } from '../collections';
 import type { BlockLabel } from './pageLayout';
 import { type FlowBlock, startsParagraph } from './readingFlow';
-import { containsPrompt } from './textPatterns';
+import { containsPrompt, MIN_CHOICE_COUNT } from './textPatterns';
 
 /** Right-aligned numbers, as in "9." above "10.", differ by the width of a digit. */
 const ALIGNMENT_TOLERANCE_EM = 0.75;
 const MAX_INDENT_EM = 5;
+const MIN_NUMBER_SIZE_EM = 0.85;
+const MIN_HEADING_SIZE_EM = 1.18;
+/** Gives 0 to a number that only starts a paragraph at the left edge. */
+const BASE_SCORE = -2;
 const STEM_BLOCK_COUNT = 4;
 
 type LabelledBlock = FlowBlock & { label: BlockLabel };
@@ -42,9 +46,10 @@ export function findNumberCandidates(flow: readonly FlowBlock[]): NumberCandidat
     const hasPrompt = body.slice(0, STEM_BLOCK_COUNT).some(({ text }) => containsPrompt(text));
     const followsChoices = flow
       .slice(Math.max(0, block.index - 2), block.index)
-      .some(({ lastChoice }) => lastChoice >= 4);
+      .some(({ lastChoice }) => lastChoice >= MIN_CHOICE_COUNT);
     const hasQuestionContent = body.some(({ text, lastChoice }) => lastChoice > 0 || containsPrompt(text));
-    const isChapterHeading = !hasQuestionContent && label.fontSize > 1.18 * block.em && !block.text.startsWith('0');
+    const isChapterHeading =
+      !hasQuestionContent && label.fontSize > MIN_HEADING_SIZE_EM * block.em && !block.text.startsWith('0');
     const evidence: [isPresent: boolean, weight: number][] = [
       [block.indentEm <= ALIGNMENT_TOLERANCE_EM, 1],
       [startsParagraph(block), 1],
@@ -54,12 +59,12 @@ export function findNumberCandidates(flow: readonly FlowBlock[]): NumberCandidat
       [label.style === 'bare' || label.style === 'parenthesis', -0.5],
       [isChapterHeading, -2],
       [label.isEnclosed, -1.5],
-      [label.fontSize < 0.85 * block.em, -2],
+      [label.fontSize < MIN_NUMBER_SIZE_EM * block.em, -2],
       [isNested(block, blocksByColumn.get(block.column) ?? []), -2],
     ];
     return {
       block,
-      score: evidence.reduce((total, [isPresent, weight]) => total + (isPresent ? weight : 0), -2),
+      score: evidence.reduce((total, [isPresent, weight]) => total + (isPresent ? weight : 0), BASE_SCORE),
       hasQuestionContent,
     };
   });

@@ -25,7 +25,7 @@ function findBestSequence(candidates: readonly NumberCandidate[]): SequenceNode 
   const bestByStyle = new Map<string, SequenceNode>();
   let best: SequenceNode | undefined;
   for (const candidate of candidates) {
-    const { value, style } = candidate.block.label;
+    const { value, lastValue, style } = candidate.block.label;
     const extendSequence = (previous: SequenceNode, stepScore: number, startsSection: boolean): SequenceNode => ({
       candidate,
       previous,
@@ -40,12 +40,13 @@ function findBestSequence(candidates: readonly NumberCandidate[]): SequenceNode 
     }
     for (const [previousStyle, previous] of bestByStyle) {
       const restartScore = value === 1 ? RESTART_AT_ONE_SCORE : RESTART_ELSEWHERE_SCORE;
-      const isNext = value === previous.candidate.block.label.value + 1;
+      const isNext = value === previous.candidate.block.label.lastValue + 1;
       const stepScore = (isNext ? 0 : restartScore) + (previousStyle === style ? 0 : STYLE_CHANGE_SCORE);
       node = selectBetterNode(node, extendSequence(previous, stepScore, !isNext));
     }
 
-    bestByLabel.set(`${style} ${value}`, selectBetterNode(bestByLabel.get(`${style} ${value}`), node));
+    const labelKey = `${style} ${lastValue}`;
+    bestByLabel.set(labelKey, selectBetterNode(bestByLabel.get(labelKey), node));
     bestByStyle.set(style, selectBetterNode(bestByStyle.get(style), node));
     best = selectBetterNode(best, node);
   }

@@ -12,9 +12,9 @@ import { type NumberLabel, parseLastChoice, parseNumberLabel, parsePassageRange 
 /** A circled digit that is not text cannot be read, so it counts as the last choice that a paper can have. */
 const UNREADABLE_CHOICE = 5;
 /** The heights of a line of body text, as shares of the page's longer side. */
-const MIN_LINE_HEIGHT = 0.006;
-const MAX_LINE_HEIGHT = 0.025;
-const DEFAULT_LINE_HEIGHT = 0.012;
+const MIN_LINE_HEIGHT_RATIO = 0.006;
+const MAX_LINE_HEIGHT_RATIO = 0.025;
+const DEFAULT_LINE_HEIGHT_RATIO = 0.012;
 const MAX_LINE_INDENT_EM = 3;
 const MAX_LABEL_INDENT_EM = 1.5;
 const MIN_BOX_PADDING_EM = 0.25;
@@ -84,7 +84,7 @@ function getWeightedMedianHeight(rects: readonly Rect[]): number | undefined {
 function listLineHeights(bands: readonly Rect[], longSide: number): number[] {
   return bands
     .map((band) => band.h)
-    .filter((height) => height >= MIN_LINE_HEIGHT * longSide && height <= MAX_LINE_HEIGHT * longSide)
+    .filter((height) => height >= MIN_LINE_HEIGHT_RATIO * longSide && height <= MAX_LINE_HEIGHT_RATIO * longSide)
     .sort((first, second) => first - second);
 }
 
@@ -141,7 +141,7 @@ export function analyzePage({ text, raster }: DetectionPage): PageLayout {
   const isScan = runs.length <= lineHeights.length / 2;
   // Fractions and lines that touch make many bands taller than the text, and few are shorter.
   const textSize = isScan ? lineHeights[Math.floor(lineHeights.length / 3)] : getWeightedMedianHeight(runs);
-  const em = textSize ?? DEFAULT_LINE_HEIGHT * longSide;
+  const em = textSize ?? DEFAULT_LINE_HEIGHT_RATIO * longSide;
 
   function createBlock(band: Rect, lines: TextLine[]): Block {
     const tokenShape = classifyLeadingToken(ink, band, em);

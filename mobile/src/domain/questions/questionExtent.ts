@@ -1,61 +1,53 @@
 import { getItemAt, groupByKey } from '../collections';
-import { getUnionRect } from '../geometry';
-import { type FlowBlock, startsParagraph } from './readingFlow';
-import { isPartTitle, parsePassageRange } from './textPatterns';
+import {
+  ALIGNMENT_TOLERANCE_EM,
+  isHeading,
+  isLargeFigure,
+  ITEM_GAP_EM,
+  splitIntoGroups,
+  startsWithLargeType,
+} from './blockGroups';
+import type { FlowBlock } from './readingFlow';
+import { MIN_CHOICE_COUNT, startsWithTerminator } from './textPatterns';
 
-/** A gap that separates two items, where smaller gaps separate the parts of one. */
-const ITEM_GAP_EM = 1.6;
 /** A gap that is working space or the unused end of a column. */
 const BLANK_SPACE_EM = 5;
-const MIN_BOX_HEIGHT_EM = 2.2;
-const ALIGNMENT_TOLERANCE_EM = 0.3;
+const MAX_PAGE_COUNT = 3;
 const MAX_ATTACHED_GAP_EM = 0.5;
-const MAX_HEADING_HEIGHT_EM = 4.5;
-/** Notices and footers end below this share of the page height. */
-const PAGE_FOOT_START = 0.85;
-const MAX_FIGURE_TEXT_DENSITY = 0.15;
+const MAX_SMALL_TYPE_EM = 0.9;
+const MIN_WRAP_INDENT_EM = 1;
+const MAX_WRAP_INDENT_EM = 5;
+/** Full columns and the notices under them end below this share of the page height. */
+const PAGE_FOOT_RATIO = 0.85;
 
-function isFigure(blocks: readonly FlowBlock[]): boolean {
-  const { em } = getItemAt(blocks, 0);
-  const { w, h } = getUnionRect(blocks);
-  const characterCount = blocks.reduce((total, block) => total + block.text.replace(/\s/g, '').length, 0);
-  return h > MAX_HEADING_HEIGHT_EM * em && (characterCount * em * em) / (w * h) < MAX_FIGURE_TEXT_DENSITY;
+export interface ExtentContext {
+  /** The number of choices that most questions of the paper have, or 0. */
+  choiceCount: number;
+  /** True for the last question of a section, which a title page or an appendix may follow. */
+  endsSection: boolean;
 }
 
-/** Returns whether `blocks` are one short line in large type or in a box, such as the title of a subject. */
-function isHeading(blocks: readonly FlowBlock[]): boolean {
-  const block = getItemAt(blocks, 0);
-  const { em, column } = block;
-  if (blocks.some(({ lastChoice }) => lastChoice > 0) || block.h > MAX_HEADING_HEIGHT_EM * em) return false;
-  const hasLargeType = block.lines.length > 0 && block.lines.every((line) => line.h > 1.15 * em);
-  return (
-    hasLargeType ||
-    (blocks.length === 1 && block.lines.length <= 1 && block.h > 1.4 * em && block.w < 0.9 * column.bounds.w)
-  );
-}
-
-function startsItem(block: FlowBlock): boolean {
-  const isFullWidthBox = block.h > MIN_BOX_HEIGHT_EM * block.em && block.indentEm < ALIGNMENT_TOLERANCE_EM;
-  return block.gapAboveEm > ITEM_GAP_EM || (isFullWidthBox && startsParagraph(block));
-}
-
-/** Splits `blocks` at each column break, wide gap and full-width box, which is where a question may end. */
-function splitAtGaps(blocks: readonly FlowBlock[]): FlowBlock[][] {
-  const groups: FlowBlock[][] = [];
-  for (const block of blocks) {
-    const group = groups.at(-1);
-    if (group && !startsItem(block)) group.push(block);
-    else groups.push([block]);
-  }
-  return groups;
+/** A group of blocks that may continue a question. */
+interface Continuation {
+  group: readonly FlowBlock[];
+  first: FlowBlock;
+  /** The last block of the question so far. */
+  previous: FlowBlock;
+  /** True when the question already has its last choice. */
+  isComplete: boolean;
+  isScanned: boolean;
+  isLastInColumn: boolean;
+  /** True when a choice lies between the start of the group and the next question. */
+  hasLaterChoice: boolean;
 }
 
 function getLastChoice(blocks: readonly FlowBlock[]): number {
-  return blocks.reduce((choice, block) => block.lastChoice || choice, 0);
+  return blocks.findLast((block) => block.lastChoice > 0)?.lastChoice ?? 0;
 }
 
-function endsAtPageFoot(block: FlowBlock): boolean {
-  return block.y + block.h > PAGE_FOOT_START * block.column.page.height;
+/** Returns the distance from `block` down to the foot of its page, which is negative within the foot. */
+function measureSpaceBelow(block: FlowBlock): number {
+  return PAGE_FOOT_RATIO * block.column.page.height - block.y - block.h;
 }
 
 /** Returns whether `block` is a scanned choice with a broken circle, judging by its alignment with earlier choices. */
@@ -66,11 +58,40 @@ function isUnreadChoice(block: FlowBlock, question: readonly FlowBlock[]): boole
   return isAligned && block.text === '' && block.tokenShape !== 'other';
 }
 
-export interface ExtentContext {
-  /** The number of choices that most questions of the paper have, or 0. */
-  choiceCount: number;
-  /** True when the next question starts another section, so that a title page may come first. */
-  endsSection: boolean;
+function mayBeWrappedLine({ indentEm, h, em }: FlowBlock): boolean {
+  return indentEm > MIN_WRAP_INDENT_EM && indentEm < MAX_WRAP_INDENT_EM && h < 2 * em;
+}
+
+function continuesInNextColumn({
+  group,
+  first,
+  previous,
+  isComplete,
+  isScanned,
+  hasLaterChoice,
+}: Continuation): boolean {
+  const isColumnFull = measureSpaceBelow(previous) < first.h + BLANK_SPACE_EM * first.em;
+  // A question can look complete too early, since quoted laws number their clauses with circled digits.
+  if (hasLaterChoice) return isScanned || (!startsWithLargeType(first) && (!isComplete || isColumnFull));
+  if (isHeading(group)) return false;
+  return isComplete ? isColumnFull && mayBeWrappedLine(first) : isColumnFull || isScanned;
+}
+
+function continuesInSameColumn(continuation: Continuation): boolean {
+  const { group, first, previous, isComplete, isScanned, isLastInColumn, hasLaterChoice } = continuation;
+  const keepsLineSpacing = Math.abs(first.gapAboveEm - previous.gapAboveEm) < ALIGNMENT_TOLERANCE_EM;
+  if (hasLaterChoice || (keepsLineSpacing && mayBeWrappedLine(first) && !isHeading(group))) return true;
+
+  const isDetached = first.gapAboveEm > BLANK_SPACE_EM;
+  const isAtFoot = group.some((block) => measureSpaceBelow(block) < 0);
+  if (isScanned) {
+    // A notice and a figure look alike on a scan, and only the notice is set at the foot of the column.
+    if (isComplete) return isLargeFigure(group) && !isAtFoot;
+    return !isLastInColumn || !((isDetached && isAtFoot) || isHeading(group));
+  }
+  const hasWords = group.some(({ text }) => /[가-힣]|[A-Za-z]{3}/.test(text));
+  if (isLargeFigure(group) || (!hasWords && !isDetached)) return true;
+  return !isComplete && !(isLastInColumn && isDetached && isAtFoot);
 }
 
 function continuesQuestion(
@@ -81,58 +102,54 @@ function continuesQuestion(
 ): boolean {
   const previous = getItemAt(question, question.length - 1);
   const first = getItemAt(group, 0);
-  const last = getItemAt(group, group.length - 1);
-  if (isPartTitle(first.text)) return false;
   const isComplete = choiceCount > 0 && getLastChoice(question) >= choiceCount;
   const columnRemainder = remainder.filter(({ column }) => column === first.column);
   const pageDistance = first.column.pageIndex - previous.column.pageIndex;
-  if (pageDistance > 1 || (pageDistance > 0 && endsSection && (isComplete || getLastChoice(columnRemainder) === 0)))
-    return false;
-  if (getLastChoice(remainder) > 0 || isUnreadChoice(first, question)) return true;
+  if (pageDistance > 1 || startsWithTerminator(first.text)) return false;
+  if (pageDistance > 0 && endsSection) return !isComplete && getLastChoice(columnRemainder) > 0;
 
-  if (first.column !== previous.column) {
-    // Only the wrapped text of the last choice follows a complete question into another column.
-    if (isComplete)
-      return endsAtPageFoot(previous) && first.indentEm > 1 && first.indentEm < 5 && first.h < 1.4 * first.em;
-    return (
-      !isHeading(group) &&
-      (previous.text === '' ||
-        previous.y + previous.h + first.h + 4 * first.em > PAGE_FOOT_START * previous.column.page.height)
-    );
-  }
-  const isFootNotice = first.gapAboveEm > BLANK_SPACE_EM && endsAtPageFoot(last);
-  if (isComplete) return isFigure(group) && !isFootNotice;
-  if (group.length < columnRemainder.length) return true;
-  return !isFootNotice && !(first.text === '' && isHeading(group));
+  const isScanned = question.every(({ text }) => text === '');
+  const continuation = {
+    group,
+    first,
+    previous,
+    isComplete,
+    isScanned,
+    hasLaterChoice: getLastChoice(remainder) > 0 || isUnreadChoice(first, question),
+    isLastInColumn: group.length === columnRemainder.length,
+  };
+  return first.column === previous.column ? continuesInSameColumn(continuation) : continuesInNextColumn(continuation);
 }
 
 /**
  * Returns the leading `blocks` that belong to the question that starts at the first of them. The rest, up to the next
- * question or passage, are titles, notices and footers.
+ * question or passage, are titles, notices and lesson text.
  */
 export function selectQuestionBlocks(blocks: readonly FlowBlock[], context: ExtentContext): FlowBlock[] {
-  const [question = [], ...groups] = splitAtGaps(blocks);
+  const lastPageIndex = getItemAt(blocks, 0).column.pageIndex + MAX_PAGE_COUNT - 1;
+  const nearbyBlocks = blocks.filter(({ column }) => column.pageIndex <= lastPageIndex);
+  const [question = [], ...groups] = splitIntoGroups(nearbyBlocks);
   for (const group of groups) {
-    if (!continuesQuestion(question, group, blocks.slice(question.length), context)) break;
+    if (!continuesQuestion(question, group, nearbyBlocks.slice(question.length), context)) break;
     question.push(...group);
   }
   return question;
 }
 
-/** Returns where the question numbered in `anchor` starts: a numerator or a source tag may sit just above the number. */
+/** Returns where the question numbered in `anchor` starts: the limit of a sum or a source tag may sit just above it. */
 export function findFirstBlockIndex(flow: readonly FlowBlock[], anchor: FlowBlock): number {
   const above = flow[anchor.index - 1];
   if (!above || anchor.gapAboveEm > MAX_ATTACHED_GAP_EM || above.gapAboveEm <= ITEM_GAP_EM) return anchor.index;
-  const isSmallText = above.text !== '' && above.h < 0.95 * above.em && above.w < anchor.column.bounds.w / 2;
-  const mayEndPreviousQuestion = above.lastChoice > 0 || (above.gapAboveEm === Infinity && above.indentEm < 3);
-  return isSmallText && !mayEndPreviousQuestion && !above.label && !parsePassageRange(above.text)
+  const isSmallType = above.lines.length > 0 && above.lines.every((line) => line.h < MAX_SMALL_TYPE_EM * above.em);
+  const mayStartQuestion = above.label !== null && above.indentEm - anchor.indentEm < MIN_WRAP_INDENT_EM;
+  return isSmallType && !mayStartQuestion && above.lastChoice === 0 && above.w < anchor.column.bounds.w / 2
     ? above.index
     : anchor.index;
 }
 
 /** Returns the most common last choice of `questions`, each given as its blocks, or 0 when none has choices. */
 export function estimateChoiceCount(questions: readonly (readonly FlowBlock[])[]): number {
-  const lastChoices = questions.map(getLastChoice).filter((choice) => choice >= 4);
+  const lastChoices = questions.map(getLastChoice).filter((choice) => choice >= MIN_CHOICE_COUNT);
   const groups = [...groupByKey(lastChoices, (choice) => choice).values()];
   return groups.sort((first, second) => second.length - first.length)[0]?.[0] ?? 0;
 }

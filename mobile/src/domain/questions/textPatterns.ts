@@ -3,6 +3,8 @@ export type LabelStyle = 'prefixed' | 'period' | 'parenthesis' | 'bare';
 /** A number at the start of a line, which may or may not start a question. */
 export interface NumberLabel {
   value: number;
+  /** Greater than `value` when one question takes several numbers, as in "51–52". */
+  lastValue: number;
   style: LabelStyle;
 }
 
@@ -16,7 +18,7 @@ const LABEL_PATTERNS: readonly (readonly [LabelStyle, RegExp])[] = [
   // A stem may start with a year, as in "7.2020년", but "7.25" is a decimal.
   ['period', /^(\d{1,4})\s?[.．](?!\d{1,3}(?!\d))/],
   ['parenthesis', /^(\d{1,3})\s?\)/],
-  ['bare', /^(\d{1,4})(?:\s|$)/],
+  ['bare', /^(\d{1,4})(?:–(\d{1,4}))?(?:\s|$)/],
 ];
 
 const RANGE = String.raw`(?:문제?\s*)?(\d{1,4})\s*[.번]?\s*[~∼～〜\-–―]\s*(?:문제?\s*)?(\d{1,4})\s*[.번]?`;
@@ -31,6 +33,8 @@ const PASSAGE_PATTERNS = [
 
 const MAX_PASSAGE_QUESTION_COUNT = 20;
 
+export const MIN_CHOICE_COUNT = 4;
+
 const CHOICE_ALPHABETS = ['①②③④⑤', '➀➁➂➃➄', '12345', 'ABCDE'];
 const CIRCLED_CHOICE = /[①-⑤➀-➄]/g;
 const PARENTHESIZED_CHOICE = /\(\s?[1-5A-E]\s?\)/g;
@@ -39,14 +43,21 @@ const PROMPT_PATTERNS = [
   /[?？]/,
   /(?:고르|구하|답하|쓰|[서논]술하|설명하)시오|[하여]라\./,
   /\[\s*\d(?:\.\d)?\s*점\s*\]/,
-  /\b(?:Calculate|Choose|Describe|Determine|Evaluate|Explain|Find|Identify|Prove|Select|Simplify|Solve|State)\s/,
+  /\b(?:Calculate|Choose|Describe|Determine|Evaluate|Explain|Find|Identify|Prove|Select|Simplify|Solve|State)\b/,
+];
+
+const TERMINATOR_PATTERNS = [
+  /^제?\s*\d+\s*과목\s*[(:]/,
+  /^(?:Part|Section|Chapter|Unit) [\dA-Z–-]+$/,
+  /^[[【<|]?\s*(?:정답|해설)\s*(?:[\]】>|:①-⑤\d\n]|$)/,
 ];
 
 export function parseNumberLabel(lineText: string): NumberLabel | null {
   const text = lineText.replace(/[０-９]/g, (digit) => digit.normalize('NFKC'));
   for (const [style, pattern] of LABEL_PATTERNS) {
-    const value = Number(pattern.exec(text)?.[1]);
-    if (value > 0) return { value, style };
+    const match = pattern.exec(text);
+    const value = Number(match?.[1]);
+    if (value > 0) return { value, lastValue: Number(match?.[2] ?? value), style };
   }
   return null;
 }
@@ -78,9 +89,9 @@ export function containsPrompt(text: string): boolean {
   return PROMPT_PATTERNS.some((pattern) => pattern.test(text));
 }
 
-/** Matches "제2과목: 민법" and "Part B". */
-export function isPartTitle(text: string): boolean {
-  return /^(?:제\s*\d+\s*(?:과목|교시).*|(?:Part|Section|Chapter|Unit)\s+[\dA-Z–-]+)$/i.test(text);
+/** Returns whether `text` starts with the title of a subject, or with a printed answer that would spoil a clip. */
+export function startsWithTerminator(text: string): boolean {
+  return TERMINATOR_PATTERNS.some((pattern) => pattern.test(text));
 }
 
 /** Matches "7", "- 7 -", "[7]", "7 / 20", "7쪽" and "Page 7 of 20". */
