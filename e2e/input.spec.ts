@@ -1,5 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
-import { createNote, importPdf, openApp, openDocument, returnToLibrary } from './support/library';
+import { importPdf, openApp, openDocument, returnToLibrary } from './support/library';
 import { buildPdf, createInputFile, createPdfFile, type InputFile } from './support/pdfFiles';
 import {
   convertToScreen,
@@ -16,6 +16,7 @@ import {
   sendTouchEvent,
 } from './support/pen';
 import { hasInkAt, readPixelLevels } from './support/pixels';
+import { openBlankNote } from './support/tools';
 
 const PEN_PATH = interpolateLine({ x: 300, y: 300 }, { x: 400, y: 400 }, 4);
 const PEN_MIDPOINT = { x: 350, y: 350 };
@@ -24,17 +25,11 @@ const FINGER_PATH = interpolateLine({ x: 800, y: 700 }, { x: 800, y: 400 }, 4);
 const getFirstPage = (page: Page, paneIndex = 0) => getDocumentPage(getPane(page, paneIndex), 1);
 const pollInkAt = (page: Page, point: ScreenPoint) => expect.poll(() => hasInkAt(page, point));
 
-async function openBlankNote(page: Page) {
-  await createNote(page);
-  await expect(getFirstPage(page)).toBeInViewport();
-}
-
 async function openPdf(page: Page, file: InputFile) {
+  await openApp(page);
   await openDocument(page, await importPdf(page, file));
   await expect(page.getByTestId('pdf-page').first()).toHaveAttribute('data-sharp', 'true');
 }
-
-test.beforeEach(({ page }) => openApp(page));
 
 for (const firstContact of ['palm', 'pen']) {
   test(`draws one stroke without scrolling when the ${firstContact} lands first`, async ({ page }) => {
@@ -92,6 +87,7 @@ test('reopens a document at its last position after a restart', async ({ page })
   await expect(fourthPage).toBeInViewport();
   const lastBox = await fourthPage.boundingBox();
   await returnToLibrary(page);
+  await expect(page.getByText('Page 4 of 10')).toBeVisible();
 
   await openApp(page);
   await openDocument(page, 'Workbook');

@@ -16,12 +16,14 @@ function FailureCard({ isLocked, onPress }: { isLocked: boolean; onPress(): void
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.card}>
-      <AppIcon name={isLocked ? 'lock-outline' : 'file-alert-outline'} size={28} />
-      <AppText variant="bodyStrong" isCentered>
-        {t(isLocked ? 'pane.locked' : 'pane.pageFailed')}
-      </AppText>
-      <ActionButton variant="primary" label={t(isLocked ? 'pane.enterPassword' : 'common.retry')} onPress={onPress} />
+    <View style={styles.area}>
+      <View style={styles.card}>
+        <AppIcon name={isLocked ? 'lock-outline' : 'file-alert-outline'} size={28} />
+        <AppText variant="bodyStrong" isCentered>
+          {t(isLocked ? 'pane.locked' : 'pane.pageFailed')}
+        </AppText>
+        <ActionButton variant="primary" label={t(isLocked ? 'pane.enterPassword' : 'common.retry')} onPress={onPress} />
+      </View>
     </View>
   );
 }
@@ -59,12 +61,12 @@ export function PageFailureNotices({ pane }: { pane: PaneController }): ReactNod
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // The centre of a tall page would be below the screen.
+  area: { flex: 1, maxHeight: 640, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   card: {
-    alignSelf: 'center',
     alignItems: 'center',
     maxWidth: '92%',
     gap: spacing.md,
-    marginTop: '16%',
     padding: spacing.lg,
     borderRadius: radius.lg,
     borderWidth: 1,
