@@ -4,7 +4,7 @@ import { listPages } from '../../db/repositories/pageRepository';
 import { getItemAt } from '../../domain/collections';
 import { isPdfPage } from '../../domain/entities/page';
 import { deleteUnusedFiles } from '../../services/deleteUnusedFiles';
-import { loadThumbnail } from '../../services/thumbnails/thumbnailCache';
+import { createThumbnailCache } from '../../services/thumbnails/thumbnailCache';
 import { createDeviceFileStorage } from './deviceFileStorage';
 
 const mockDisk = { documentDirectory: '', filesByUri: new Map<string, Uint8Array>() };
@@ -57,7 +57,7 @@ async function launchAfterMove() {
   Object.assign(mockDisk, { documentDirectory: 'file:///old/Documents', filesByUri: new Map() });
   const oldServices = await createTestServices({ fileStorage: createDeviceFileStorage() });
   const { document, pages } = await createTextPdf(oldServices, ['enzyme']);
-  await loadThumbnail(oldServices, {
+  await createThumbnailCache(oldServices).loadThumbnail({
     page: getItemAt(pages, 0),
     language: 'en',
     renderImage: async () => Uint8Array.of(7),
@@ -77,6 +77,6 @@ test('a PDF opens after the document directory moves', async () => {
 
 test('a cached thumbnail loads after the document directory moves', async () => {
   const { services, page } = await launchAfterMove();
-  const path = await loadThumbnail(services, { page, language: 'en', renderImage: jest.fn() });
+  const path = await createThumbnailCache(services).loadThumbnail({ page, language: 'en', renderImage: jest.fn() });
   expect(mockDisk.filesByUri.get(await services.fileStorage.getUri(path))).toEqual(Uint8Array.of(7));
 });

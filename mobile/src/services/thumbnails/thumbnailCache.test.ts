@@ -5,14 +5,20 @@ import { deleteDocuments, findDocument } from '../../db/repositories/documentRep
 import { thumbnails } from '../../db/schema/thumbnails';
 import { getItemAt } from '../../domain/collections';
 import { INPUT_IDLE_DELAY_MS } from '../inputActivity';
-import { deleteOrphanedThumbnails, loadThumbnail, MAX_THUMBNAIL_COUNT, THUMBNAIL_DIRECTORY } from './thumbnailCache';
+import {
+  createThumbnailCache,
+  deleteOrphanedThumbnails,
+  MAX_THUMBNAIL_COUNT,
+  THUMBNAIL_DIRECTORY,
+} from './thumbnailCache';
 
 async function createCache(pageCount = 2) {
   const services = await createTestServices();
   const { document, pages } = await createTestNote(services, { pageCount });
   const renderImage = jest.fn(async () => Uint8Array.of(1));
-  const loadPage = (index: number) =>
-    loadThumbnail(services, { page: getItemAt(pages, index), language: 'en', renderImage });
+  const { loadThumbnail } = createThumbnailCache(services);
+  const loadPage = (index: number, signal?: AbortSignal) =>
+    loadThumbnail({ page: getItemAt(pages, index), language: 'en', renderImage, signal });
   const listFiles = () => services.fileStorage.listFiles(THUMBNAIL_DIRECTORY);
   return { services, document, pages, renderImage, loadPage, listFiles };
 }
@@ -53,6 +59,23 @@ test('renders nothing until pen input has ended', async () => {
   await jest.advanceTimersByTimeAsync(1);
   await pendingPath;
   expect(renderImage).toHaveBeenCalled();
+});
+
+test('does not render a page that left the screen while it was queued', async () => {
+  const { renderImage, loadPage } = await createCache();
+  const controller = new AbortController();
+  const pendingPath = loadPage(0, controller.signal);
+  controller.abort();
+  await expect(pendingPath).rejects.toThrow('aborted');
+  expect(renderImage).not.toHaveBeenCalled();
+});
+
+test('returns a cached image while other pages are rendering', async () => {
+  const { renderImage, loadPage } = await createCache(4);
+  const cachedPath = await loadPage(0);
+  renderImage.mockReturnValue(new Promise(() => undefined));
+  for (const index of [1, 2, 3]) void loadPage(index);
+  expect(await loadPage(0)).toBe(cachedPath);
 });
 
 test('evicts the least recently used image that is not a first page', async () => {

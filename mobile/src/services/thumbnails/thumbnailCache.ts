@@ -1,3 +1,4 @@
+import pLimit, { type LimitFunction } from 'p-limit';
 import { getVersion } from '../../db/repositories/recordVersionRepository';
 import {
   deleteThumbnail,
@@ -25,6 +26,12 @@ interface ThumbnailRequest {
   language: string;
   /** Returns the bytes of a JPEG file. It is called only when the cache has no current image. */
   renderImage(): Promise<Uint8Array>;
+  signal?: AbortSignal;
+}
+
+export interface ThumbnailCache {
+  /** Returns the path of an image of the page's current version. A first page's image becomes `Document.thumbPath`. */
+  loadThumbnail(request: ThumbnailRequest): Promise<string>;
 }
 
 function getThumbnailPath({ page, language }: ThumbnailRequest, version: number): string {
@@ -42,28 +49,57 @@ async function deleteThumbnails(
   }
 }
 
-/** Returns the path of an image of the page's current version. A first page's image becomes `Document.thumbPath`. */
-export async function loadThumbnail(services: ThumbnailServices, request: ThumbnailRequest): Promise<string> {
-  const { database, fileStorage, clock, inputActivity } = services;
-  const { page } = request;
-  await inputActivity.waitUntilIdle();
-  const path = getThumbnailPath(request, await getVersion(database, 'page', page.id));
-  const thumbnail = { pageId: page.id, path, usedAt: clock.getTime() };
+function enqueueUnlessAborted<Result>(
+  enqueue: LimitFunction,
+  { page, signal }: ThumbnailRequest,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  return enqueue(() => {
+    if (signal?.aborted) throw new Error(`the thumbnail request for pageId ${page.id} was aborted`);
+    return task();
+  });
+}
 
-  if ((await fileStorage.getSize(path)) === null) {
+export function createThumbnailCache(services: ThumbnailServices): ThumbnailCache {
+  const { database, fileStorage, clock, inputActivity } = services;
+  // A screen of thumbnails must not fill the database's queue, and a cached image must not wait for a rendering.
+  const enqueueLookup = pLimit(2);
+  const enqueueRendering = pLimit(2);
+
+  async function recordFirstPage(page: Page, path: string): Promise<void> {
+    if (page.index === 0) await setDocumentThumbnail(database, page.documentId, path);
+  }
+
+  async function lookUpImage(request: ThumbnailRequest): Promise<{ path: string; isCached: boolean }> {
+    const { page } = request;
+    await inputActivity.waitUntilIdle();
+    const path = getThumbnailPath(request, await getVersion(database, 'page', page.id));
+    if ((await fileStorage.getSize(path)) === null) return { path, isCached: false };
+    if (page.index > 0) await saveThumbnail(database, { pageId: page.id, path, usedAt: clock.getTime() });
+    await recordFirstPage(page, path);
+    return { path, isCached: true };
+  }
+
+  async function storeImage({ page, renderImage }: ThumbnailRequest, path: string): Promise<void> {
+    await inputActivity.waitUntilIdle();
     const temporaryPath = createTemporaryPath(services);
-    await fileStorage.writeBytes(temporaryPath, await request.renderImage());
+    await fileStorage.writeBytes(temporaryPath, await renderImage());
     const previousThumbnail = await findThumbnail(database, page.id);
     if (previousThumbnail && previousThumbnail.path !== path) await fileStorage.deleteFile(previousThumbnail.path);
     // The row precedes its file, so that an interruption cannot leave a file that eviction never finds.
-    await saveThumbnail(database, thumbnail);
+    await saveThumbnail(database, { pageId: page.id, path, usedAt: clock.getTime() });
     await fileStorage.moveFile(temporaryPath, path);
+    await recordFirstPage(page, path);
     await deleteThumbnails(services, await listExcessThumbnails(database, MAX_THUMBNAIL_COUNT));
-  } else if (page.index > 0) {
-    await saveThumbnail(database, thumbnail);
   }
-  if (page.index === 0) await setDocumentThumbnail(database, page.documentId, path);
-  return path;
+
+  return {
+    async loadThumbnail(request) {
+      const { path, isCached } = await enqueueUnlessAborted(enqueueLookup, request, () => lookUpImage(request));
+      if (!isCached) await enqueueUnlessAborted(enqueueRendering, request, () => storeImage(request, path));
+      return path;
+    },
+  };
 }
 
 /** Deletes the thumbnails of pages that no longer exist. */
