@@ -36,7 +36,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: 2,
     borderRadius: radius.lg,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.tertiaryLabel,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

@@ -6,7 +6,7 @@ import { memoTool } from '../../../domain/tools/memoTool';
 import type { AnnotationChange } from '../../../domain/tools/tool';
 import type { PaneController } from '../pane/paneController';
 import { bindTool, type ToolBindings } from './toolExtension';
-import { clearFocus, selectItems, type ToolFocusStore } from './toolFocus';
+import { clearFocus, openMemoEditor, selectItems, type ToolFocusStore } from './toolFocus';
 
 /** Binds the tools that every pane has. */
 export function bindEditingTools({ documentStore }: PaneController, focusStore: ToolFocusStore): ToolBindings {
@@ -30,7 +30,7 @@ export function bindEditingTools({ documentStore }: PaneController, focusStore: 
       } else if (result.kind === 'create' && focusStore.getState().focus) {
         clearFocus(focusStore);
       } else {
-        focusStore.setState({ focus: { kind: 'memoEditor', page, memo: result.memo } });
+        openMemoEditor(focusStore, page, result.memo);
       }
     }),
     mask: bindTool(maskTool, (result, { page }) => {

@@ -15,6 +15,10 @@ export function selectItems(focusStore: ToolFocusStore, page: Page, itemIds: rea
   focusStore.setState({ focus: { kind: 'selection', page, itemIds } });
 }
 
+export function openMemoEditor(focusStore: ToolFocusStore, page: Page, memo: Memo): void {
+  focusStore.setState({ focus: { kind: 'memoEditor', page, memo } });
+}
+
 export function clearFocus(focusStore: ToolFocusStore): void {
   focusStore.setState({ focus: null });
 }

@@ -5,10 +5,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Memo } from '../../../../domain/entities/memo';
 import type { Page } from '../../../../domain/entities/page';
-import { clampValue } from '../../../../domain/geometry';
+import { clampValue, type Point } from '../../../../domain/geometry';
 import { normalizeMemoText } from '../../../../domain/tools/memoTool';
 import { MEMO_LINE_HEIGHT } from '../../../../rendering/drawMemo';
 import { SELECTION_COLOR } from '../../../../rendering/toolPreviewRenderer';
+import { lightPalette } from '../../../../theme/palettes';
 import { radius, spacing } from '../../../../theme/tokens';
 import { fontFamilies } from '../../../../theme/typography';
 import type { PaneController } from '../../pane/paneController';
@@ -36,7 +37,7 @@ export function MemoEditor({ pane, page, initialMemo, onSave, onClose }: MemoEdi
   const windowWidth = useWindowDimensions().width;
   const inputRef = useRef<TextInput>(null);
   const [memo, setMemo] = useState(initialMemo);
-  const [paneOrigin, setPaneOrigin] = useState<{ x: number; y: number } | null>(null);
+  const [paneOrigin, setPaneOrigin] = useState<Point | null>(null);
 
   const saveMemo = (text = memo.text): void => onSave({ ...memo, text: normalizeMemoText(text) });
   const handleAppStateChange = useEffectEvent(() => saveMemo());
@@ -51,6 +52,11 @@ export function MemoEditor({ pane, page, initialMemo, onSave, onClose }: MemoEdi
     const subscription = AppState.addEventListener('change', handleAppStateChange);
     return () => subscription.remove();
   }, [pane]);
+
+  useEffect(() => {
+    pane.documentStore.setDraft({ before: { memos: [initialMemo] }, after: {} });
+    return () => pane.documentStore.setDraft(null);
+  }, [pane, initialMemo]);
 
   const pageFrame = pane.getPageFrame(page.id);
   if (!paneOrigin || !pageFrame) return null;
@@ -87,7 +93,7 @@ export function MemoEditor({ pane, page, initialMemo, onSave, onClose }: MemoEdi
             allowFontScaling={false}
             aria-label={t('tools.memo.text')}
             placeholder={t('tools.memo.placeholder')}
-            placeholderTextColor="#75777A"
+            placeholderTextColor={lightPalette.tertiaryLabel}
             defaultValue={initialMemo.text}
             onChangeText={(text) => setMemo((previousMemo) => ({ ...previousMemo, text }))}
             style={[textStyle, styles.input]}

@@ -12,13 +12,14 @@ import type { SharedViewport } from '../../pane/sharedViewport';
 import { readPaneRect } from './readPaneRect';
 import type { DragKind, SelectionDrag } from './selectionDrag';
 
-const DRAG_SLOP_DP = 2;
+const DRAG_SLOP_DP = 4;
 /** How far the handle's touch target reaches into the frame. */
 const HANDLE_OVERLAP_DP = 18;
 
 interface SelectionFrameProps extends PageBounds {
   viewport: SharedViewport;
   resizeMode: ResizeMode;
+  onTap(): void;
   onDragStart(kind: DragKind): SelectionDrag | null;
   onDragEnd(drag: SelectionDrag, isCompleted: boolean): void;
 }
@@ -29,12 +30,14 @@ export function SelectionFrame({
   page: { id, width },
   bounds,
   resizeMode,
+  onTap,
   onDragStart,
   onDragEnd,
 }: SelectionFrameProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const dragRef = useRef<SelectionDrag | null>(null);
+  const originRef = useRef({ x: 0, y: 0 });
   const displayedBounds = useSharedValue(bounds);
 
   useEffect(() => displayedBounds.set(bounds), [displayedBounds, bounds]);
@@ -56,9 +59,14 @@ export function SelectionFrame({
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(DRAG_SLOP_DP)
-      .onUpdate(({ translationX, translationY }) => {
+      .onBegin(({ absoluteX, absoluteY }) => {
+        originRef.current = { x: absoluteX, y: absoluteY };
+      })
+      .onUpdate(({ absoluteX, absoluteY }) => {
+        // The event's own translation omits the movement before the gesture activated.
+        const translation = { x: absoluteX - originRef.current.x, y: absoluteY - originRef.current.y };
         dragRef.current ??= onDragStart(kind);
-        if (dragRef.current) displayedBounds.set(dragRef.current.updateDrag({ x: translationX, y: translationY }));
+        if (dragRef.current) displayedBounds.set(dragRef.current.updateDrag(translation));
       })
       .onFinalize((_event, isCompleted) => {
         if (dragRef.current) onDragEnd(dragRef.current, isCompleted);
@@ -71,10 +79,11 @@ export function SelectionFrame({
   const moveGesture = createDragGesture('move');
   const resizeGesture = createDragGesture('resize');
   /* eslint-enable react-hooks/refs */
+  const tapGesture = Gesture.Tap().runOnJS(true).onStart(onTap);
 
   return (
     <>
-      <GestureDetector gesture={moveGesture}>
+      <GestureDetector gesture={Gesture.Race(moveGesture, tapGesture)}>
         <Animated.View role="group" aria-label={t('tools.selection.title')} style={[styles.frame, frameStyle]} />
       </GestureDetector>
       <GestureDetector gesture={resizeGesture}>

@@ -8,7 +8,7 @@ import { findOnlyMemo } from '../../../../domain/tools/selection';
 import { findRecolorTool, type PageItems, recolorItems } from '../../../../domain/tools/selectionEdits';
 import type { PaneController } from '../../pane/paneController';
 import { InkPalette } from '../InkPalette';
-import { clearFocus, type ToolFocusStore } from '../toolFocus';
+import { clearFocus, openMemoEditor, type ToolFocusStore } from '../toolFocus';
 import { AnchoredBar } from './AnchoredBar';
 import { usePasteItems } from './usePasteItems';
 
@@ -65,7 +65,7 @@ export function SelectionMenu({ pane, focusStore, selection, bounds }: Selection
             <IconButton
               icon="pencil-outline"
               label={t('tools.memo.edit')}
-              onPress={() => focusStore.setState({ focus: { kind: 'memoEditor', page, memo } })}
+              onPress={() => openMemoEditor(focusStore, page, memo)}
             />
           )}
           {recolorTool && (

@@ -2,12 +2,12 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { NO_ANNOTATIONS } from '../../../../domain/documentContent';
 import type { Page } from '../../../../domain/entities/page';
-import { filterItems, getItemBounds, getItemIds } from '../../../../domain/tools/selection';
+import { filterItems, findOnlyMemo, getItemBounds, getItemIds } from '../../../../domain/tools/selection';
 import { getResizeMode } from '../../../../domain/tools/selectionEdits';
 import type { PageFonts } from '../../../../rendering/pageFonts';
 import type { PaneController } from '../../pane/paneController';
 import type { LiveLayer } from '../liveLayer';
-import { clearFocus, selectItems, type ToolFocusStore } from '../toolFocus';
+import { clearFocus, openMemoEditor, selectItems, type ToolFocusStore } from '../toolFocus';
 import { type DragKind, type SelectionDrag, startSelectionDrag } from './selectionDrag';
 import { SelectionFrame } from './SelectionFrame';
 import { SelectionMenu } from './SelectionMenu';
@@ -52,6 +52,12 @@ export function SelectionOverlay({
     else drag.cancelDrag();
   }
 
+  function handleTap(): void {
+    const memo = findOnlyMemo(items);
+    if (memo) openMemoEditor(focusStore, page, memo);
+    else clearFocus(focusStore);
+  }
+
   if (!bounds) return null;
   return (
     <>
@@ -60,6 +66,7 @@ export function SelectionOverlay({
         page={page}
         bounds={bounds}
         resizeMode={getResizeMode(items)}
+        onTap={handleTap}
         onDragStart={startDrag}
         onDragEnd={endDrag}
       />

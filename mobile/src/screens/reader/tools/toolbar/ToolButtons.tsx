@@ -44,9 +44,9 @@ export function ToolButtons({ toolIds = TOOL_IDS }: ToolButtonsProps): ReactNode
   const toolStore = useToolStore();
   const activeToolId = useActiveToolId();
   const [options, updateOptions] = useToolOptions();
-  const barRef = useRef<View>(null);
+  const activeButtonRef = useRef<View>(null);
   const [slotCount, setSlotCount] = useState(Infinity);
-  const [popover, setPopover] = useState<{ kind: 'options' | 'overflow'; barFrame: Rect } | null>(null);
+  const [popover, setPopover] = useState<{ kind: 'options' | 'overflow'; anchorFrame: Rect } | null>(null);
 
   const { visibleToolIds, overflowToolIds, showsAllQuickColors } = layOutToolbar(toolIds, activeToolId, slotCount);
   const inkToolId = activeToolId === 'highlighter' ? 'highlighter' : 'pen';
@@ -60,7 +60,7 @@ export function ToolButtons({ toolIds = TOOL_IDS }: ToolButtonsProps): ReactNode
   }, [isFocused, isActiveToolOffered, toolStore]);
 
   function openPopover(kind: 'options' | 'overflow'): void {
-    barRef.current?.measureInWindow((x, y, w, h) => setPopover({ kind, barFrame: { x, y, w, h } }));
+    activeButtonRef.current?.measureInWindow((x, y, w, h) => setPopover({ kind, anchorFrame: { x, y, w, h } }));
   }
 
   function selectTool(toolId: ToolId): void {
@@ -77,7 +77,6 @@ export function ToolButtons({ toolIds = TOOL_IDS }: ToolButtonsProps): ReactNode
 
   return (
     <View
-      ref={barRef}
       role="toolbar"
       aria-label={t('tools.title')}
       onLayout={({ nativeEvent }) =>
@@ -86,7 +85,7 @@ export function ToolButtons({ toolIds = TOOL_IDS }: ToolButtonsProps): ReactNode
       style={styles.bar}
     >
       {visibleToolIds.map((toolId) => (
-        <View key={toolId}>
+        <View key={toolId} ref={toolId === activeToolId ? activeButtonRef : undefined} collapsable={false}>
           <IconButton
             role="radio"
             aria-checked={toolId === activeToolId}
@@ -116,14 +115,14 @@ export function ToolButtons({ toolIds = TOOL_IDS }: ToolButtonsProps): ReactNode
       {popover?.kind === 'options' && (
         <ToolPopover
           title={t(`tools.names.${activeToolId}`)}
-          barFrame={popover.barFrame}
+          anchorFrame={popover.anchorFrame}
           onClose={() => setPopover(null)}
         >
           {activeToolId === 'eraser' ? <EraserOptions /> : <InkOptions toolId={inkToolId} />}
         </ToolPopover>
       )}
       {popover?.kind === 'overflow' && (
-        <ToolPopover title={t('tools.more')} barFrame={popover.barFrame} onClose={() => setPopover(null)}>
+        <ToolPopover title={t('tools.more')} anchorFrame={popover.anchorFrame} onClose={() => setPopover(null)}>
           {overflowToolIds.map((toolId) => (
             <ListRow
               key={toolId}

@@ -12,21 +12,23 @@ const POPOVER_WIDTH_DP = PALETTE_WIDTH_DP + 2 * (PADDING_DP + 1);
 
 interface ToolPopoverProps {
   title: string;
-  /** The tool bar's rectangle in the window. */
-  barFrame: Rect;
+  /** The rectangle of the active tool's button in the window. */
+  anchorFrame: Rect;
   onClose(): void;
   children: ReactNode;
 }
 
 /** A card below a tool bar that is at the top of the window, or above one that is at the bottom. */
-export function ToolPopover({ title, barFrame, onClose, children }: ToolPopoverProps): ReactNode {
+export function ToolPopover({ title, anchorFrame, onClose, children }: ToolPopoverProps): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const left = clampValue(barFrame.x + (barFrame.w - POPOVER_WIDTH_DP) / 2, 0, width - POPOVER_WIDTH_DP);
+  const freeWidth = width - POPOVER_WIDTH_DP;
+  const margin = Math.min(spacing.xxxl, freeWidth / 2);
+  const left = clampValue(anchorFrame.x + (anchorFrame.w - POPOVER_WIDTH_DP) / 2, margin, freeWidth - margin);
   const columnStyle =
-    barFrame.y > height / 2
-      ? [styles.columnAbove, { height: barFrame.y - spacing.lg }]
-      : { top: barFrame.y + barFrame.h + spacing.lg, bottom: spacing.lg };
+    anchorFrame.y > height / 2
+      ? [styles.columnAbove, { height: anchorFrame.y - spacing.lg }]
+      : { top: anchorFrame.y + anchorFrame.h + spacing.lg, bottom: spacing.lg };
   return (
     <OverlayModal label={title} onClose={onClose}>
       <View style={[styles.column, { left }, columnStyle]}>
