@@ -1,13 +1,14 @@
 import { getItemAt } from '../collections';
 import { getUnionRect } from '../geometry';
-import { type FlowBlock, startsParagraph } from './readingFlow';
+import type { FlowBlock } from './readingFlow';
 import { startsWithTerminator } from './textPatterns';
 
 /** A gap that separates two items, where smaller gaps separate the parts of one. */
-export const ITEM_GAP_EM = 1.6;
+const ITEM_GAP_EM = 1.6;
 export const ALIGNMENT_TOLERANCE_EM = 0.3;
 const MIN_BOXED_LINE_HEIGHT_EM = 1.4;
 const MIN_BOX_HEIGHT_EM = 2.2;
+const MIN_BOX_GAP_EM = 0.4;
 const MIN_HEADING_SIZE_EM = 1.15;
 const MAX_HEADING_HEIGHT_EM = 4.5;
 const MAX_HEADING_WIDTH_RATIO = 0.9;
@@ -23,7 +24,7 @@ function startsItem(block: FlowBlock): boolean {
   const isFullWidthBox = block.h > MIN_BOX_HEIGHT_EM * block.em && block.indentEm < ALIGNMENT_TOLERANCE_EM;
   return (
     block.gapAboveEm > ITEM_GAP_EM ||
-    (isFullWidthBox && startsParagraph(block)) ||
+    (isFullWidthBox && block.gapAboveEm > MIN_BOX_GAP_EM) ||
     startsWithLargeType(block) ||
     startsWithTerminator(block.text)
   );

@@ -217,8 +217,8 @@ describe('the extent of a question', () => {
     expect(containsItem(getItemAt(regions, 0), figure)).toBe(true);
   });
 
-  test('keeps the limit of a sum above the first line', () => {
-    const items = [createRun('10', 90, 80, 7), ...typesetLines(createNumberedLines(1))];
+  test('keeps a fractional exponent above the first line', () => {
+    const items = [createRun('10', 90, 74, 6), createRun('3', 90, 82, 6), ...typesetLines(createNumberedLines(1))];
     expect(detectOnPages(items)[0]?.text).toContain('10');
   });
 

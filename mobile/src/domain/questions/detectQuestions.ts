@@ -14,7 +14,9 @@ export function detectQuestionsInLayouts(layouts: readonly PageLayout[]): Detect
   const anchors = findAnchors(flow);
   const { questionAnchors } = anchors;
   const passageStarts = findPassageStarts(flow, anchors);
-  const startIndexes = questionAnchors.map(({ block }) => findFirstBlockIndex(flow, block));
+  const startIndexes = questionAnchors.map(({ block }, index) =>
+    findFirstBlockIndex(flow, block, questionAnchors[index - 1]?.block),
+  );
   const questionBlocks = startIndexes.map((startIndex, index) =>
     flow.slice(startIndex, passageStarts[index + 1]?.block.index ?? startIndexes[index + 1]),
   );

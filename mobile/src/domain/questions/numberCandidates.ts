@@ -31,6 +31,7 @@ function isNested(block: LabelledBlock, columnBlocks: readonly LabelledBlock[]):
   return columnBlocks.some(
     (other) =>
       (other.label.style !== 'bare' || block.label.style === 'bare') &&
+      other.label.lastValue === other.label.value &&
       startsParagraph(other) &&
       block.label.x - other.label.x > ALIGNMENT_TOLERANCE_EM * block.em,
   );

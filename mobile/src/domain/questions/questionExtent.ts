@@ -1,12 +1,5 @@
 import { getItemAt, groupByKey } from '../collections';
-import {
-  ALIGNMENT_TOLERANCE_EM,
-  isHeading,
-  isLargeFigure,
-  ITEM_GAP_EM,
-  splitIntoGroups,
-  startsWithLargeType,
-} from './blockGroups';
+import { ALIGNMENT_TOLERANCE_EM, isHeading, isLargeFigure, splitIntoGroups, startsWithLargeType } from './blockGroups';
 import type { FlowBlock } from './readingFlow';
 import { MIN_CHOICE_COUNT, startsWithTerminator } from './textPatterns';
 
@@ -136,15 +129,25 @@ export function selectQuestionBlocks(blocks: readonly FlowBlock[], context: Exte
   return question;
 }
 
-/** Returns where the question numbered in `anchor` starts: the limit of a sum or a source tag may sit just above it. */
-export function findFirstBlockIndex(flow: readonly FlowBlock[], anchor: FlowBlock): number {
-  const above = flow[anchor.index - 1];
-  if (!above || anchor.gapAboveEm > MAX_ATTACHED_GAP_EM || above.gapAboveEm <= ITEM_GAP_EM) return anchor.index;
-  const isSmallType = above.lines.length > 0 && above.lines.every((line) => line.h < MAX_SMALL_TYPE_EM * above.em);
-  const mayStartQuestion = above.label !== null && above.indentEm - anchor.indentEm < MIN_WRAP_INDENT_EM;
-  return isSmallType && !mayStartQuestion && above.lastChoice === 0 && above.w < anchor.column.bounds.w / 2
-    ? above.index
-    : anchor.index;
+function isSmallPrint({ lines, h, w, em, column, label, indentEm, lastChoice }: FlowBlock): boolean {
+  const isSmall =
+    h < MAX_SMALL_TYPE_EM * em && lines.every((line) => line.h < MAX_SMALL_TYPE_EM * em || h < line.h / 2);
+  const mayStartQuestion = (label !== null || lines.length === 0) && indentEm < MIN_WRAP_INDENT_EM;
+  return isSmall && !mayStartQuestion && lastChoice === 0 && w < column.bounds.w / 2;
+}
+
+/**
+ * Returns where the question numbered in `anchor` starts. Exponents, the limit of a sum or a source tag may sit just
+ * above the number, after `previousAnchor`.
+ */
+export function findFirstBlockIndex(flow: readonly FlowBlock[], anchor: FlowBlock, previousAnchor?: FlowBlock): number {
+  let first = anchor;
+  while (first.gapAboveEm <= MAX_ATTACHED_GAP_EM) {
+    const above = getItemAt(flow, first.index - 1);
+    if (above === previousAnchor || !isSmallPrint(above)) break;
+    first = above;
+  }
+  return first.gapAboveEm > 2 * MAX_ATTACHED_GAP_EM ? first.index : anchor.index;
 }
 
 /** Returns the most common last choice of `questions`, each given as its blocks, or 0 when none has choices. */
