@@ -7,6 +7,8 @@ const MIN_SAMPLE_SPACING_PT = 0.5;
 const MAX_JITTER_SPAN_PT = 2.5;
 /** The largest distance between the interpolated curve and the polyline that approximates it. */
 const CURVE_TOLERANCE_PT = 0.04;
+/** The ratio of chord to path length at a turn of about 75°, beyond which the turn is a corner. */
+const CORNER_CHORD_RATIO = 0.8;
 
 /** Drops samples that are too close to their predecessor, keeping both end points and the peak pressure of a dot. */
 function dropCloseSamples(points: readonly InkPoint[]): InkPoint[] {
@@ -39,9 +41,10 @@ function averageJitter(samples: readonly InkPoint[]): InkPoint[] {
   });
 }
 
-/** Returns the curve's direction at `sample`. Its length falls from 1 to 0 as the turn sharpens, which keeps corners. */
+/** Returns the curve's direction at `sample`. Its length is 1, and falls to 0 at a sharp turn, which keeps corners. */
 function getTangent(previous: Point, sample: Point, next: Point): Point {
-  const length = getDistance(previous, sample) + getDistance(sample, next) || 1;
+  const pathLength = getDistance(previous, sample) + getDistance(sample, next);
+  const length = Math.max(getDistance(previous, next), pathLength * CORNER_CHORD_RATIO) || 1;
   return { x: (next.x - previous.x) / length, y: (next.y - previous.y) / length };
 }
 
@@ -69,12 +72,8 @@ function appendCurve(curve: InkPoint[], start: InkPoint, startTangent: Point, en
   curve.push(end);
 }
 
-/**
- * Returns the centre line of a stroke. Dense samples are averaged to remove jitter. Sparse samples, which fast writing
- * gives because touch events arrive once a frame, are joined by curves that pass through them.
- */
-export function smoothPoints(points: readonly InkPoint[]): InkPoint[] {
-  const samples = averageJitter(dropCloseSamples(points));
+/** Adds points between sparse samples, which fast writing gives because touch events arrive once a frame. */
+export function interpolateCurve(samples: readonly InkPoint[]): InkPoint[] {
   const curve: InkPoint[] = [];
   let startTangent = { x: 0, y: 0 };
   samples.forEach((sample, index) => {
@@ -85,4 +84,9 @@ export function smoothPoints(points: readonly InkPoint[]): InkPoint[] {
     startTangent = tangent;
   });
   return curve;
+}
+
+/** Returns the centre line of a stroke: a curve through its samples, without their jitter. */
+export function smoothPoints(points: readonly InkPoint[]): InkPoint[] {
+  return interpolateCurve(averageJitter(dropCloseSamples(points)));
 }

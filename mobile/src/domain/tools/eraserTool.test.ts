@@ -94,6 +94,16 @@ describe('partial mode', () => {
     ]);
   });
 
+  test('cuts a fast stroke on its curve, not on the chord between two samples', () => {
+    const points = [-2.5, -1.5, -0.5, 0.5, 1.5, 2.5].map((step) => ({
+      x: 100 * Math.cos(step / 2),
+      y: 200 + 100 * Math.sin(step / 2),
+      p: 0.5,
+    }));
+    const [change] = eraseAlong([{ x: 100, y: 200 }], [buildStroke(NOTE_PAGE.id, { points })], options);
+    expect(getRanges(change!.after.strokes)[0]![1]).toBeGreaterThanOrEqual(99);
+  });
+
   test('removes a dot completely', () => {
     const dot = buildStroke(NOTE_PAGE.id, { points: [{ x: 100, y: 100, p: 0.5 }] });
     expect(eraseAlong([{ x: 103, y: 100 }], [dot], options)).toEqual([

@@ -3,6 +3,7 @@ import { intersectsRect, type Point, type Rect, type Size } from '../geometry';
 import { decodePoints, encodePoints } from '../ink/strokeCodec';
 import { type Capsule, cutPolyline, getCapsuleBounds } from '../ink/strokeHitTest';
 import { getStrokeBounds } from '../ink/strokeOutline';
+import { interpolateCurve } from '../ink/strokeSmoothing';
 import type { AnnotationChange, Tool, ToolContext } from './tool';
 import { ERASER_DIAMETERS_DP } from './toolOptions';
 
@@ -30,7 +31,7 @@ function getRadius({ options, scale }: ToolContext): number {
 /** Returns what remains of `stroke`, or null when `capsule` misses it. Fragments keep its stacking position. */
 function eraseStroke(stroke: Stroke, capsule: Capsule, { page, options, createId }: ToolContext): Stroke[] | null {
   const radius = capsule.radius + stroke.width / 2;
-  const fragments = cutPolyline(decodePoints(stroke.points, page), { ...capsule, radius });
+  const fragments = cutPolyline(interpolateCurve(decodePoints(stroke.points, page)), { ...capsule, radius });
   if (!fragments) return null;
   if (options.eraserMode === 'stroke') return [];
   return fragments.map((points) => ({ ...stroke, id: createId(), points: encodePoints(points, page) }));

@@ -25,7 +25,16 @@ function FocusView({ focus, pane, focusStore, liveLayer }: FocusOverlayProps & {
 
   switch (focus.kind) {
     case 'selection':
-      return <SelectionOverlay {...{ pane, focusStore, liveLayer, fonts, page }} itemIds={focus.itemIds} />;
+      return (
+        <SelectionOverlay
+          pane={pane}
+          focusStore={focusStore}
+          liveLayer={liveLayer}
+          fonts={fonts}
+          page={page}
+          itemIds={focus.itemIds}
+        />
+      );
     case 'pasteTarget':
       return <PasteMenu pane={pane} focusStore={focusStore} page={page} point={focus.point} />;
     case 'memoEditor': {

@@ -99,7 +99,7 @@ export function ToolButtons({ toolIds = TOOL_IDS }: ToolButtonsProps): ReactNode
         </View>
       ))}
       {overflowToolIds.length > 0 ? (
-        <IconButton icon="dots-grid" label={t('tools.more')} onPress={() => openPopover('overflow')} />
+        <IconButton icon="chevron-up" label={t('tools.more')} onPress={() => openPopover('overflow')} />
       ) : (
         <View style={styles.divider} />
       )}
