@@ -33,6 +33,19 @@ async function openSidebar(page: Page) {
 
 test.beforeEach(({ page }) => openApp(page));
 
+test('saves a straight horizontal stroke on a PDF as an underline', async ({ page }) => {
+  await page.clock.install({ time: 0 });
+  await openApp(page);
+  await openWorkbook(page, 1);
+  // With the clock paused, a slow machine cannot turn the stroke into a hold.
+  await page.clock.pauseAt(3_600_000);
+
+  await drawOnPage(getDocumentPage(getPane(page), 1), interpolateLine({ x: 0.11, y: 0.128 }, { x: 0.29, y: 0.131 }));
+  await page.clock.resume();
+
+  await expectRows(page, 'SELECT tool FROM strokes').toEqual([{ tool: 'underline' }]);
+});
+
 test('merges a 3-page PDF into a 2-page note in order', async ({ page }) => {
   await importPdf(page, await createPdfFile('Workbook.pdf', { pageCount: 3 }));
   await createNote(page);

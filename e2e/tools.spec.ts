@@ -101,6 +101,7 @@ test('a memo that is composed in Korean is saved and can be widened', async ({ p
 });
 
 test('the practice area follows the chosen sensitivity', async ({ page }) => {
+  await page.clock.install({ time: 0 });
   await openApp(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /^Pen gesture sensitivity/ }).click();
@@ -110,7 +111,10 @@ test('the practice area follows the chosen sensitivity', async ({ page }) => {
     { x: x + width, y: y + height + 3 },
   ];
 
+  // With the clock paused, a slow machine cannot turn the stroke into a hold.
+  await page.clock.pauseAt(3_600_000);
   await drawWithPen(page, underline);
+  await page.clock.resume();
   await expect(page.getByText('Underlined')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Off' }).click();
