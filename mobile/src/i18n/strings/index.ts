@@ -1,5 +1,6 @@
 export { account } from './account';
 export { backup } from './backup';
+export { clips } from './clips';
 export { common } from './common';
 export { lectures } from './lectures';
 export { library } from './library';
