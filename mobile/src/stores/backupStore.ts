@@ -9,8 +9,10 @@ import { classifySyncError, type SyncFailure } from '../services/backup/syncFail
 import type { Services } from '../services/services';
 import type { SettingsStore } from './settingsStore';
 
-export const EDIT_SYNC_DELAY_MS = 3000;
+const EDIT_SYNC_DELAY_MS = 3000;
 const MAX_EDIT_SYNC_DELAY_MS = 60_000;
+const MIN_RETRY_DELAY_MS = 3000;
+const MAX_RETRY_DELAY_MS = 600_000;
 
 export interface BackupState {
   isSyncing: boolean;
@@ -36,9 +38,19 @@ export function createBackupStore(services: Services, settingsStore: SettingsSto
   const scheduleSync = debounce(syncNow, EDIT_SYNC_DELAY_MS, { maxWait: MAX_EDIT_SYNC_DELAY_MS });
   let abortController = new AbortController();
   let queuedSync: Promise<void> | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+
+  /** A network is often reported as connected a few seconds before requests succeed. */
+  function scheduleRetry(): void {
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(syncNow, retryDelayMs);
+    retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+  }
 
   function recordFailure(error: unknown): void {
     const failure = classifySyncError(error);
+    if (failure === 'unreachable' || failure === 'serverFailed') scheduleRetry();
     if (failure === 'unexpected') services.reportError(error);
     store.setState({ failure });
   }
@@ -54,8 +66,10 @@ export function createBackupStore(services: Services, settingsStore: SettingsSto
     store.setState({ usage, failure: null });
     const failures = recordErrors.filter((error) => !(error instanceof RecordChangedError));
     failures.forEach(recordFailure);
+    if (failures.length > 0) return;
+    retryDelayMs = MIN_RETRY_DELAY_MS;
     if (recordErrors.length === 0) settingsStore.setState({ lastSyncAt: services.clock.getTime() });
-    else if (failures.length === 0) void scheduleSync();
+    else void scheduleSync();
   }
 
   async function runQueuedSync(): Promise<void> {
@@ -82,6 +96,7 @@ export function createBackupStore(services: Services, settingsStore: SettingsSto
 
   function cancelSync(): void {
     scheduleSync.cancel();
+    clearTimeout(retryTimer);
     abortController.abort();
     store.setState({ failure: null, usage: null });
   }

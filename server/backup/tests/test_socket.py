@@ -15,52 +15,52 @@ commit_document = database_sync_to_async(put_document)
 
 
 @pytest.fixture
-def token(user):
+def raw_token(user):
     return issue_device_token(user)
 
 
 @pytest.fixture
-async def socket():
+async def revision_socket():
     communicator = WebsocketCommunicator(application, "/backup/socket")
     yield communicator
     await communicator.disconnect()
 
 
-async def authenticate_socket(socket, token):
-    await socket.connect()
-    await socket.send_to(token)
-    return await socket.receive_output(timeout=10)
+async def authenticate_socket(revision_socket, raw_token):
+    await revision_socket.connect()
+    await revision_socket.send_to(raw_token)
+    return await revision_socket.receive_output(timeout=10)
 
 
-async def test_sends_the_current_revision_after_authentication(socket, token, api_client):
+async def test_sends_the_current_revision_after_authentication(revision_socket, raw_token, api_client):
     await commit_document(api_client, b"ink")
-    assert (await authenticate_socket(socket, token))["text"] == "1"
+    assert (await authenticate_socket(revision_socket, raw_token))["text"] == "1"
 
 
-async def test_sends_the_revision_of_a_commit(socket, token, api_client):
-    await authenticate_socket(socket, token)
+async def test_sends_the_revision_of_a_commit(revision_socket, raw_token, api_client):
+    await authenticate_socket(revision_socket, raw_token)
     await commit_document(api_client, b"ink")
-    assert await socket.receive_from(timeout=10) == "1"
+    assert await revision_socket.receive_from(timeout=10) == "1"
 
 
-async def test_sends_nothing_for_the_commit_of_another_user(socket, token, other_client):
-    await authenticate_socket(socket, token)
+async def test_sends_nothing_for_the_commit_of_another_user(revision_socket, raw_token, other_client):
+    await authenticate_socket(revision_socket, raw_token)
     await commit_document(other_client, b"ink")
-    assert await socket.receive_nothing()
+    assert await revision_socket.receive_nothing()
 
 
-async def test_closes_for_an_unknown_token(socket):
-    assert await authenticate_socket(socket, "unknown") == CLOSE_MESSAGE
+async def test_closes_for_an_unknown_token(revision_socket):
+    assert await authenticate_socket(revision_socket, "unknown") == CLOSE_MESSAGE
 
 
-async def test_closes_when_no_token_arrives(socket, monkeypatch):
+async def test_closes_when_no_token_arrives(revision_socket, monkeypatch):
     monkeypatch.setattr("backup.consumers.AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
-    await socket.connect()
-    assert await socket.receive_output(timeout=10) == CLOSE_MESSAGE
+    await revision_socket.connect()
+    assert await revision_socket.receive_output(timeout=10) == CLOSE_MESSAGE
 
 
-async def test_closes_instead_of_notifying_a_signed_out_device(socket, token, api_client):
-    await authenticate_socket(socket, token)
-    await database_sync_to_async(create_api_client(token).post)("/auth/signout")
+async def test_closes_instead_of_notifying_a_signed_out_device(revision_socket, raw_token, api_client):
+    await authenticate_socket(revision_socket, raw_token)
+    await database_sync_to_async(create_api_client(raw_token).post)("/auth/signout")
     await commit_document(api_client, b"ink")
-    assert await socket.receive_output(timeout=10) == CLOSE_MESSAGE
+    assert await revision_socket.receive_output(timeout=10) == CLOSE_MESSAGE

@@ -15,7 +15,7 @@ export const backup = defineStrings({
     progress: { upload: 'Backing up… {{percentage}}%', download: 'Downloading… {{percentage}}%' },
     failures: {
       unreachable: 'No connection. Galpi will sync when you’re back online.',
-      serverFailed: 'The server isn’t responding. Galpi will try again after your next change.',
+      serverFailed: 'The server isn’t responding. Galpi will try again shortly.',
       quotaExceeded: 'Your backup is full. Delete documents and empty Trash; the space is freed within two days.',
       storageFull: 'This device is out of storage, so some documents couldn’t be downloaded.',
       updateRequired: 'Some documents were saved by a newer version of Galpi. Update the app to sync them.',
@@ -51,7 +51,7 @@ export const backup = defineStrings({
     progress: { upload: '백업하는 중… {{percentage}}%', download: '내려받는 중… {{percentage}}%' },
     failures: {
       unreachable: '인터넷에 연결되면 다시 동기화할게요.',
-      serverFailed: '서버가 응답하지 않아요. 다음 편집 뒤에 다시 시도할게요.',
+      serverFailed: '서버가 응답하지 않아요. 잠시 뒤에 다시 시도할게요.',
       quotaExceeded: '백업 공간이 가득 찼어요. 문서를 삭제하고 휴지통을 비우면 이틀 안에 공간이 생겨요.',
       storageFull: '기기 저장 공간이 부족해 일부 문서를 내려받지 못했어요.',
       updateRequired: '더 새로운 버전에서 저장한 문서가 있어요. 앱을 업데이트하면 동기화돼요.',
