@@ -61,7 +61,8 @@ function countMarginBlocks(
     const next = blocks[index + 1];
     const gap = next ? Math.max(next.y - block.y - block.h, block.y - next.y - next.h) : Infinity;
     const isBoxed = block.h > 1.6 * em;
-    const isOuterText = block.text !== '' && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT_RATIO);
+    // Bare digits that touch the body are an exponent or a denominator, not a page number.
+    const isOuterText = /[^\d\s]/.test(block.text) && isWithinMargin(block, page, PAGE_NUMBER_MARGIN_HEIGHT_RATIO);
     if (gap >= MIN_BODY_GAP_EM * em || isHorizontalRule(block, em) || isBoxed || isOuterText) count = index + 1;
   }
   return count;

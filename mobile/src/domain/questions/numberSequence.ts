@@ -2,7 +2,7 @@ import type { NumberCandidate } from './numberCandidates';
 import type { QuestionAnchor } from './readingFlow';
 
 /** The score for following the number that is lower by 1, by 2 (one is missing) and by 3. */
-const STEP_SCORES = [1.5, -0.5, -1.5];
+const STEP_SCORES = [1.6, -0.5, -1.5];
 const RESTART_AT_ONE_SCORE = -2;
 const RESTART_ELSEWHERE_SCORE = -3.5;
 const STYLE_CHANGE_SCORE = -1.5;
