@@ -4,21 +4,55 @@ import { idSchema, timestampSchema } from './fields';
 export const OMR_STATES = ['inProgress', 'submitted'] as const;
 export const OMR_SUBMITTERS = ['user', 'timer'] as const;
 
-export const omrSessionSchema = z.object({
-  id: idSchema,
+export const MAX_QUESTION_COUNT = 200;
+export const CHOICE_COUNTS = [4, 5] as const;
+export const NUMERIC_DIGIT_COUNT = 3;
+
+/** What an attempt is started with, and what the next attempt inherits. */
+export const omrSetupSchema = z.object({
+  /** It outlives the paper. */
+  title: z.string().min(1),
   documentId: idSchema.nullable(),
-  questionCount: z.number().int().positive(),
-  choiceCount: z.number().int().positive(),
-  answers: z.array(z.number().int().nullable()),
+  /** Inclusive, and by id so that inserting a page does not shift them. Empty for the whole document. */
+  pageRanges: z.array(z.object({ firstPageId: idSchema, lastPageId: idSchema })),
+  questionCount: z.int().min(1).max(MAX_QUESTION_COUNT),
+  choiceCount: z.int().positive(),
+  firstQuestionNumber: z.int().positive(),
+  numericQuestionNumbers: z.array(z.int()),
+  durationSec: z.int().positive().nullable(),
+  /** The accepted answers of each question. */
+  answerKey: z.array(z.array(z.int()).min(1)).nullable(),
+  questionPoints: z.array(z.number()).nullable(),
+  explanationDocumentId: idSchema.nullable(),
+  /** The note that last received this paper's wrong questions. */
+  errorNoteId: idSchema.nullable(),
+});
+
+export const omrSessionSchema = omrSetupSchema.extend({
+  id: idSchema,
+  /** The 1-based choice of each question, or its value for a numeric question. */
+  answers: z.array(z.int().nullable()),
+  /** The marked digit in each column of a numeric question, since "07" and "7" are one answer. Otherwise empty. */
+  digitMarks: z.array(z.array(z.int().nullable())),
+  /** For each question, the time from the previous mark on the sheet to its own, summed over its marks. */
+  markDurationsMs: z.array(z.int().nullable()),
+  flaggedIndexes: z.array(z.int()),
+  /** Whether the student graded each question as right. It applies only without an `answerKey`. */
+  manualGrades: z.array(z.boolean().nullable()),
+  /** The section that the student took, in a paper that repeats question numbers. */
+  sectionKey: z.string().nullable(),
   startedAt: timestampSchema,
-  durationSec: z.number().int().positive().nullable(),
   submittedAt: timestampSchema.nullable(),
   /** In a backup conflict, a sheet that the user submitted beats any other. */
   submittedBy: z.enum(OMR_SUBMITTERS).nullable(),
-  score: z.number().int().nullable(),
+  score: z.int().nullable(),
   state: z.enum(OMR_STATES),
   /** The time of the user's last change. The timer leaves it alone, so that it never outranks later answers. */
   updatedAt: timestampSchema,
 });
 
+export type OmrSetup = z.infer<typeof omrSetupSchema>;
 export type OmrSession = z.infer<typeof omrSessionSchema>;
+
+export type AnswerKey = NonNullable<OmrSetup['answerKey']>;
+export type GradingKey = Pick<OmrSetup, 'answerKey' | 'questionPoints'>;
