@@ -2,10 +2,11 @@ import { and, count, countDistinct, desc, eq, inArray, isNotNull, isNull, sql } 
 import { getItemAt } from '../../domain/collections';
 import type { PdfPageReference } from '../../domain/pdfFile';
 import type { PageMatch } from '../../domain/search/matchNavigation';
+import { createSearchFilter, listFilterProbes } from '../../domain/search/searchFilter';
 import { createSearchKey } from '../../domain/search/searchKey';
 import type { Queryable } from '../database';
 import { pages } from '../schema/library';
-import { pageSearchKeys, pageTexts } from '../schema/pageTexts';
+import { pageSearchFilters, pageSearchKeys, pageTexts } from '../schema/pageTexts';
 
 export interface PageText extends PdfPageReference {
   text: string;
@@ -32,9 +33,10 @@ export async function insertPageTexts(transaction: Queryable, texts: readonly Pa
     .insert(pageTexts)
     .values([...texts])
     .returning({ id: pageTexts.id, text: pageTexts.text });
-  await transaction
-    .insert(pageSearchKeys)
-    .values(rows.map(({ id, text }) => ({ pageTextId: id, searchKey: createSearchKey(text) })));
+  const keys = rows.map(({ id, text }) => ({ pageTextId: id, searchKey: createSearchKey(text) }));
+  const filters = keys.map(({ pageTextId, searchKey }) => ({ pageTextId, bits: createSearchFilter(searchKey) }));
+  await transaction.insert(pageSearchKeys).values(keys);
+  await transaction.insert(pageSearchFilters).values(filters);
 }
 
 export async function deletePageTexts(database: Queryable, filePath: string): Promise<void> {
@@ -89,17 +91,23 @@ export async function listPdfTextMatches(
   searchKey: string,
 ): Promise<PageMatch[]> {
   const pageKey = pageSearchKeys.searchKey;
-  return database
-    .select({
-      documentId: pages.documentId,
-      pageId: pages.id,
-      pageIndex: pages.index,
-      matchCount: sql<number>`(length(${pageKey}) - length(replace(${pageKey}, ${searchKey}, ''))) / length(${searchKey})`,
-    })
-    .from(pages)
-    .innerJoin(pageTexts, isTextOfPage)
-    .innerJoin(pageSearchKeys, isKeyOfText)
-    .where(and(inArray(pages.documentId, [...documentIds]), sql`instr(${pageKey}, ${searchKey}) > 0`));
+  const matchCount = sql`(octet_length(${pageKey}) - octet_length(replace(${pageKey}, ${searchKey}, ''))) / octet_length(${searchKey})`;
+  const filterConditions = listFilterProbes(searchKey).map(
+    ({ byteIndex, mask }) => sql`(unicode(substr(${pageSearchFilters.bits}, ${byteIndex + 1}, 1)) & ${mask}) = ${mask}`,
+  );
+  // A common word matches hundreds of pages, and one JSON value leaves the driver much faster than that many rows.
+  // CROSS JOIN fixes the order of the tables, so that a key is read only after its filter has passed.
+  const [matchesJson] = await database.get<[string]>(sql`
+    select json_group_array(json_object(
+      'documentId', ${pages.documentId}, 'pageId', ${pages.id}, 'pageIndex', ${pages.index}, 'matchCount', ${matchCount}
+    ))
+    from ${pages}
+    cross join ${pageTexts} on ${isTextOfPage}
+    cross join ${pageSearchFilters} on ${and(eq(pageSearchFilters.pageTextId, pageTexts.id), ...filterConditions)}
+    cross join ${pageSearchKeys} on ${isKeyOfText}
+    where ${inArray(pages.documentId, [...documentIds])} and instr(${pageKey}, ${searchKey}) > 0
+  `);
+  return JSON.parse(matchesJson);
 }
 
 export async function getTextCoverage(database: Queryable, documentId: string): Promise<TextCoverage> {
