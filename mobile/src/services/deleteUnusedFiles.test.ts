@@ -68,6 +68,6 @@ test('the schema has no path column that filterUnreferencedPaths overlooks', asy
     where tables.type = 'table' and columns.name like '%path'
   `);
   const referenceColumns = ['clips.image_path', 'documents.file_path', 'pages.file_path'];
-  const cacheColumns = ['documents.thumb_path', 'page_texts.file_path', 'thumbnails.path'];
+  const cacheColumns = ['documents.thumb_path', 'file_chunks.path', 'page_texts.file_path', 'thumbnails.path'];
   expect(new Set(rows.flat())).toEqual(new Set([...referenceColumns, ...cacheColumns]));
 });
