@@ -214,6 +214,12 @@ CREATE TABLE `omr_sessions` (
 	`updated_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `page_search_filters` (
+	`page_text_id` integer PRIMARY KEY NOT NULL,
+	`bits` blob NOT NULL,
+	FOREIGN KEY (`page_text_id`) REFERENCES `page_texts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `page_search_keys` (
 	`page_text_id` integer PRIMARY KEY NOT NULL,
 	`search_key` text NOT NULL,

@@ -4,8 +4,9 @@ import { BackHandler, Platform } from 'react-native';
 import { useSettingsStore } from '../../contexts/SettingsContext';
 import { returnFromJump } from './links/linkJumps';
 import { useReaderStore } from './ReaderContext';
+import { getActivePane, getPaneSearch } from './readerStore';
 
-/** Android's back button leaves focus mode, then returns through the link jumps, and only then leaves the reader. */
+/** Android's back button leaves focus mode, then the search, then each link jump, and only then the reader. */
 export function useHardwareBack(): void {
   const readerStore = useReaderStore();
   const settingsStore = useSettingsStore();
@@ -14,9 +15,10 @@ export function useHardwareBack(): void {
     useCallback(() => {
       if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (!settingsStore.getState().focusMode)
-          return returnFromJump(readerStore, readerStore.getState().activePaneId);
-        settingsStore.setState({ focusMode: false });
+        const pane = getActivePane(readerStore.getState());
+        if (settingsStore.getState().focusMode) settingsStore.setState({ focusMode: false });
+        else if (getPaneSearch(pane)) readerStore.setSearch(pane.id, null);
+        else return returnFromJump(readerStore, pane.id);
         return true;
       });
       return () => subscription.remove();
