@@ -1,21 +1,13 @@
-import { Skia } from '@shopify/react-native-skia';
-import { readFileSync } from 'node:fs';
 import { buildPage } from '../../test/fixtures';
+import { loadTestFonts } from '../../test/skiaFixtures';
 import { buildStroke } from '../../test/strokeFixtures';
 import { type Annotations, NO_ANNOTATIONS } from '../domain/documentContent';
 import { templateLabels } from '../i18n/strings/templateLabels';
 import { describePageGraphics } from './describePageGraphics';
-import { PAGE_FONT_FAMILIES } from './pageFonts';
 
 const PAGE = buildPage('document', 0);
 
-const fonts = Skia.TypefaceFontProvider.Make();
-for (const family of PAGE_FONT_FAMILIES) {
-  const bytes = new Uint8Array(
-    readFileSync(`${__dirname}/../../../node_modules/pretendard/dist/public/static/${family}.otf`),
-  );
-  fonts.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes))!, family);
-}
+const fonts = loadTestFonts();
 
 function describePage(annotations: Partial<Annotations>, page = PAGE) {
   return describePageGraphics(page, { ...NO_ANNOTATIONS, ...annotations }, { fonts, labels: templateLabels.ko });
