@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export interface ScreenRect {
   x: number;
@@ -24,4 +24,8 @@ export async function readPixelLevels(page: Page, clip: ScreenRect): Promise<num
 export async function hasInkAt(page: Page, { x, y }: { x: number; y: number }): Promise<boolean> {
   const levels = await readPixelLevels(page, { x: x - 4, y: y - 4, width: 8, height: 8 });
   return levels.some((level) => level < 160);
+}
+
+export function pollInkAt(page: Page, point: { x: number; y: number }) {
+  return expect.poll(() => hasInkAt(page, point));
 }
