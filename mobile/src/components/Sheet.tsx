@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { radius, spacing, TRANSITION_DURATION_MS } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ToastHost } from './ToastHost';
+import { TransparentModal } from './TransparentModal';
 
 const ENTER_ANIMATION = {
   animationName: { from: { opacity: 0, transform: [{ translateY: spacing.xl }] } },
@@ -52,14 +53,7 @@ export function Sheet({
   const frameStyle = isCompact ? [styles.bottomSheet, { paddingBottom: insets.bottom }] : [styles.dialog, { maxWidth }];
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <TransparentModal aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable
           accessible={false}
@@ -98,7 +92,7 @@ export function Sheet({
         </KeyboardAvoidingView>
         <ToastHost position="top" />
       </GestureHandlerRootView>
-    </Modal>
+    </TransparentModal>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { TransparentModal } from '../../../components/TransparentModal';
 
 interface OverlayModalProps {
   /** The accessibility label. */
@@ -15,18 +16,10 @@ interface OverlayModalProps {
 export function OverlayModal({ label, onShow, onClose, children }: OverlayModalProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={label}
-      onShow={onShow}
-      onRequestClose={onClose}
-    >
+    <TransparentModal aria-label={label} onShow={onShow} onRequestClose={onClose}>
       <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={styles.backdrop} />
       {children}
-    </Modal>
+    </TransparentModal>
   );
 }
 
