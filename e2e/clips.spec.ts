@@ -1,11 +1,111 @@
 import { expect, type Page, test } from '@playwright/test';
+import { dragWithPen, getQuestionY, getSelectionFrame, openPaper, sendToNote, swipeQuestion } from './support/clips';
+import { expectRows } from './support/database';
 import { createNote, deleteDocument, importPdf, openApp, openDocument, returnToLibrary } from './support/library';
 import { createPdfFile } from './support/pdfFiles';
-import { convertToScreen, drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
-import { getPageIndicator, pickDocument, pressButton } from './support/reader';
+import { convertToScreen, dragFingers, drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
+import { hasInkAt } from './support/pixels';
+import { chooseMoreAction, getPageIndicator, openSplitView, pickDocument, pressButton } from './support/reader';
 import { selectTool } from './support/tools';
 
 test.beforeEach(({ page }) => openApp(page));
+
+test.describe('a paper beside a note', () => {
+  const LOOP_CENTER = { x: 0.4, y: 0.17 };
+  const LOOP = [
+    { x: 0.08, y: 0.09 },
+    { x: 0.72, y: 0.09 },
+    { x: 0.72, y: 0.25 },
+    { x: 0.08, y: 0.25 },
+    { x: 0.08, y: 0.1 },
+  ];
+
+  /** Returns the point on the screen where the clip was dropped. */
+  async function dragLassoToNote(page: Page) {
+    await selectTool(page, 'Clip');
+    await drawOnPage(getDocumentPage(getPane(page), 1), LOOP);
+    const [dropPoint] = await convertToScreen(getDocumentPage(getPane(page, 1), 1), [{ x: 0.5, y: 0.4 }]);
+    await dragWithPen(getSelectionFrame(page), dropPoint!);
+    await expect(page.getByText('Added to Summary')).toBeVisible();
+    return dropPoint!;
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await createNote(page, { title: 'Summary' });
+    await returnToLibrary(page);
+    await openPaper(page);
+    await openSplitView(page, 'Summary');
+  });
+
+  test('a lasso dragged to the note becomes a clip that references its source page', async ({ page }) => {
+    await dragLassoToNote(page);
+
+    await expectRows(
+      page,
+      `SELECT note.title AS note, source.title AS source, sourcePage."index" AS sourcePageIndex FROM clips
+       JOIN pages ON pages.id = page_id JOIN documents note ON note.id = pages.document_id
+       JOIN pages sourcePage ON sourcePage.id = from_page_id JOIN documents source ON source.id = from_doc_id`,
+    ).toEqual([{ note: 'Summary', source: 'Biology', sourcePageIndex: 0 }]);
+  });
+
+  test('a lasso clip shows the ink that was on screen', async ({ page }) => {
+    await selectTool(page, 'Pen');
+    const strokeThroughCenter = interpolateLine({ ...LOOP_CENTER, y: 0.15 }, { ...LOOP_CENTER, y: 0.19 }, 4);
+    await drawOnPage(getDocumentPage(getPane(page), 1), strokeThroughCenter);
+
+    const dropPoint = await dragLassoToNote(page);
+
+    await expect.poll(() => hasInkAt(page, dropPoint)).toBe(true);
+  });
+});
+
+test.describe('a swipe over a question', () => {
+  test.beforeEach(({ page }) => openPaper(page));
+
+  test('sends the whole question to a new error note, which the confirmation opens', async ({ page }) => {
+    await swipeQuestion(page, 2);
+    await sendToNote(page, 'New error note');
+    await pressButton(page, 'Open');
+
+    await expect(getPane(page, 1)).toHaveAccessibleName('Pages of Biology errors');
+    await expectRows(page, 'SELECT role, source_label AS label FROM clips').toEqual([
+      { role: 'question', label: 'Biology · p. 1 · No. 2' },
+    ]);
+  });
+
+  test('gives a region that its handles adjust', async ({ page }) => {
+    await swipeQuestion(page, 1);
+    const [target] = await convertToScreen(getDocumentPage(getPane(page), 1), [{ x: 0.9, y: 0.28 }]);
+    await dragWithPen(page.getByRole('img', { name: 'Bottom right handle' }), target!);
+    await sendToNote(page, 'New error note');
+
+    await expectRows(page, `SELECT (source_rect ->> 'x') + (source_rect ->> 'w') AS rightEdge FROM clips`).toEqual([
+      { rightEdge: expect.closeTo(0.9, 2) },
+    ]);
+  });
+
+  test.describe('on a phone', () => {
+    test.use({ viewport: { width: 390, height: 844 } });
+
+    test('is dragged into the lower pane with a finger', async ({ page }) => {
+      await chooseMoreAction(page, 'Split view');
+      await pickDocument(page, 'New error note');
+      await expect(getPageIndicator(page, 1)).toBeVisible();
+      const y = getQuestionY(1) + 0.04;
+      const swipe = await convertToScreen(
+        getDocumentPage(getPane(page), 1),
+        interpolateLine({ x: 0.2, y }, { x: 0.4, y }),
+      );
+      const [slotPoint] = await convertToScreen(getDocumentPage(getPane(page, 1), 1), [{ x: 0.3, y: 0.25 }]);
+
+      await dragFingers(page, swipe);
+      await expect(getSelectionFrame(page)).toBeVisible();
+      await dragFingers(page, interpolateLine(swipe.at(-1)!, slotPoint!));
+
+      await expectRows(page, 'SELECT question_number AS number FROM clips').toEqual([{ number: 1 }]);
+    });
+  });
+});
 
 test.describe('a link from a note to page 3 of a textbook', () => {
   const getNotePage = (page: Page) => getDocumentPage(getPane(page), 1);

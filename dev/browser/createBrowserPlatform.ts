@@ -7,6 +7,7 @@ import { createBrowserPdfPageView } from './browserPdfPageView';
 import { createBrowserPdfWorkerHost } from './browserPdfWorkerHost';
 import { createBrowserSecureStorage } from './browserSecureStorage';
 import { BrowserWebPageView } from './BrowserWebPageView';
+import { captureBrowserView } from './captureBrowserView';
 import { createFetchFileTransfer } from './fetchFileTransfer';
 
 export function createBrowserPlatform(): AppPlatform {
@@ -20,6 +21,7 @@ export function createBrowserPlatform(): AppPlatform {
     fileExchange: createBrowserFileExchange(),
     secureStorage,
     pdfWorkerHost,
+    captureView: captureBrowserView,
     // Pages have a worker of their own, because on a device they never wait for the app's worker.
     PdfPageView: createBrowserPdfPageView(createPdfClient({ pdfWorkerHost, fileStorage, secureStorage })),
     WebPageView: BrowserWebPageView,

@@ -63,3 +63,18 @@ export function getBoundingRect(points: readonly Point[]): Rect {
 export function getUnionRect(rects: readonly Rect[]): Rect {
   return getBoundingRect(rects.flatMap((rect) => [rect, { x: rect.x + rect.w, y: rect.y + rect.h }]));
 }
+
+/** Returns the area that is in both rectangles. Its width or height is 0 when they do not overlap. */
+export function getIntersectionRect(first: Rect, second: Rect): Rect {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const right = Math.min(first.x + first.w, second.x + second.w);
+  const bottom = Math.min(first.y + first.h, second.y + second.h);
+  return { x, y, w: Math.max(right - x, 0), h: Math.max(bottom - y, 0) };
+}
+
+/** Returns the intersection over union of two rectangles, from 0 to 1. */
+export function getOverlapRatio(first: Rect, second: Rect): number {
+  const { w, h } = getIntersectionRect(first, second);
+  return (w * h) / (first.w * first.h + second.w * second.h - w * h);
+}

@@ -5,6 +5,7 @@ import type { FileTransfer } from './fileTransfer';
 import type { PdfPageViewProps } from './pdfPageView';
 import type { PdfWorkerHost } from './pdfWorkerHost';
 import type { SecureStorage } from './secureStorage';
+import type { ViewCapture } from './viewCapture';
 import type { WebPageViewProps } from './webPageView';
 
 /** The capabilities that need native code. The entry point passes an implementation to `App`. */
@@ -16,6 +17,7 @@ export interface AppPlatform {
   fileExchange: FileExchange;
   secureStorage: SecureStorage;
   pdfWorkerHost: PdfWorkerHost;
+  captureView: ViewCapture;
   PdfPageView: ComponentType<PdfPageViewProps>;
   WebPageView: ComponentType<WebPageViewProps>;
 }

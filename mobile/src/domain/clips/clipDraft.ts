@@ -1,6 +1,6 @@
 import type { Clip } from '../entities/clip';
 import type { Page } from '../entities/page';
-import type { Rect, Size } from '../geometry';
+import { getOverlapRatio, type Rect, type Size } from '../geometry';
 
 /** A clip is never positioned smaller than this fraction of its printed size. */
 export const MIN_CLIP_SCALE = 0.7;
@@ -23,6 +23,8 @@ export interface ClipContent {
 /** A question or region that has been captured but not yet positioned in a note. */
 export interface ClipDraft extends ClipContent, Pick<Clip, 'questionNumber' | 'answer'> {
   passage: ClipContent | null;
+  /** Whether the draft is itself a shared passage, clipped without a question. */
+  isPassage?: boolean;
 }
 
 export interface PartPosition {
@@ -41,10 +43,5 @@ export interface ClipLayout {
 }
 
 export function hasSameSource(clip: Clip, part: ClipPart): boolean {
-  if (clip.fromPageId !== part.fromPageId) return false;
-  const [first, second] = [clip.sourceRect, part.sourceRect];
-  const overlapWidth = Math.min(first.x + first.w, second.x + second.w) - Math.max(first.x, second.x);
-  const overlapHeight = Math.min(first.y + first.h, second.y + second.h) - Math.max(first.y, second.y);
-  const overlapArea = Math.max(overlapWidth, 0) * Math.max(overlapHeight, 0);
-  return overlapArea / (first.w * first.h + second.w * second.h - overlapArea) > SAME_SOURCE_OVERLAP;
+  return clip.fromPageId === part.fromPageId && getOverlapRatio(clip.sourceRect, part.sourceRect) > SAME_SOURCE_OVERLAP;
 }

@@ -63,7 +63,8 @@ export function planClips(
 
   for (const draft of drafts) {
     const passageClipId = draft.passage && findOrAddPassage(draft.passage);
-    addContent(draft, 'question', { questionNumber: draft.questionNumber, answer: draft.answer, passageClipId });
+    const { questionNumber, answer, isPassage } = draft;
+    addContent(draft, isPassage ? 'passage' : 'question', { questionNumber, answer, passageClipId });
   }
   return plannedClips;
 }

@@ -1,4 +1,5 @@
 import type { AppPlatform } from '../appPlatform';
+import { captureDeviceView } from './captureDeviceView';
 import { createDeviceFileExchange } from './deviceFileExchange';
 import { createDeviceFileStorage } from './deviceFileStorage';
 import { createDeviceFileTransfer } from './deviceFileTransfer';
@@ -17,6 +18,7 @@ export function createDevicePlatform(): AppPlatform {
     fileExchange: createDeviceFileExchange(),
     secureStorage,
     pdfWorkerHost: createDevicePdfWorkerHost(),
+    captureView: captureDeviceView,
     PdfPageView: createDevicePdfPageView({ fileStorage, secureStorage }),
     WebPageView: DeviceWebPageView,
   };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useSetting } from '../../contexts/SettingsContext';
 import { PageIndicator } from './chrome/PageIndicator';
+import { useClipExtension } from './clips/useClipExtension';
 import { BackChip } from './links/BackChip';
 import { JumpHighlight } from './links/JumpHighlight';
 import { returnFromJump } from './links/linkJumps';
@@ -25,7 +26,8 @@ export function DocumentEditor({ entry, pane, bottomInset }: DocumentEditorProps
   const readerStore = useReaderStore();
   const isFocusMode = useSetting((settings) => settings.focusMode);
   const endsWithTemplate = useStore(pane.documentStore, (state) => state.pages.at(-1)?.source === 'template');
-  const { overlay, ...toolProps } = useToolHost(pane, [useLinkExtension(entry.id, pane)]);
+  const extensions = [useLinkExtension(entry.id, pane), useClipExtension(entry.id, pane)];
+  const { overlay, ...toolProps } = useToolHost(pane, extensions);
   const search = getPaneSearch(entry);
   const jumpOrigin = entry.backStack.at(-1);
 

@@ -3,6 +3,7 @@ import type { LectureLink, ReadingPosition } from '../../domain/entities/documen
 import type { Page } from '../../domain/entities/page';
 import type { Rect } from '../../domain/geometry';
 import type { PageLayout } from '../../domain/settings';
+import type { ClipDrag } from './clips/clipDrag';
 import type { PaneController } from './pane/paneController';
 import type { ReaderDialog } from './readerDialog';
 import type { DocumentSearch } from './search/documentSearch';
@@ -47,6 +48,7 @@ export interface ReaderState {
   isSidebarOpen: boolean;
   sidebarTab: SidebarTab;
   dialog: ReaderDialog | null;
+  clipDrag: ClipDrag | null;
 }
 
 export interface ReaderStore extends StoreApi<ReaderState> {
@@ -92,6 +94,7 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
     isSidebarOpen: false,
     sidebarTab: 'pages',
     dialog: null,
+    clipDrag: null,
   }));
 
   function createPane(content: PaneContent, layout: PageLayout): PaneEntry {

@@ -3,14 +3,15 @@ import { listAnnotations } from '../../db/repositories/annotationRepository';
 import { listDocumentClips } from '../../db/repositories/clipRepository';
 import { listPages } from '../../db/repositories/pageRepository';
 import type { ClipDraft } from '../../domain/clips/clipDraft';
-import { createFlowLayout, type FlowStart, getContentArea } from '../../domain/clips/flowLayout';
-import { findAnswerArea, getContentBottom, listFreeSlots } from '../../domain/clips/pageOccupancy';
+import { findDropTarget } from '../../domain/clips/dropTarget';
+import { createFlowLayout, type FlowStart } from '../../domain/clips/flowLayout';
+import { getContentBottom, listFreeSlots } from '../../domain/clips/pageOccupancy';
 import { planClips } from '../../domain/clips/planClips';
 import { createSlotLayout, type FreeSlot } from '../../domain/clips/slotLayout';
 import type { Clip } from '../../domain/entities/clip';
 import type { Page } from '../../domain/entities/page';
 import type { Point } from '../../domain/geometry';
-import { getClipArea, getSlotFrames, isErrorNotePage } from '../../domain/templates/errorNoteLayout';
+import { getSlotFrames, isErrorNotePage } from '../../domain/templates/errorNoteLayout';
 import { applyDocumentEdit, DocumentNotFoundError } from '../documents/applyDocumentEdit';
 import type { Services } from '../services';
 
@@ -52,13 +53,9 @@ async function findDropDestination(
   page: Page,
   dropPoint: Point,
 ): Promise<Destination> {
-  if (!isErrorNotePage(page)) return { flowStart: { page, dropPoint, area: getContentArea(page) } };
-  const annotations = await listAnnotations(database, [page.id]);
-  const answerArea = findAnswerArea(page, annotations, dropPoint);
-  if (answerArea) return { flowStart: { page, dropPoint, area: getClipArea(answerArea) } };
-
-  const slotsFromDrop = listFreeSlots(page, annotations).filter(({ frame }) => frame.y + frame.h >= dropPoint.y);
-  return { freeSlots: [...slotsFromDrop, ...(await listTrailingSlots(database, pages.slice(page.index + 1)))] };
+  const target = findDropTarget(page, await listAnnotations(database, [page.id]), dropPoint);
+  if ('area' in target) return { flowStart: { page, dropPoint, area: target.area } };
+  return { freeSlots: [...target.freeSlots, ...(await listTrailingSlots(database, pages.slice(page.index + 1)))] };
 }
 
 /** Adds `drafts` to a document as one edit, with any pages that they need, and returns the new clips in order. */

@@ -1,21 +1,14 @@
 import { findDocument } from '../../db/repositories/documentRepository';
 import { findPage } from '../../db/repositories/pageRepository';
-import { findPastPaper } from '../../db/repositories/pastPaperRepository';
-import type { ClipContent, ClipDraft, ClipPart } from '../../domain/clips/clipDraft';
-import { findPaperAnswer, type SourceLabelFormatter } from '../../domain/clips/clipSource';
+import type { ClipContent, ClipDraft } from '../../domain/clips/clipDraft';
+import type { SourceLabelFormatter } from '../../domain/clips/clipSource';
 import { getItemAt } from '../../domain/collections';
-import { isPdfPage, type PdfPage } from '../../domain/entities/page';
-import { denormalizeRect } from '../../domain/pageSpace';
+import type { Page } from '../../domain/entities/page';
 import { DocumentNotFoundError } from '../documents/applyDocumentEdit';
 import type { PageRegion } from '../questions/questionFinder';
 import type { Services } from '../services';
-import { storeBytes } from '../storedFiles';
-
-/** 216 dpi. */
-const PIXELS_PER_POINT = 3;
-
-/** The texture size that every GPU supports. Only a region over 52 cm long falls below 200 dpi. */
-const MAX_IMAGE_SIDE_PX = 4096;
+import { renderClipPart } from './clipParts';
+import { findKeyAnswer } from './findKeyAnswer';
 
 type CaptureServices = Pick<Services, 'database' | 'pdfClient' | 'fileStorage' | 'createId'>;
 
@@ -40,24 +33,10 @@ export interface CaptureOptions {
   onProgress?(completedCount: number, totalCount: number): void;
 }
 
-async function loadPdfPage({ database }: CaptureServices, pageId: string): Promise<PdfPage> {
+async function loadPage({ database }: CaptureServices, { pageId }: PageRegion): Promise<Page> {
   const page = await findPage(database, pageId);
-  if (!page || !isPdfPage(page)) throw new RangeError(`no PDF page has id ${pageId}`);
+  if (!page) throw new RangeError(`no page has id ${pageId}`);
   return page;
-}
-
-async function renderPart(services: CaptureServices, region: PageRegion, signal?: AbortSignal): Promise<ClipPart> {
-  const { pageId, ...sourceRect } = region;
-  const page = await loadPdfPage(services, pageId);
-  const { w: width, h: height } = denormalizeRect(sourceRect, page);
-  const scale = Math.min(PIXELS_PER_POINT, MAX_IMAGE_SIDE_PX / Math.max(width, height));
-  const bytes = await services.pdfClient.renderImage(
-    page,
-    { region: sourceRect, format: 'png', width: Math.round(width * scale), height: Math.round(height * scale) },
-    { signal },
-  );
-  const imagePath = await storeBytes(services, bytes, 'png');
-  return { imagePath, fromDocId: page.documentId, fromPageId: pageId, sourceRect, width, height };
 }
 
 /** Renders `questions` from the PDF, without annotations. A passage that several of them share is rendered once. */
@@ -68,13 +47,14 @@ export async function captureQuestions(
 ): Promise<ClipDraft[]> {
   const document = await findDocument(services.database, documentId);
   if (!document) throw new DocumentNotFoundError(documentId);
-  const { title, sourcePaperId } = document;
-  const paper = sourcePaperId === null ? null : await findPastPaper(services.database, sourcePaperId);
+  const { title } = document;
   const passagesByRegions = new Map<string, ClipContent>();
 
   async function captureContent(regions: readonly PageRegion[], questionNumber: number | null): Promise<ClipContent> {
-    const firstPage = await loadPdfPage(services, getItemAt(regions, 0).pageId);
-    const parts = await Promise.all(regions.map((region) => renderPart(services, region, signal)));
+    const firstPage = await loadPage(services, getItemAt(regions, 0));
+    const parts = await Promise.all(
+      regions.map(async (region) => renderClipPart(services, await loadPage(services, region), region, signal)),
+    );
     return { parts, sourceLabel: formatLabel({ title, pageNumber: firstPage.index + 1, questionNumber }) };
   }
 
@@ -86,18 +66,15 @@ export async function captureQuestions(
     return passage;
   }
 
-  async function findAnswer({ answer, questionNumber, regions }: QuestionToCapture): Promise<string | null> {
-    if (answer !== undefined) return answer;
-    if (!paper || questionNumber === null) return null;
-    return findPaperAnswer(paper, await loadPdfPage(services, getItemAt(regions, 0).pageId), questionNumber);
-  }
-
   const drafts: ClipDraft[] = [];
-  for (const question of questions) {
-    const { questionNumber } = question;
-    const content = await captureContent(question.regions, questionNumber);
-    const passage = await capturePassage(question.passageRegions);
-    drafts.push({ ...content, passage, questionNumber, answer: await findAnswer(question) });
+  for (const { questionNumber, regions, passageRegions, answer } of questions) {
+    const firstPage = await loadPage(services, getItemAt(regions, 0));
+    drafts.push({
+      ...(await captureContent(regions, questionNumber)),
+      passage: await capturePassage(passageRegions),
+      questionNumber,
+      answer: answer ?? (await findKeyAnswer(services, document, firstPage, questionNumber)),
+    });
     onProgress?.(drafts.length, questions.length);
   }
   return drafts;

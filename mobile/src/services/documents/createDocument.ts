@@ -1,7 +1,7 @@
 import { insertDocument } from '../../db/repositories/documentRepository';
 import type { DocumentContent } from '../../domain/documentEdit';
 import type { Document } from '../../domain/entities/document';
-import { createTemplatePage, type TemplateOptions } from '../../domain/entities/page';
+import { createTemplatePage, DEFAULT_PAGE_COLOR, type TemplateOptions } from '../../domain/entities/page';
 import type { Services } from '../services';
 import { writeDocumentEdit } from './applyDocumentEdit';
 
@@ -50,4 +50,12 @@ export function createNote(
     { id, folderId, title, kind: 'note', filePath: null, sourcePaperId: null },
     { pages: [page] },
   );
+}
+
+/** Creates a note with one white A4 error-note page. */
+export function createErrorNote(
+  services: Pick<Services, 'database' | 'clock' | 'events' | 'createId'>,
+  fields: Pick<NewNote, 'title' | 'folderId'>,
+): Promise<Document> {
+  return createNote(services, { ...fields, templateId: 'errorNote', size: 'A4', backgroundColor: DEFAULT_PAGE_COLOR });
 }

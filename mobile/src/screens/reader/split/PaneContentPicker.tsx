@@ -5,9 +5,8 @@ import { DocumentPickerSheet } from '../../../components/DocumentPickerSheet';
 import type { MenuItem } from '../../../components/MenuSheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import type { Document } from '../../../domain/entities/document';
-import { DEFAULT_PAGE_COLOR } from '../../../domain/entities/page';
 import { useErrorToast } from '../../../hooks/useErrorToast';
-import { createNote } from '../../../services/documents/createDocument';
+import { createErrorNote } from '../../../services/documents/createDocument';
 import { useReaderState, useReaderStore } from '../ReaderContext';
 
 /** Chooses what the pane `paneId` displays. A null `paneId` splits the view. */
@@ -24,14 +23,11 @@ export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactN
   }
 
   /** The note is named after, and filed with, the document that it will be displayed beside. */
-  function createErrorNote(): Promise<Document> {
+  function createAdjacentNote(): Promise<Document> {
     const paper = adjacentPane?.controller?.documentStore.getState().document;
-    return createNote(services, {
+    return createErrorNote(services, {
       title: paper ? t('reader.split.errorNoteTitle', { title: paper.title }) : t('library.untitledNote'),
       folderId: paper?.folderId ?? null,
-      templateId: 'errorNote',
-      size: 'A4',
-      backgroundColor: DEFAULT_PAGE_COLOR,
     });
   }
 
@@ -41,7 +37,7 @@ export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactN
     readerStore.openDialog({ kind: 'lectures' });
   }
 
-  const creation = useMutation({ mutationFn: createErrorNote, onSuccess: showDocument, onError: useErrorToast() });
+  const creation = useMutation({ mutationFn: createAdjacentNote, onSuccess: showDocument, onError: useErrorToast() });
   const extraActions: MenuItem[] = [
     {
       label: t('reader.split.newErrorNote'),

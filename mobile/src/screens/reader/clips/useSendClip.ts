@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { playHapticTick } from '../../../components/haptics';
+import { showToast } from '../../../components/ToastHost';
+import { useDocumentRegistry } from '../../../contexts/DocumentRegistryProvider';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useSettingsStore } from '../../../contexts/SettingsContext';
+import type { ClipDraft } from '../../../domain/clips/clipDraft';
+import { getClipPosition } from '../../../domain/clips/clipPosition';
+import { getItemAt } from '../../../domain/collections';
+import type { Clip } from '../../../domain/entities/clip';
+import type { Document } from '../../../domain/entities/document';
+import { useIsCompact } from '../../../hooks/useIsCompact';
+import { addClipsToNote, type ClipDrop } from '../../../services/clips/addClipsToNote';
+import { createErrorNote } from '../../../services/documents/createDocument';
+import { jumpToPosition } from '../links/linkJumps';
+import type { PaneController } from '../pane/paneController';
+import { useReaderStore } from '../ReaderContext';
+import { findOtherPane } from '../readerStore';
+import { findPaneRect, getRegionPage } from './paneRegions';
+import { useClipErrorToast } from './useClipErrorToast';
+
+export interface ClipDestination {
+  /** Null creates an error note beside the source document. */
+  note: Document | null;
+  drop?: ClipDrop;
+}
+
+interface AddedClip {
+  note: Document;
+  clip: Clip;
+}
+
+function isClipVisible(pane: PaneController, clip: Clip): boolean {
+  const { width, height } = pane.store.getState().settledView.paneSize;
+  const rect = findPaneRect(pane, clip);
+  return rect !== null && rect.x >= 0 && rect.y >= 0 && rect.x < width && rect.y + rect.h <= height;
+}
+
+/** Returns a mutation that adds the clip selected in the pane `paneId` to a note, and shows where it went. */
+export function useSendClip(
+  paneId: number,
+  pane: PaneController,
+  loadDraft: () => Promise<ClipDraft>,
+): UseMutationResult<AddedClip, unknown, ClipDestination> {
+  const { t } = useTranslation();
+  const services = useServices();
+  const navigation = useNavigation();
+  const readerStore = useReaderStore();
+  const settingsStore = useSettingsStore();
+  const { flushAllEdits } = useDocumentRegistry();
+  const isCompact = useIsCompact();
+
+  function createNoteForSource(): Promise<Document> {
+    const source = pane.documentStore.getState().document;
+    const title = source ? t('reader.split.errorNoteTitle', { title: source.title }) : t('library.untitledNote');
+    return createErrorNote(services, { title, folderId: source?.folderId ?? null });
+  }
+
+  async function addClip(destination: ClipDestination): Promise<AddedClip> {
+    const draft = await loadDraft();
+    const note = destination.note ?? (await createNoteForSource());
+    // Free slots are read from the database, so it must hold the latest ink and pages.
+    await flushAllEdits();
+    const clips = await addClipsToNote(services, { documentId: note.id, drafts: [draft], drop: destination.drop });
+    // Any passage comes before the draft's own parts.
+    return { note, clip: getItemAt(clips, clips.length - draft.parts.length) };
+  }
+
+  /** Returns whether the other pane displays the note. */
+  function showInOtherPane({ note, clip }: AddedClip): boolean {
+    const otherPane = findOtherPane(readerStore.getState(), paneId);
+    const controller = otherPane?.controller;
+    if (!otherPane || controller?.documentStore.getState().document?.id !== note.id) return false;
+    const { pageId, offsetY } = getClipPosition(clip);
+    if (!isClipVisible(controller, clip)) controller.scrollToPage(pageId, offsetY);
+    readerStore.updatePane(otherPane.id, { highlightedRegion: { page: getRegionPage(controller, clip), rect: clip } });
+    // Undo acts on the active pane.
+    readerStore.activatePane(otherPane.id);
+    return true;
+  }
+
+  function openNote({ note, clip }: AddedClip): void {
+    const position = { ...getClipPosition(clip), documentId: note.id };
+    const canSplit = !isCompact && readerStore.getState().panes.length === 1;
+    // The toast outlives the reader.
+    if (!navigation.isFocused()) navigation.navigate('Reader', position);
+    else if (canSplit)
+      readerStore.openInOtherPane({ kind: 'document', documentId: note.id, initialPosition: position });
+    else jumpToPosition(readerStore, readerStore.getState().activePaneId, position);
+  }
+
+  function confirmClip(addedClip: AddedClip): void {
+    const { id, title } = addedClip.note;
+    settingsStore.setState({ lastClipNoteId: id });
+    playHapticTick();
+    const openAction = { label: t('clips.open'), onPress: () => openNote(addedClip) };
+    const action = showInOtherPane(addedClip) ? undefined : openAction;
+    showToast({ tone: 'success', message: t('clips.added', { title }), action });
+  }
+
+  return useMutation({
+    // Mutations of one scope run in turn, so two quick clips cannot take the same slot.
+    scope: { id: 'addClip' },
+    mutationFn: addClip,
+    onSuccess: confirmClip,
+    onError: useClipErrorToast(),
+  });
+}
