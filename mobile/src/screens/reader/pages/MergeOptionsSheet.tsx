@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
-import { AppText } from '../../../components/AppText';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { ChoiceChip } from '../../../components/ChoiceChip';
 import { DocumentThumbnail } from '../../../components/DocumentThumbnail';
 import { FieldError } from '../../../components/FieldError';
@@ -23,17 +23,6 @@ interface MergeOptionsSheetProps {
   isBusy: boolean;
   onConfirm(options: Pick<MergeRequest, 'sourceRange' | 'insertionIndex'>): void;
   onClose(): void;
-}
-
-function ChipGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      <AppText variant="overline" color="tertiaryLabel">
-        {label}
-      </AppText>
-      <View style={styles.chips}>{children}</View>
-    </View>
-  );
 }
 
 export function MergeOptionsSheet({
@@ -126,8 +115,6 @@ export function MergeOptionsSheet({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   fields: { flexDirection: 'row', gap: spacing.md },
   field: { flex: 1 },
 });
