@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../contexts/SettingsContext';
@@ -6,7 +6,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { createThemedStyles } from '../../theme/appTheme';
 import { BottomToolBar } from './chrome/BottomToolBar';
 import { ReaderTopBar } from './chrome/ReaderTopBar';
-import { useReaderState } from './ReaderContext';
+import { useReaderState, useReaderStore } from './ReaderContext';
 import { ReaderDialogs } from './ReaderDialogs';
 import { ReaderOverlay } from './ReaderOverlay';
 import { getActivePane } from './readerStore';
@@ -22,7 +22,11 @@ export function ReaderLayout(): ReactNode {
   const isFocusMode = useSetting((settings) => settings.focusMode);
   const pane = useReaderState((state) => getActivePane(state).controller);
   const isSidebarOpen = useReaderState((state) => state.isSidebarOpen);
+  const readerStore = useReaderStore();
   useHardwareBack();
+
+  // After a rotation, an open side panel would otherwise become a sheet that covers the page.
+  useLayoutEffect(() => readerStore.setState({ isSidebarOpen: false }), [readerStore, isCompact]);
 
   const hasChrome = pane !== null && !isFocusMode;
   const hasBottomBar = hasChrome && isCompact;

@@ -98,13 +98,15 @@ export function PageGrid(props: PageGridProps): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
   return (
-    <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.fill}>
+    <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.container}>
       {size !== null && size.width > 0 && <MeasuredPageGrid key={size.width} {...props} size={size} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // A dragged page is drawn over the views beside the grid.
+  container: { flex: 1, zIndex: 1 },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   dragSource: { opacity: 0.3 },

@@ -1,0 +1,138 @@
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { buildMask, createTestNote } from '../../../test/fixtures';
+import { renderWithRuntime } from '../../../test/renderWithRuntime';
+import { createTestServices } from '../../../test/testServices';
+import { ToastHost } from '../../components/ToastHost';
+import { DocumentRegistryProvider } from '../../contexts/DocumentRegistryProvider';
+import { PalmRejectionProvider } from '../../contexts/PalmRejectionProvider';
+import { ToolProvider } from '../../contexts/ToolProvider';
+import { listAnnotations } from '../../db/repositories/annotationRepository';
+import { updateDocument } from '../../db/repositories/documentRepository';
+import { listPages } from '../../db/repositories/pageRepository';
+import { getItemAt } from '../../domain/collections';
+import { applyDocumentEdit } from '../../services/documents/applyDocumentEdit';
+import type { Services } from '../../services/services';
+import type { StackScreenProps } from '../routes';
+import { ReaderScreen } from './ReaderScreen';
+
+// Drawing has its own pixel tests.
+jest.mock('./pane/InkCanvases', () => ({ InkCanvases: () => null }));
+jest.mock('../../hooks/useThumbnail', () => ({ useThumbnail: () => ({}) }));
+
+const PANE_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 700, height: 900 } } };
+
+async function pressControl(role: string, name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+async function chooseFromMoreMenu(...itemNames: (string | RegExp)[]) {
+  await pressControl('button', 'More');
+  for (const itemName of itemNames) await pressControl('menuitem', itemName);
+}
+
+function renderReader(services: Services, documentId: string) {
+  const screenProps = { route: { params: { documentId } } } as StackScreenProps<'Reader'>;
+  return renderWithRuntime(
+    <GestureHandlerRootView>
+      <DocumentRegistryProvider>
+        <PalmRejectionProvider>
+          <ToolProvider>
+            <ReaderScreen {...screenProps} />
+            <ToastHost />
+          </ToolProvider>
+        </PalmRejectionProvider>
+      </DocumentRegistryProvider>
+    </GestureHandlerRootView>,
+    { services },
+  );
+}
+
+/** Opens the note "Summary" in a library that also holds a 5-page "Textbook". */
+async function openNote(pageCount = 3) {
+  const services = await createTestServices();
+  const textbook = await createTestNote(services, { title: 'Textbook', pageCount: 5 });
+  const { document, pages } = await createTestNote(services, { title: 'Summary', pageCount });
+  await renderReader(services, document.id);
+  fireEvent(await screen.findByLabelText('Pages of Summary'), 'layout', PANE_LAYOUT);
+  const listPageIds = async () => (await listPages(services.database, document.id)).map((page) => page.id);
+  return { services, textbook, documentId: document.id, pageIds: pages.map((page) => page.id), listPageIds };
+}
+
+test('offers another document when the document is missing', async () => {
+  await renderReader(await createTestServices(), 'deleted-document');
+
+  expect(await screen.findByRole('button', { name: 'Open another document' })).toBeOnTheScreen();
+});
+
+test('appends a page with one press, and scrolls to it', async () => {
+  await openNote(1);
+
+  await pressControl('button', 'Add page');
+
+  expect(await screen.findByText('2 / 2')).toBeOnTheScreen();
+});
+
+test('moves a page to a typed page number', async () => {
+  const { pageIds, listPageIds } = await openNote();
+
+  await chooseFromMoreMenu('Move or delete this page', /^Move page/);
+  fireEvent.changeText(screen.getByLabelText('New page number'), '3');
+  await pressControl('button', 'Move');
+
+  await waitFor(async () => expect(await listPageIds()).toEqual([pageIds[1], pageIds[2], pageIds[0]]));
+});
+
+test('restores a deleted page with its annotations from the toast', async () => {
+  const { services, documentId, pageIds } = await openNote();
+  const mask = buildMask(getItemAt(pageIds, 0));
+  await act(() => applyDocumentEdit(services, { documentId, before: {}, after: { masks: [mask] } }));
+  await chooseFromMoreMenu('Move or delete this page', 'Delete page');
+
+  await fireEventAsync.press(await screen.findByText('Undo'));
+
+  await waitFor(async () => expect((await listAnnotations(services.database, pageIds)).masks).toEqual([mask]));
+});
+
+test('does not delete the only page', async () => {
+  await openNote(1);
+
+  await chooseFromMoreMenu('Move or delete this page');
+
+  expect(await screen.findByRole('menuitem', { name: /^Delete page/ })).toBeDisabled();
+});
+
+test('merges a page range as one undo entry', async () => {
+  await openNote();
+  await chooseFromMoreMenu('Merge another document');
+  await pressControl('button', /^Textbook/);
+  await pressControl('radio', 'Page range');
+  fireEvent.changeText(screen.getByLabelText('From page'), '4');
+  await pressControl('button', 'Merge');
+  await screen.findByText('2 / 5');
+
+  await pressControl('button', 'Undo');
+
+  expect(await screen.findByText('2 / 3')).toBeOnTheScreen();
+});
+
+test('names the page limit before a merge would exceed it', async () => {
+  const { services, textbook } = await openNote();
+  await updateDocument(services.database, textbook.document.id, { pageCount: 4998 });
+
+  await chooseFromMoreMenu('Merge another document');
+  await pressControl('button', /^Textbook/);
+
+  expect(await screen.findByText('A document can hold 5,000 pages. This would make 5,001.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Merge' })).toBeDisabled();
+});
+
+test('opens a new error note beside the document', async () => {
+  await openNote();
+
+  await pressControl('button', 'Split view');
+  await pressControl('button', 'New error note');
+
+  expect(await screen.findByLabelText('Pages of Summary errors')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Pages of Summary')).toBeOnTheScreen();
+});
