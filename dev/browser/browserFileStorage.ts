@@ -46,6 +46,7 @@ export function createBrowserFileStorage(): FileStorage {
   return {
     getUri: async (path) => URL.createObjectURL(await readBlob(path)),
     getSize: async (path) => ((await findPartIds(path)) ? (await readBlob(path)).size : null),
+    getFreeBytes: async () => Infinity,
     writeBytes: (path, bytes) => writeBlob(path, createBlob(bytes)),
     async readBytes(path, range) {
       const blob = await readBlob(path);

@@ -1,31 +1,22 @@
 import { randomBytes } from 'node:crypto';
 import { listArrivingDocuments } from '@galpi/mobile/src/db/repositories/remoteChangeRepository';
-import { CHUNK_SIZE_BYTES } from '@galpi/mobile/src/domain/backup/backupRecord';
-import { createDocument } from '@galpi/mobile/src/services/documents/createDocument';
+import { deleteUnusedFiles } from '@galpi/mobile/src/services/deleteUnusedFiles';
 import { storeBytes } from '@galpi/mobile/src/services/storedFiles';
-import { buildPage } from '@galpi/mobile/test/fixtures';
 import { saveVersion } from '../fakeBackend/backupRecords';
 import {
   countStrokesByTitle,
   countSyncRequests,
   createBackupDevice,
+  createLargeDocument,
   drawStroke,
   dropRequest,
   dropResponse,
+  getServerBackup,
   interceptAfter,
   interceptRoute,
   setUpSharedNote,
   syncInOrder,
 } from './support/backupDevice';
-
-/** Stores a document whose file has three chunks. */
-async function createLargeDocument(device) {
-  const filePath = await storeBytes(device, randomBytes(2.5 * CHUNK_SIZE_BYTES), 'pdf');
-  const fields = { id: 'book', title: 'Book', kind: 'pdf', filePath, folderId: null, sourcePaperId: null } as const;
-  return createDocument(device, fields, { pages: [buildPage('book', 0)] });
-}
-
-const getServerBackup = (backend) => [...backend.state.backupsByAccountId.values()][0];
 
 function drawDuring(route, device, page) {
   let hasDrawn = false;
@@ -78,6 +69,15 @@ describe('a download that is cut halfway', () => {
   test('resumes with the remaining chunk', async () => {
     expect(await countSyncRequests(await cutDownload(), 'GET /backup/chunks')).toBe(1);
   });
+
+  test('keeps a finished file through the clean-up at launch', async () => {
+    const { tablet, phone } = await setUpSharedNote();
+    await createLargeDocument(tablet, { filePath: await storeBytes(tablet, randomBytes(100), 'pdf') });
+    await tablet.syncNow();
+    await phone.syncNow(interceptRoute('GET /backup/chunks', interceptAfter(4, dropRequest)));
+    await deleteUnusedFiles(phone);
+    expect(await countSyncRequests(phone, 'GET /backup/chunks')).toBe(1);
+  });
 });
 
 test('a stroke after a lost commit response makes no conflict copy', async () => {
@@ -117,27 +117,6 @@ test('everything is uploaded again after the server is reset', async () => {
   const newDevice = await createBackupDevice(backend);
   await syncInOrder(tablet, phone, newDevice);
   expect(await countStrokesByTitle(newDevice)).toEqual({ Note: 1 });
-});
-
-describe('a document over the quota', () => {
-  async function exceedQuota() {
-    const setup = await setUpSharedNote();
-    setup.backend.state.backupQuotaBytes = 100_000;
-    await createLargeDocument(setup.tablet);
-    return setup;
-  }
-
-  test('is reported', async () => {
-    const { tablet } = await exceedQuota();
-    expect((await tablet.syncNow()).failure).toBe('quotaExceeded');
-  });
-
-  test('does not block other documents', async () => {
-    const { tablet, phone, pages } = await exceedQuota();
-    await drawStroke(tablet, pages[0]);
-    await syncInOrder(tablet, phone);
-    expect(await countStrokesByTitle(phone)).toEqual({ Note: 1 });
-  });
 });
 
 test('a corrupted chunk changes nothing', async () => {

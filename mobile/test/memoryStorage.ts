@@ -16,6 +16,7 @@ export function createMemoryFileStorage(files = new Map<string, Uint8Array>()): 
   return {
     getUri: async (path) => `file:///documents/${path}`,
     getSize: async (path) => files.get(path)?.length ?? null,
+    getFreeBytes: async () => Infinity,
     readBytes: async (path, range) => getFile(path).slice(range?.offset, range && range.offset + range.length),
     hashFile: async (path) => hashBytesSync(getFile(path)),
     listFiles: async (directory) => [...files.keys()].filter((path) => posix.dirname(path) === directory),

@@ -1,16 +1,20 @@
+import { randomBytes } from 'node:crypto';
 import { listAnnotations } from '@galpi/mobile/src/db/repositories/annotationRepository';
 import { listAttachments } from '@galpi/mobile/src/db/repositories/attachmentRepository';
 import { listPages } from '@galpi/mobile/src/db/repositories/pageRepository';
 import { documents, folders } from '@galpi/mobile/src/db/schema/library';
 import { omrSessions } from '@galpi/mobile/src/db/schema/omrSessions';
 import { reviewRatings } from '@galpi/mobile/src/db/schema/reviewRatings';
+import { CHUNK_SIZE_BYTES } from '@galpi/mobile/src/domain/backup/backupRecord';
 import { documentMetadataSchema } from '@galpi/mobile/src/domain/entities/document';
 import type { Page } from '@galpi/mobile/src/domain/entities/page';
 import { applyDocumentEdit } from '@galpi/mobile/src/services/documents/applyDocumentEdit';
+import { createDocument } from '@galpi/mobile/src/services/documents/createDocument';
 import type { Services } from '@galpi/mobile/src/services/services';
+import { storeBytes } from '@galpi/mobile/src/services/storedFiles';
 import { createBackupStore } from '@galpi/mobile/src/stores/backupStore';
 import { loadSettingsStore } from '@galpi/mobile/src/stores/settingsStore';
-import { createTestNote } from '@galpi/mobile/test/fixtures';
+import { buildPage, createTestNote } from '@galpi/mobile/test/fixtures';
 import { createMemoryKeyValueStorage } from '@galpi/mobile/test/memoryStorage';
 import { buildStroke } from '@galpi/mobile/test/strokeFixtures';
 import { createTestClock } from '@galpi/mobile/test/testServices';
@@ -63,6 +67,15 @@ export async function setUpSharedNote() {
   await syncInOrder(tablet, phone);
   return { backend, tablet, phone, document, pages };
 }
+
+/** Stores a document whose file has three chunks. */
+export async function createLargeDocument(device: Services, pageFields: Partial<Page> = {}) {
+  const filePath = await storeBytes(device, randomBytes(2.5 * CHUNK_SIZE_BYTES), 'pdf');
+  const fields = { id: 'book', title: 'Book', kind: 'pdf', filePath, folderId: null, sourcePaperId: null } as const;
+  await createDocument(device, fields, { pages: [{ ...buildPage('book', 0), ...pageFields }] });
+}
+
+export const getServerBackup = (backend: FakeBackend) => [...backend.state.backupsByAccountId.values()][0]!;
 
 export async function drawStroke(device: Services, page: Page) {
   const stroke = buildStroke(page.id, { id: device.createId() });

@@ -9,6 +9,8 @@ export interface FileStorage {
   getUri(path: string): Promise<string>;
   /** Returns the size in bytes, or null when the file does not exist. */
   getSize(path: string): Promise<number | null>;
+  /** Returns the free space on the volume that holds the document directory. */
+  getFreeBytes(): Promise<number>;
   /** Reads `range`, or the whole file. The result is shorter than `range.length` at the end of the file. */
   readBytes(path: string, range?: ByteRange): Promise<Uint8Array>;
   /** Creates or replaces the file, and creates its directory. */

@@ -125,6 +125,17 @@ CREATE TABLE `remote_changes` (
 	PRIMARY KEY(`kind`, `record_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `staged_strokes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`page_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`tool` text NOT NULL,
+	`color` text NOT NULL,
+	`width` real NOT NULL,
+	`points` blob NOT NULL,
+	`omr_session_id` text
+);
+--> statement-breakpoint
 CREATE TABLE `sync_accounts` (
 	`account_id` text PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,

@@ -1,4 +1,5 @@
-import { eq, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
+import { splitIntoBatches } from '../../domain/collections';
 import {
   ANNOTATION_KINDS,
   type AnnotationKind,
@@ -7,7 +8,7 @@ import {
   buildAnnotations,
 } from '../../domain/documentContent';
 import { type DocumentEdit, getRemovedIds } from '../../domain/documentEdit';
-import { deleteRows, selectInBatches, upsertRows } from '../batchStatements';
+import { deleteRows, ROWS_PER_STATEMENT, selectInBatches, upsertRows } from '../batchStatements';
 import type { Queryable } from '../database';
 import { annotationTables } from '../schema/annotations';
 
@@ -31,6 +32,10 @@ export async function writeAnnotationEdit(transaction: Queryable, { before, afte
   }
 }
 
-export async function deletePageAnnotations(transaction: Queryable, pageId: string): Promise<void> {
-  for (const table of Object.values(annotationTables)) await transaction.delete(table).where(eq(table.pageId, pageId));
+export async function deletePageAnnotations(transaction: Queryable, pageIds: readonly string[]): Promise<void> {
+  for (const batch of splitIntoBatches(pageIds, ROWS_PER_STATEMENT)) {
+    for (const table of Object.values(annotationTables)) {
+      await transaction.delete(table).where(inArray(table.pageId, batch));
+    }
+  }
 }

@@ -17,8 +17,11 @@ export async function listPageHashes(database: Queryable, documentId: string): P
   return new Map(rows.map(({ pageId, version, hashes }) => [pageId, version === null ? [] : hashes]));
 }
 
-export async function savePageHashes(database: Queryable, entry: typeof pageChunks.$inferInsert): Promise<void> {
-  await upsertRows(database, pageChunks, [entry]);
+export async function savePageHashes(
+  database: Queryable,
+  entries: readonly (typeof pageChunks.$inferInsert)[],
+): Promise<void> {
+  await upsertRows(database, pageChunks, entries);
 }
 
 export async function findFileHashes(database: Queryable, path: string): Promise<string[] | null> {

@@ -1,7 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { splitIntoBatches } from '../../domain/collections';
 import type { VersionedKind } from '../../domain/recordKind';
-import { ROWS_PER_STATEMENT } from '../batchStatements';
+import { ROWS_PER_STATEMENT, selectInBatches } from '../batchStatements';
 import type { Queryable } from '../database';
 import { recordVersions } from '../schema/recordVersions';
 
@@ -29,4 +29,19 @@ export async function getVersion(database: Queryable, kind: VersionedKind, recor
     .from(recordVersions)
     .where(and(eq(recordVersions.kind, kind), eq(recordVersions.recordId, recordId)));
   return row?.version ?? 0;
+}
+
+/** Returns the version of each of the records that has one, by id. */
+export async function listVersions(
+  database: Queryable,
+  kind: VersionedKind,
+  recordIds: readonly string[],
+): Promise<Map<string, number>> {
+  const rows = await selectInBatches(recordIds, (batch) =>
+    database
+      .select()
+      .from(recordVersions)
+      .where(and(eq(recordVersions.kind, kind), inArray(recordVersions.recordId, batch))),
+  );
+  return new Map(rows.map(({ recordId, version }) => [recordId, version]));
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import type { BackupKind, RecordContent, RecordKey, RemoteRecord } from '../../domain/backup/backupRecord';
 import type { Queryable } from '../database';
 import { remoteChanges } from '../schema/backup';
@@ -59,4 +59,15 @@ export async function listArrivingDocuments(database: Queryable): Promise<Arrivi
     .where(and(isNotNull(remoteChanges.title), isNull(documents.id)))
     .orderBy(desc(remoteChanges.revision));
   return rows as ArrivingDocument[];
+}
+
+/** Returns the ids of the document's conflict copies that are in the backup but not yet on this device. */
+export async function listArrivingCopyIds(database: Queryable, documentId: string): Promise<string[]> {
+  const conflictSourceId = sql`json_extract(${remoteChanges.content}, '$.metadata.conflictSourceId')`;
+  const rows = await database
+    .select({ id: remoteChanges.recordId })
+    .from(remoteChanges)
+    .leftJoin(documents, eq(documents.id, remoteChanges.recordId))
+    .where(and(isNull(documents.id), eq(conflictSourceId, documentId)));
+  return rows.map((row) => row.id);
 }

@@ -16,18 +16,18 @@ const annotationColumns = {
 
 const rectColumns = { x: real().notNull(), y: real().notNull(), w: real().notNull(), h: real().notNull() };
 
-export const strokes = sqliteTable(
-  'strokes',
-  {
-    ...annotationColumns,
-    tool: text({ enum: STROKE_TOOLS }).notNull(),
-    color: text().notNull(),
-    width: real().notNull(),
-    points: bytes().notNull(),
-    omrSessionId: text(),
-  },
-  (table) => [index('strokes_page').on(table.pageId, table.createdAt)],
-);
+export const strokeColumns = {
+  ...annotationColumns,
+  tool: text({ enum: STROKE_TOOLS }).notNull(),
+  color: text().notNull(),
+  width: real().notNull(),
+  points: bytes().notNull(),
+  omrSessionId: text(),
+};
+
+export const strokes = sqliteTable('strokes', strokeColumns, (table) => [
+  index('strokes_page').on(table.pageId, table.createdAt),
+]);
 
 export const memos = sqliteTable(
   'memos',

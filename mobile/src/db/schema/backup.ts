@@ -1,5 +1,6 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { BackupKind, PendingMutation, RecordContent } from '../../domain/backup/backupRecord';
+import { strokeColumns } from './annotations';
 import { pages } from './library';
 
 /** The account that this library is backed up to. There is at most one row. */
@@ -53,3 +54,6 @@ export const fileChunks = sqliteTable('file_chunks', {
   path: text().primaryKey(),
   hashes: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
+
+/** The downloaded strokes of the document that is about to be replaced. Their pages may not exist yet. */
+export const stagedStrokes = sqliteTable('staged_strokes', { ...strokeColumns, pageId: text().notNull() });

@@ -40,6 +40,9 @@ export function createDeviceFileStorage(): FileStorage {
       const file = getFile(path);
       return file.exists ? file.size : null;
     },
+    async getFreeBytes() {
+      return Paths.availableDiskSpace;
+    },
     async readBytes(path, range) {
       return range ? readRange(getFile(path), range) : getFile(path).bytes();
     },

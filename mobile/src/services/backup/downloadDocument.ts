@@ -1,4 +1,3 @@
-import { listPageHashes } from '../../db/repositories/chunkCacheRepository';
 import {
   getEntryHashes,
   getPageEntryName,
@@ -10,8 +9,8 @@ import { decodeAnnotations, decodeStructure, type DocumentStructure } from '../.
 import { getItemAt } from '../../domain/collections';
 import { type Annotations, NO_ANNOTATIONS } from '../../domain/documentContent';
 import { storedFilePathSchema } from '../../domain/entities/fields';
-import { downloadEntry, downloadStoredFile } from './downloadEntries';
-import { snapshotStructure } from './snapshotDocument';
+import { downloadEntry, storeDownloadedFile } from './downloadEntries';
+import { loadPageHashes, snapshotStructure } from './snapshotDocument';
 import type { SyncContext } from './syncContext';
 
 /** A page whose annotations differ from the local ones. They stay on disk until they are written. */
@@ -44,7 +43,7 @@ function divideProgress(context: SyncContext, manifest: Manifest): (hashes: read
 async function loadStructure(context: SyncContext, documentId: string, hashes: string[]): Promise<DocumentStructure> {
   const localEntry = await snapshotStructure(context, documentId);
   if (localEntry.hashes.join() === hashes.join()) return localEntry.structure;
-  return decodeStructure(await context.fileStorage.readBytes(await downloadEntry(context, hashes)));
+  return decodeStructure(await context.fileStorage.readBytes(await downloadEntry(context, documentId, hashes)));
 }
 
 /** Downloads the files and pages of `manifest` that this device lacks. It changes no row. */
@@ -53,26 +52,27 @@ export async function downloadDocument(
   documentId: string,
   manifest: Manifest,
 ): Promise<DownloadedDocument> {
-  const { database, fileStorage } = context;
+  const { fileStorage } = context;
   const createEntryContext = divideProgress(context, manifest);
   const structureHashes = getEntryHashes(manifest, STRUCTURE_ENTRY_NAME);
   const remoteStructure = await loadStructure(createEntryContext(structureHashes), documentId, structureHashes);
   const { structure, adaptAnnotations } = createDocumentAdapter(documentId, remoteStructure);
 
+  const downloadedPathsByName = new Map<string, string>();
   for (const [name, hashes] of Object.entries(manifest.entries)) {
-    if (storedFilePathSchema.safeParse(name).success)
-      await downloadStoredFile(createEntryContext(hashes), name, hashes);
+    const isMissingFile = storedFilePathSchema.safeParse(name).success && (await fileStorage.getSize(name)) === null;
+    if (!isMissingFile) continue;
+    downloadedPathsByName.set(name, await downloadEntry(createEntryContext(hashes), documentId, hashes));
   }
 
-  const localHashes = await listPageHashes(database, documentId);
+  const localHashes = await loadPageHashes(context, documentId);
   const changedPages: DownloadedPage[] = [];
   for (const remotePage of remoteStructure.pages) {
     const pageId = getItemAt(structure.pages, remotePage.index).id;
     const hashes = manifest.entries[getPageEntryName(remotePage.id)] ?? [];
-    const currentHashes = localHashes.has(pageId) ? localHashes.get(pageId) : [];
-    if (currentHashes?.join() === hashes.join()) continue;
+    if ((localHashes.get(pageId) ?? []).join() === hashes.join()) continue;
 
-    const path = hashes.length > 0 ? await downloadEntry(createEntryContext(hashes), hashes) : null;
+    const path = hashes.length > 0 ? await downloadEntry(createEntryContext(hashes), documentId, hashes) : null;
     changedPages.push({
       pageId,
       hashes: pageId === remotePage.id ? hashes : null,
@@ -82,5 +82,8 @@ export async function downloadDocument(
           : adaptAnnotations(decodeAnnotations(await fileStorage.readBytes(path), remotePage.id)),
     });
   }
+
+  // Files are stored last, because the next launch deletes a stored file that no row references.
+  for (const [name, downloadedPath] of downloadedPathsByName) await storeDownloadedFile(context, downloadedPath, name);
   return { structure, changedPages };
 }

@@ -1,13 +1,17 @@
 import type { Queryable } from '../../db/database';
-import { deleteDocuments } from '../../db/repositories/documentRepository';
+import { deleteDocuments, findDocument } from '../../db/repositories/documentRepository';
 import { getVersion, incrementVersions } from '../../db/repositories/recordVersionRepository';
-import { deleteRemoteChange, findRemoteChange } from '../../db/repositories/remoteChangeRepository';
+import {
+  deleteRemoteChange,
+  findRemoteChange,
+  listArrivingCopyIds,
+} from '../../db/repositories/remoteChangeRepository';
 import { replaceSingleRowRecord } from '../../db/repositories/singleRowRecordRepository';
 import { getSyncState, updateSyncState } from '../../db/repositories/syncedRecordRepository';
 import type { RecordContent, RecordKey } from '../../domain/backup/backupRecord';
 import { documentMetadataSchema } from '../../domain/entities/document';
 import { downloadDocument } from './downloadDocument';
-import { replaceDocument } from './replaceDocument';
+import { replaceDocument, stageDocument } from './replaceDocument';
 import type { SyncContext } from './syncContext';
 import { assertSupportedChange, RecordChangedError } from './syncErrors';
 
@@ -23,8 +27,8 @@ async function prepareWrite(
     return (transaction) => replaceSingleRowRecord(transaction, kind, recordId, content.metadata);
   if (content.metadata === null) return (transaction) => deleteDocuments(transaction, [recordId]);
   const metadata = { ...documentMetadataSchema.parse(content.metadata), updatedAt: content.updatedAt };
-  const downloadedDocument = await downloadDocument(context, recordId, content.manifest);
-  return (transaction) => replaceDocument(transaction, metadata, downloadedDocument);
+  const stagedDocument = await stageDocument(context, await downloadDocument(context, recordId, content.manifest));
+  return (transaction) => replaceDocument(transaction, metadata, stagedDocument);
 }
 
 async function assertUnchanged(database: Queryable, key: RecordKey, syncedVersion: number): Promise<void> {
@@ -46,6 +50,14 @@ function emitChangeEvents(
   }
 }
 
+/** The local version may be the one that lost, so it stays until the copy that preserves it is on this device. */
+async function pullConflictCopies(context: SyncContext, documentId: string): Promise<void> {
+  if (!(await findDocument(context.database, documentId))) return;
+  for (const recordId of await listArrivingCopyIds(context.database, documentId)) {
+    await pullRecord(context, { kind: 'document', recordId });
+  }
+}
+
 /** Applies the server's version of the record atomically. It never overwrites an edit that the server lacks. */
 export async function pullRecord(context: SyncContext, key: RecordKey): Promise<void> {
   const { database } = context;
@@ -54,6 +66,7 @@ export async function pullRecord(context: SyncContext, key: RecordKey): Promise<
   if (!change || change.revision <= baseRevision) return deleteRemoteChange(database, key);
   assertSupportedChange(key, change);
   await assertUnchanged(database, key, syncedVersion);
+  if (key.kind === 'document') await pullConflictCopies(context, key.recordId);
 
   const writeRecord = await prepareWrite(context, key, change.content);
   await context.yieldToInput();

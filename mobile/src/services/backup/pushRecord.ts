@@ -1,7 +1,7 @@
 import { isApiError } from '../../api/apiError';
 import { findDocument } from '../../db/repositories/documentRepository';
 import { getVersion } from '../../db/repositories/recordVersionRepository';
-import { findRemoteChange } from '../../db/repositories/remoteChangeRepository';
+import { findRemoteChange, type RemoteChange } from '../../db/repositories/remoteChangeRepository';
 import { findSingleRowRecord } from '../../db/repositories/singleRowRecordRepository';
 import { getSyncState, updateSyncState } from '../../db/repositories/syncedRecordRepository';
 import {
@@ -14,7 +14,8 @@ import {
 import { documentMetadataSchema } from '../../domain/entities/document';
 import { snapshotDocument, type SnapshotEntry } from './snapshotDocument';
 import { assertSupportedChange, RecordChangedError } from './syncErrors';
-import type { SyncContext } from './syncContext';
+import type { PushContext, SyncContext } from './syncContext';
+import { uploadMissingChunks } from './uploadChunks';
 
 interface RecordSnapshot {
   content: RecordContent;
@@ -45,25 +46,9 @@ async function snapshotRecord(context: SyncContext, { kind, recordId }: RecordKe
   };
 }
 
-async function uploadMissingChunks(context: SyncContext, key: RecordKey, entries: SnapshotEntry[]): Promise<void> {
-  const missingHashes = new Set(await context.backupApi.findMissingHashes(entries.flatMap((entry) => entry.hashes)));
-  const missingCount = missingHashes.size;
-  for (const entry of entries) {
-    for (const [chunkIndex, hash] of entry.hashes.entries()) {
-      if (!missingHashes.delete(hash)) continue;
-      await context.yieldToInput();
-      const bytes = await entry.readChunk(chunkIndex);
-      if ((await context.hashBytes(bytes)) !== hash) throw new RecordChangedError(key.recordId);
-      await context.backupApi.uploadChunk(hash, bytes);
-      context.reportFraction(1 - missingHashes.size / missingCount);
-    }
-  }
-}
-
 async function sendMutation(
-  { database, backupApi }: SyncContext,
+  { database, backupApi, syncEpoch }: PushContext,
   key: RecordKey,
-  syncEpoch: string,
   mutation: PendingMutation,
 ): Promise<void> {
   try {
@@ -79,32 +64,50 @@ async function sendMutation(
 }
 
 /** Repeats a commit whose response never arrived. */
-async function replayPendingMutation(context: SyncContext, key: RecordKey, syncEpoch: string): Promise<void> {
+async function replayPendingMutation(context: PushContext, key: RecordKey): Promise<void> {
   const { pendingMutation } = await getSyncState(context.database, key);
   if (!pendingMutation) return;
   try {
-    await sendMutation(context, key, syncEpoch, pendingMutation);
+    await sendMutation(context, key, pendingMutation);
   } catch (error) {
     // The server never applied it and has since discarded its chunks. The new commit uploads them again.
     if (!isApiError(error, 'missing_chunks')) throw error;
   }
 }
 
+/**
+ * Returns whether the record is a conflict copy whose only local write was the download of `change`. Its rows have
+ * derived ids, so committing it after a new sync epoch would look like a concurrent edit, and copy it again.
+ */
+async function isUneditedCopy(
+  { database }: SyncContext,
+  key: RecordKey,
+  localVersion: number,
+  { content }: RemoteChange,
+): Promise<boolean> {
+  if (localVersion !== 1 || !content.metadata?.conflictSourceId) return false;
+  return (await findDocument(database, key.recordId))?.updatedAt === content.updatedAt;
+}
+
 /** Sends the record's local changes to the server. */
-export async function pushRecord(context: SyncContext, key: RecordKey, syncEpoch: string): Promise<void> {
+export async function pushRecord(context: PushContext, key: RecordKey): Promise<void> {
   const { database } = context;
-  await replayPendingMutation(context, key, syncEpoch);
+  await replayPendingMutation(context, key);
   const { baseRevision, syncedVersion } = await getSyncState(database, key);
   const localVersion = await getVersion(database, key.kind, key.recordId);
   if (localVersion === syncedVersion) return;
-  assertSupportedChange(key, await findRemoteChange(database, key));
+  const change = await findRemoteChange(database, key);
+  assertSupportedChange(key, change);
+  if (change && (await isUneditedCopy(context, key, localVersion, change))) {
+    return updateSyncState(database, key, { baseRevision: change.revision, syncedVersion: localVersion });
+  }
 
   const snapshot = await snapshotRecord(context, key);
   if ((await getVersion(database, key.kind, key.recordId)) !== localVersion) throw new RecordChangedError(key.recordId);
-  if (snapshot?.entries.length) await uploadMissingChunks(context, key, snapshot.entries);
+  if (snapshot?.entries.length) await uploadMissingChunks(context, key.recordId, snapshot.entries);
 
   const content = snapshot?.content ?? { updatedAt: context.clock.getTime(), metadata: null, manifest: EMPTY_MANIFEST };
   const pendingMutation = { mutationId: context.createId(), baseRevision, localVersion, content };
   await updateSyncState(database, key, { pendingMutation });
-  await sendMutation(context, key, syncEpoch, pendingMutation);
+  await sendMutation(context, key, pendingMutation);
 }

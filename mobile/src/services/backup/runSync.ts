@@ -7,7 +7,7 @@ import { listUnsyncedIds } from '../../db/repositories/syncedRecordRepository';
 import { BACKUP_KINDS, type BackupKind, type RecordKey } from '../../domain/backup/backupRecord';
 import { sortParentsFirst } from '../../domain/backup/sortParentsFirst';
 import type { Services } from '../services';
-import { RESTORE_DIRECTORY } from './downloadEntries';
+import { deleteUnusedEntries } from './downloadEntries';
 import { fetchChanges } from './fetchChanges';
 import { pullRecord } from './pullRecord';
 import { pushRecord } from './pushRecord';
@@ -48,7 +48,7 @@ async function listIdsToPush(database: Queryable, kind: BackupKind): Promise<str
 
 /** Uploads local changes, then applies the server's. One record's failure does not stop the others. */
 export async function runSync(services: Services, { accountId, signal, onProgress }: SyncOptions): Promise<SyncResult> {
-  const { database, fileStorage } = services;
+  const { database } = services;
   const recordErrors: unknown[] = [];
   const context: SyncContext = {
     ...services,
@@ -82,14 +82,14 @@ export async function runSync(services: Services, { accountId, signal, onProgres
   }
 
   let page = await fetchChanges(context, accountId);
-  const { syncEpoch } = page;
+  const serverState = { syncEpoch: page.syncEpoch, quota: { freeBytes: page.quotaBytes - page.usedBytes } };
   const keysToPush = await listKeys((kind) => listIdsToPush(database, kind));
-  await transferRecords('upload', keysToPush, (recordContext, key) => pushRecord(recordContext, key, syncEpoch));
+  await transferRecords('upload', keysToPush, (recordContext, key) =>
+    pushRecord({ ...recordContext, ...serverState }, key),
+  );
   if (keysToPush.length > 0) page = await fetchChanges(context, accountId);
   await transferRecords('download', await listKeys((kind) => listRemoteChangeIds(database, kind)), pullRecord);
 
-  if (recordErrors.length === 0) {
-    for (const path of await fileStorage.listFiles(RESTORE_DIRECTORY)) await fileStorage.deleteFile(path);
-  }
+  await deleteUnusedEntries(context);
   return { recordErrors, usedBytes: page.usedBytes, quotaBytes: page.quotaBytes };
 }

@@ -19,6 +19,8 @@ import type { SyncContext } from './syncContext';
 export interface SnapshotEntry {
   name: string;
   hashes: string[];
+  /** Only a PDF or clip image has one. */
+  fileSizeBytes?: number;
   readChunk(chunkIndex: number): Promise<Uint8Array>;
 }
 
@@ -47,22 +49,28 @@ async function hashPage(context: SyncContext, pageId: string): Promise<string[]>
   const bytes = flattenAnnotations(annotations).length > 0 ? encodeAnnotations(annotations) : new Uint8Array();
   const hashes = await hashChunks(context, bytes.length, async (chunkIndex) => sliceChunk(bytes, chunkIndex));
   await database.runTransaction(async (transaction) => {
-    if (await findPage(transaction, pageId)) await savePageHashes(transaction, { id: pageId, pageVersion, hashes });
+    if (await findPage(transaction, pageId)) await savePageHashes(transaction, [{ id: pageId, pageVersion, hashes }]);
   });
   return hashes;
 }
 
-async function snapshotPages(context: SyncContext, documentId: string): Promise<SnapshotEntry[]> {
-  const entries: SnapshotEntry[] = [];
+/** Returns the chunk hashes of each annotated page by id, reading only the pages whose hashes are not cached. */
+export async function loadPageHashes(context: SyncContext, documentId: string): Promise<Map<string, string[]>> {
+  const hashesByPageId = new Map<string, string[]>();
   for (const [pageId, cachedHashes] of await listPageHashes(context.database, documentId)) {
-    entries.push({
-      name: getPageEntryName(pageId),
-      hashes: cachedHashes ?? (await hashPage(context, pageId)),
-      readChunk: async (chunkIndex) =>
-        sliceChunk(encodeAnnotations(await listAnnotations(context.database, [pageId])), chunkIndex),
-    });
+    const hashes = cachedHashes ?? (await hashPage(context, pageId));
+    if (hashes.length > 0) hashesByPageId.set(pageId, hashes);
   }
-  return entries.filter((entry) => entry.hashes.length > 0);
+  return hashesByPageId;
+}
+
+async function snapshotPages(context: SyncContext, documentId: string): Promise<SnapshotEntry[]> {
+  return [...(await loadPageHashes(context, documentId))].map(([pageId, hashes]) => ({
+    name: getPageEntryName(pageId),
+    hashes,
+    readChunk: async (chunkIndex) =>
+      sliceChunk(encodeAnnotations(await listAnnotations(context.database, [pageId])), chunkIndex),
+  }));
 }
 
 async function snapshotFile(context: SyncContext, path: string): Promise<SnapshotEntry> {
@@ -70,14 +78,14 @@ async function snapshotFile(context: SyncContext, path: string): Promise<Snapsho
   const readChunk = (chunkIndex: number): Promise<Uint8Array> =>
     fileStorage.readBytes(path, { offset: chunkIndex * CHUNK_SIZE_BYTES, length: CHUNK_SIZE_BYTES });
 
+  const fileSizeBytes = await fileStorage.getSize(path);
+  if (fileSizeBytes === null) throw new Error(`no file exists at path ${path}`);
   let hashes = await findFileHashes(database, path);
   if (!hashes) {
-    const sizeBytes = await fileStorage.getSize(path);
-    if (sizeBytes === null) throw new Error(`no file exists at path ${path}`);
-    hashes = await hashChunks(context, sizeBytes, readChunk);
+    hashes = await hashChunks(context, fileSizeBytes, readChunk);
     await saveFileHashes(database, path, hashes);
   }
-  return { name: path, hashes, readChunk };
+  return { name: path, hashes, fileSizeBytes, readChunk };
 }
 
 export async function snapshotStructure(

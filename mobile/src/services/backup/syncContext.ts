@@ -12,3 +12,10 @@ export interface SyncContext extends Pick<
   /** Reports the 0–1 progress of the record that is being transferred. */
   reportFraction(fraction: number): void;
 }
+
+/** Adds what the server reported at the start of the run. */
+export interface PushContext extends SyncContext {
+  syncEpoch: string;
+  /** Shared by the records of the run: each upload reduces `freeBytes`. */
+  quota: { freeBytes: number };
+}

@@ -14,6 +14,12 @@ export class ManifestVersionError extends Error {
   }
 }
 
+export class InsufficientStorageError extends Error {
+  constructor(requiredBytes: number, freeBytes: number) {
+    super(`requiredBytes ${requiredBytes} exceeds the device's freeBytes ${freeBytes}`);
+  }
+}
+
 /** Keeps this app from reading or overwriting a record that a newer app wrote. */
 export function assertSupportedChange(key: RecordKey, change: RemoteChange | null): void {
   const version = change?.content.manifest.version ?? MANIFEST_VERSION;

@@ -1,6 +1,6 @@
 import { isApiError } from '../../api/apiError';
 import { isStorageFullError } from '../../domain/storageErrors';
-import { ManifestVersionError } from './syncErrors';
+import { InsufficientStorageError, ManifestVersionError } from './syncErrors';
 
 export type SyncFailure =
   'unreachable' | 'serverFailed' | 'quotaExceeded' | 'storageFull' | 'updateRequired' | 'unexpected';
@@ -10,5 +10,5 @@ export function classifySyncError(error: unknown): SyncFailure {
   if (isApiError(error, 'server_error', 'service_unavailable', 'throttled')) return 'serverFailed';
   if (isApiError(error, 'quota_exceeded')) return 'quotaExceeded';
   if (error instanceof ManifestVersionError) return 'updateRequired';
-  return isStorageFullError(error) ? 'storageFull' : 'unexpected';
+  return error instanceof InsufficientStorageError || isStorageFullError(error) ? 'storageFull' : 'unexpected';
 }
