@@ -5,6 +5,11 @@ import { useDownloadFailureToast } from '../hooks/useDownloadFailureToast';
 import { useConflictToast } from '../hooks/useConflictToast';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { ImportHost } from '../screens/import/ImportHost';
+import { OmrManualClipsScreen } from '../screens/omr/clipping/OmrManualClipsScreen';
+import { OmrExpiryHost } from '../screens/omr/OmrExpiryHost';
+import { OmrResultScreen } from '../screens/omr/result/OmrResultScreen';
+import { OmrSetupScreen } from '../screens/omr/setup/OmrSetupScreen';
+import { OmrSheetScreen } from '../screens/omr/sheet/OmrSheetScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import type { StackRoutes } from '../screens/routes';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -29,10 +34,15 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* On iOS, a pen stroke to the right would otherwise swipe the screen away. */}
         <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="OmrSheet" component={OmrSheetScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="OmrManualClips" component={OmrManualClipsScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="OmrSetup" component={OmrSetupScreen} />
+        <Stack.Screen name="OmrResult" component={OmrResultScreen} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <ImportHost />
+      <OmrExpiryHost />
     </NavigationContainer>
   );
 }

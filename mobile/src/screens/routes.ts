@@ -1,6 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Rect } from '../domain/geometry';
+import type { MissingQuestion } from '../services/omr/clipWrongQuestions';
+import type { SetupSource } from '../services/omr/loadSetupDefaults';
 
 export type TabRoutes = {
   Library: undefined;
@@ -21,7 +24,21 @@ export type StackRoutes = {
     secondDocumentId?: string;
     /** Opens the document's search with this text. */
     searchText?: string;
+    /** The OMR attempt whose ink the first pane displays. */
+    omrSessionId?: string;
   };
+  OmrSetup: SetupSource;
+  OmrSheet: {
+    sessionId: string;
+    /** Overrides the paper's last reading position. */
+    pageId?: string;
+    /** The 0–1 region of `pageId` to scroll to and outline. */
+    questionRect?: Rect;
+    /** The row of the card to scroll to. */
+    questionIndex?: number;
+  };
+  OmrResult: { sessionId: string };
+  OmrManualClips: { sessionId: string; documentId: string; noteId: string; questions: MissingQuestion[] };
   Trash: undefined;
   About: undefined;
 };

@@ -7,7 +7,7 @@ export interface KeyToken {
   isJoined: boolean;
 }
 
-export const CIRCLED_DIGITS = '①②③④⑤';
+const CIRCLED_DIGITS = '①②③④⑤';
 
 /** Five styles of circled 1 to 5. Unicode normalisation would make them plain digits, or leave them unrecognised. */
 const CIRCLED_VARIANTS = `${CIRCLED_DIGITS}➀➁➂➃➄❶❷❸❹❺➊➋➌➍➎⓵⓶⓷⓸⓹`;
@@ -40,12 +40,18 @@ function countDigits(line: string): number {
   return line.replace(/[^\d①-⑤]/g, '').length;
 }
 
+/** Returns whether a letter or question mark follows the line's first digit, where it may stand for an answer. */
+export function hasUnknownAnswer(line: string): boolean {
+  const answerText = line.replace(/^[^\d①-⑤]*/, '');
+  return answerText.includes('?') || extractLetters(answerText) !== '';
+}
+
 /** Separates the lines that hold answers from titles and footnotes. `skippedLines` are those that contain a number. */
 export function splitKeyLines(text: string): { dataLines: string[]; skippedLines: string[] } {
   const lines = [...text.normalize('NFC')]
     .map(normalizeCharacter)
     .join('')
-    .split(/[\r\n]+/);
+    .split(/[\r\n]+|(?=※)/);
   const lineCounts = new Map<string, number>();
   for (const letters of lines.map(extractLetters)) lineCounts.set(letters, (lineCounts.get(letters) ?? 0) + 1);
 

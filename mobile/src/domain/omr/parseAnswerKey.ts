@@ -1,5 +1,5 @@
 import { type KeyColumn, type KeyEntry, type KeyTable, listKeyTables } from './keyTables';
-import { type KeyToken, mergeJoinedTokens, splitKeyLines, tokenizeLine } from './keyTokens';
+import { hasUnknownAnswer, type KeyToken, mergeJoinedTokens, splitKeyLines, tokenizeLine } from './keyTokens';
 import { isNumericQuestion, isValidAnswer, listChoices, listQuestionNumbers, type SheetFormat } from './sheetFormat';
 
 export const MAX_KEY_TEXT_LENGTH = 20_000;
@@ -15,7 +15,7 @@ export interface KeyCandidate {
 }
 
 export type KeyError =
-  | { code: 'noAnswers' | 'irregularTable' }
+  | { code: 'noAnswers' | 'irregularTable' | 'unknownAnswer' }
   | { code: 'invalidAnswer' | 'unseparatedNumber'; questionNumber: number; answer: string };
 
 export interface ParsedKey {
@@ -73,7 +73,7 @@ function matchesHeader({ columns }: KeyCandidate, text: string): boolean {
   return !secondHeading || columns[1] === (secondHeading[1] ? 'answer' : 'points');
 }
 
-function isExactMatch({ acceptedAnswers, answerCount }: KeyCandidate): boolean {
+export function isExactMatch({ acceptedAnswers, answerCount }: KeyCandidate): boolean {
   return answerCount === acceptedAnswers.length && acceptedAnswers.every((answers) => answers.length > 0);
 }
 
@@ -91,7 +91,9 @@ export function parseAnswerKey(text: string, format: SheetFormat): ParsedKey {
   const tables = [tokenizeLines(false), tokenizeLines(true)]
     .flatMap((lines) => [lines, lines.map(mergeJoinedTokens)])
     .flatMap((lines) => listKeyTables(lines, format));
-  const answerList = readAnswerList(tokenizeLines(false).flat(), format);
+  const answerList: KeyTable | KeyError = dataLines.some(hasUnknownAnswer)
+    ? { code: 'unknownAnswer' }
+    : readAnswerList(tokenizeLines(false).flat(), format);
   if ('entries' in answerList) tables.unshift(answerList);
   else if (tables.length === 0) return { candidates: [], error: answerList, skippedLines };
 

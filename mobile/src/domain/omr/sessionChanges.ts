@@ -46,7 +46,7 @@ export function countMarkedAnswers({ answers }: Pick<OmrSession, 'answers'>): nu
   return answers.filter((answer) => answer !== null).length;
 }
 
-export function replaceItemAt<Item>(items: readonly Item[], index: number, newItem: Item): Item[] {
+function replaceItemAt<Item>(items: readonly Item[], index: number, newItem: Item): Item[] {
   return items.map((item, itemIndex) => (itemIndex === index ? newItem : item));
 }
 

@@ -17,6 +17,7 @@ import type { DownloadProgress } from '../../stores/downloadStore';
 const ACTION_ICONS = {
   download: 'tray-arrow-down',
   resume: 'refresh',
+  practise: 'dots-grid',
   open: 'check',
   restore: 'restore',
 } satisfies Record<string, AppIconName>;
@@ -38,6 +39,7 @@ function PaperButton({ action, title, onPress }: { action: PaperAction; title: s
   if (!isCompact)
     return (
       <ActionButton
+        variant={action === 'practise' ? 'plain' : 'secondary'}
         icon={icon}
         label={label}
         aria-label={accessibilityLabel}
@@ -72,7 +74,15 @@ export function PaperActions({ paper, copy, progress }: PaperActionsProps): Reac
   }
 
   if (copy?.isInTrash) return <PaperButton action="restore" title={title} onPress={restorePaper} />;
-  if (copy) return <PaperButton action="open" title={title} onPress={() => openDocument(copy.documentId)} />;
+  if (copy) {
+    const { documentId } = copy;
+    return (
+      <>
+        <PaperButton action="practise" title={title} onPress={() => navigation.navigate('OmrSetup', { documentId })} />
+        <PaperButton action="open" title={title} onPress={() => openDocument(documentId)} />
+      </>
+    );
+  }
   if (!progress) return <PaperButton action="download" title={title} onPress={savePaper} />;
   return (
     <>

@@ -14,6 +14,7 @@ import { createThemedStyles } from '../../theme/appTheme';
 import { MIN_TOUCH_TARGET_DP, radius, spacing } from '../../theme/tokens';
 import { DownloadIndicator } from './DownloadIndicator';
 import { PaperActions } from './PaperActions';
+import { useBestScore } from './useBestScore';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -40,6 +41,7 @@ export const PaperRow = memo(function PaperRow({ paper, copy, isFirst, isLast }:
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const progress = useDownloadProgress(paper.id);
+  const bestScore = useBestScore(paper);
   const indicator = progress && !copy && (
     <DownloadIndicator title={paper.title} sizeBytes={paper.sizeBytes} progress={progress} />
   );
@@ -55,6 +57,7 @@ export const PaperRow = memo(function PaperRow({ paper, copy, isFirst, isLast }:
           <AppText variant="bodyStrong" style={styles.title}>
             {paper.title}
           </AppText>
+          {bestScore !== null && <StatusTag label={t('omr.bestScore', { score: bestScore })} />}
           {copy?.isInTrash && <StatusTag label={t('papers.inTrash')} />}
         </View>
         {isCompact && indicator ? (

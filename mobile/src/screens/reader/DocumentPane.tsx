@@ -19,12 +19,12 @@ interface DocumentPaneProps {
 
 export function DocumentPane({
   entry,
-  content: { documentId, initialPosition, search },
+  content: { documentId, initialPosition, search, omrSessionId },
   bottomInset,
 }: DocumentPaneProps): ReactNode {
   const paneId = entry.id;
   const { updatePane, activatePane, openDialog, setSearch } = useReaderStore();
-  const pane = usePaneController(documentId, { initialPosition });
+  const pane = usePaneController(documentId, { initialPosition, omrSessionId });
   const status = useStore(pane.documentStore, (state) => state.status);
   const title = useDocumentTitle(pane.documentStore);
 

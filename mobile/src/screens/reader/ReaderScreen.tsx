@@ -9,12 +9,15 @@ import { createReaderStore, type ReaderStore } from './readerStore';
 type ReaderParams = StackRoutes['Reader'];
 
 function createStoreForRoute(
-  { documentId, pageId, offsetY = 0, secondDocumentId, searchText }: ReaderParams,
+  { documentId, pageId, offsetY = 0, secondDocumentId, searchText, omrSessionId }: ReaderParams,
   defaultLayout: PageLayout,
 ): ReaderStore {
   const initialPosition = pageId === undefined ? undefined : { pageId, offsetY };
   const search = searchText ? { text: searchText, currentMatch: pageId ? { pageId, matchIndex: 0 } : null } : null;
-  const store = createReaderStore({ kind: 'document', documentId, initialPosition, search }, defaultLayout);
+  const store = createReaderStore(
+    { kind: 'document', documentId, initialPosition, search, omrSessionId },
+    defaultLayout,
+  );
   if (secondDocumentId) store.openInOtherPane({ kind: 'document', documentId: secondDocumentId });
   return store;
 }

@@ -15,6 +15,8 @@ export interface DocumentPaneContent {
   /** Overrides the document's last reading position. */
   initialPosition?: ReadingPosition;
   search?: DocumentSearch | null;
+  /** The OMR attempt whose ink is displayed, and which new ink belongs to. */
+  omrSessionId?: string;
 }
 
 export type PaneContent = DocumentPaneContent | { kind: 'lecture'; lecture: LectureLink };

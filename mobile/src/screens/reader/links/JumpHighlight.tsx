@@ -1,13 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { inflateRect } from '../../../domain/geometry';
-import { denormalizeRect } from '../../../domain/pageSpace';
-import { lightPalette } from '../../../theme/palettes';
-import { radius, spacing } from '../../../theme/tokens';
-import { PageOverlay } from '../pane/PageOverlay';
 import type { PaneController } from '../pane/paneController';
 import { useReaderStore } from '../ReaderContext';
 import type { PageRegion } from '../readerStore';
+import { RegionOutline } from './RegionOutline';
 
 const HIGHLIGHT_DURATION_MS = 2500;
 
@@ -20,34 +15,11 @@ interface JumpHighlightProps {
 /** Briefly outlines the region that a jump led to, since a two-column page has two questions at that height. */
 export function JumpHighlight({ paneId, pane, region }: JumpHighlightProps): ReactNode {
   const { updatePane } = useReaderStore();
-  const { page, rect } = region;
 
   useEffect(() => {
     const timer = setTimeout(() => updatePane(paneId, { highlightedRegion: null }), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [updatePane, paneId, region]);
 
-  function renderOutline(scale: number): ReactNode {
-    const pageSize = { width: page.width * scale, height: page.height * scale };
-    const { x, y, w, h } = inflateRect(denormalizeRect(rect, pageSize), spacing.xs);
-    return <View style={[styles.outline, { left: x, top: y, width: w, height: h }]} />;
-  }
-
-  return (
-    <PageOverlay pane={pane} page={page}>
-      {renderOutline}
-    </PageOverlay>
-  );
+  return <RegionOutline pane={pane} {...region} />;
 }
-
-const styles = StyleSheet.create({
-  // Pages keep their light colours in both themes.
-  outline: {
-    position: 'absolute',
-    borderRadius: radius.sm,
-    borderWidth: 1.5,
-    borderColor: lightPalette.link,
-    boxShadow: `0 0 0 4px ${lightPalette.primary}`,
-    pointerEvents: 'none',
-  },
-});

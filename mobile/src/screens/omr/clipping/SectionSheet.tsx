@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { Sheet } from '../../../components/Sheet';
+import { formatNumberList } from '../../../domain/omr/numberLists';
+import { getSectionKey } from '../../../services/omr/findSheetQuestions';
+import type { QuestionSection } from '../../../services/questions/questionFinder';
+import { QuestionPreview } from '../QuestionPreview';
+import { useSessionChange, useSessionValue } from '../SessionContext';
+import type { PaperQuestions } from '../usePaperQuestions';
+
+interface SectionSheetProps {
+  paper: PaperQuestions;
+  onChosen?(): void;
+  onClose(): void;
+}
+
+/** Asks which elective or chapter the sheet answers, and saves the choice. */
+export function SectionSheet({ paper, onChosen, onClose }: SectionSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const applyChange = useSessionChange();
+  const chosenKey = useSessionValue((session) => session.sectionKey);
+
+  function renderSection(section: QuestionSection, index: number): ReactNode {
+    const sectionKey = getSectionKey(section);
+    const location = paper.locateQuestion(section.questions[0]);
+    if (!location) return null;
+    const numbers = formatNumberList(section.questions.map((question) => question.questionNumber));
+    return (
+      <ListRow
+        key={sectionKey}
+        role="radio"
+        aria-checked={sectionKey === chosenKey}
+        icon={sectionKey === chosenKey ? 'radiobox-marked' : 'radiobox-blank'}
+        label={section.title ?? t('omrResult.clip.section', { position: index + 1 })}
+        description={t('omrResult.clip.sectionDetails', { numbers, pageNumber: location.page.index + 1 })}
+        accessory={
+          <View style={styles.preview}>
+            <QuestionPreview {...location} />
+          </View>
+        }
+        onPress={() => {
+          applyChange({ kind: 'setReferences', fields: { sectionKey } });
+          onChosen?.();
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={t('omrResult.clip.sectionTitle')} maxWidth={600} onClose={onClose}>
+      <AppText color="secondaryLabel">{t('omrResult.clip.sectionNotice')}</AppText>
+      <RowGroup>{paper.sheetQuestions?.sectionChoices.map(renderSection)}</RowGroup>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: '32%' },
+});

@@ -1,0 +1,78 @@
+import { createNumberedLines, typesetLines } from '../../../test/examLayout';
+import { createTestPdfDocument } from '../../../test/fakePdfClient';
+import { buildOmrSession, createAnswerKey } from '../../../test/omrFixtures';
+import { createTestServices } from '../../../test/testServices';
+import { listDocumentClips } from '../../db/repositories/clipRepository';
+import { listDocumentSummaries } from '../../db/repositories/libraryRepository';
+import { createPageRanges } from '../../domain/omr/sheetPages';
+import { clipWrongQuestions, type NoteTarget } from './clipWrongQuestions';
+import { findSheetQuestions, listSheetPages } from './findSheetQuestions';
+
+/** Creates a paper with the given question numbers on each page, and a sheet whose questions 2 and 4 are wrong. */
+async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
+  const services = await createTestServices();
+  const { document, pages } = await createTestPdfDocument(services, {
+    pages: numbersByPage.map((numbers) => ({ runs: typesetLines(createNumberedLines(...numbers)) })),
+  });
+  const session = buildOmrSession({
+    documentId: document.id,
+    pageRanges: createPageRanges(pages.slice(firstPageIndex)),
+    answerKey: createAnswerKey([1, 2, 3, 4]),
+    answers: [1, 5, 3, null],
+  });
+
+  async function clipInto(target: NoteTarget = { newNoteTitle: 'Errors' }, signal?: AbortSignal) {
+    const sections = await services.questionFinder.listSections(await listSheetPages(services.database, session));
+    const sheetQuestions = findSheetQuestions(sections!, session);
+    const result = await clipWrongQuestions(
+      services,
+      { session, sheetQuestions, target, formatLabel: () => '' },
+      { signal },
+    );
+    return { ...result, clips: await listDocumentClips(services.database, result.noteId) };
+  }
+
+  return { services, pages, clipInto };
+}
+
+test('clips each wrong question with its correct answer', async () => {
+  const { clipInto } = await setUpAttempt([[1, 2, 3, 4]]);
+
+  expect((await clipInto()).clips).toMatchObject([
+    { role: 'question', questionNumber: 2, answer: '2' },
+    { role: 'question', questionNumber: 4, answer: '4' },
+  ]);
+});
+
+test('takes the questions from within the sheet’s page ranges', async () => {
+  const { clipInto, pages } = await setUpAttempt(
+    [
+      [1, 2, 3, 4],
+      [1, 2, 3, 4],
+    ],
+    1,
+  );
+
+  expect((await clipInto()).clips.map((clip) => clip.fromPageId)).toEqual([pages[1]!.id, pages[1]!.id]);
+});
+
+test('a second run adds no duplicate', async () => {
+  const { clipInto } = await setUpAttempt([[1, 2, 3, 4]]);
+  const { noteId, clips } = await clipInto();
+
+  expect(await clipInto({ noteId })).toMatchObject({ addedCount: 0, clips });
+});
+
+test('lists a question that the paper lacks instead of clipping another', async () => {
+  const { clipInto } = await setUpAttempt([[1, 2, 3]]);
+
+  expect(await clipInto()).toMatchObject({ clips: [{ questionNumber: 2 }], missingQuestions: [{ questionNumber: 4 }] });
+});
+
+test('a cancelled run creates no note', async () => {
+  const { services, clipInto } = await setUpAttempt([[1, 2, 3, 4]]);
+
+  await expect(clipInto(undefined, AbortSignal.abort())).rejects.toThrow();
+
+  expect(await listDocumentSummaries(services.database, { kind: 'all' })).toHaveLength(1);
+});
