@@ -3,9 +3,16 @@ import { createDevicePlatform } from '@galpi/mobile/src/platform/device/createDe
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { getDevelopmentApiUrl } from './developmentApiUrl';
+import { SampleLibraryLoader } from './sampleLibrary/load/SampleLibraryLoader';
 
 const platform = { ...createDevicePlatform(), apiUrl: getDevelopmentApiUrl(Constants.expoConfig?.hostUri) };
 
 export default function DeviceRoot(): ReactNode {
-  return <App platform={platform} />;
+  const app = <App platform={platform} />;
+  if (!process.env.EXPO_PUBLIC_SAMPLE_LIBRARY) return app;
+  return (
+    <SampleLibraryLoader createPlatform={createDevicePlatform} origin={`http://${Constants.expoConfig?.hostUri}`}>
+      {app}
+    </SampleLibraryLoader>
+  );
 }

@@ -1,5 +1,6 @@
 import { App } from '@galpi/mobile/App';
 import type { ReactNode } from 'react';
+import { SampleLibraryLoader } from '../sampleLibrary/load/SampleLibraryLoader';
 import { createBrowserPlatform } from './createBrowserPlatform';
 import { exposeDatabaseQuery } from './exposeDatabaseQuery';
 import { translateWheelEvents } from './translateWheelEvents';
@@ -9,5 +10,12 @@ translateWheelEvents();
 exposeDatabaseQuery();
 
 export default function BrowserRoot(): ReactNode {
-  return <App platform={platform} />;
+  const app = <App platform={platform} />;
+  if (!process.env.EXPO_PUBLIC_SAMPLE_LIBRARY && !new URLSearchParams(location.search).has('sample-library'))
+    return app;
+  return (
+    <SampleLibraryLoader createPlatform={createBrowserPlatform} origin={location.origin}>
+      {app}
+    </SampleLibraryLoader>
+  );
 }

@@ -23,7 +23,7 @@ const BOOKLETS = [
   [anatomy],
 ];
 
-const QUESTION_LAYOUT = { createBlocks: createQuestionBlocks, maxBlocksPerColumn: 3 };
+export const QUESTION_LAYOUT = { createBlocks: createQuestionBlocks, maxBlocksPerColumn: 3 };
 const EXPLANATION_LAYOUT = { createBlocks: createExplanationBlocks, maxBlocksPerColumn: 10 };
 
 interface PaperFields extends Pick<SamplePaper, 'id' | 'title' | 'category' | 'year'> {

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
 import { BODY_FONT, COLUMN_WIDTH_PT, type ContentBlock, HEADING_FONT } from './contentBlocks';
+import { createPdfDocument } from './createPdfDocument';
 import type { SamplePaper } from './samplePaper';
 
 const PAGE_WIDTH_PT = 595.28;
@@ -66,11 +66,7 @@ export async function renderBooklet(
   papers: SamplePaper[],
   { createBlocks, maxBlocksPerColumn }: BookletOptions,
 ): Promise<Booklet> {
-  // A fixed date makes the bytes, and so each file's SHA-256, the same on every run.
-  const pdf = new PDFDocument({ autoFirstPage: false, info: { CreationDate: new Date(0) } });
-  pdf.registerFont(BODY_FONT, require.resolve('@expo-google-fonts/gowun-batang/400Regular/GowunBatang_400Regular.ttf'));
-  pdf.registerFont(HEADING_FONT, require.resolve('pretendard/dist/public/static/alternative/Pretendard-Bold.ttf'));
-
+  const pdf = createPdfDocument();
   let pageCount = 0;
   const pageRanges = papers.map((paper) => {
     const firstPage = ++pageCount;
