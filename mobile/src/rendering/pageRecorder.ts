@@ -11,8 +11,6 @@ import { reconcileBatches, recordBatches, type StrokeBatch } from './strokeBatch
 export const MAX_RECENT_STROKE_COUNT = 24;
 
 const TIME_SLICE_MS = 6;
-/** How often a page that is still loading displays the ink recorded so far. */
-const PROGRESS_INTERVAL_MS = 400;
 
 /**
  * `base` holds the whole page. `recent` holds the pen strokes written since the last pause, and is displayed on
@@ -57,8 +55,7 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
   let batches: StrokeBatch[] = [];
   let recentPictures: SkPicture[] = [];
   let sliceTimer: ReturnType<typeof setTimeout> | undefined;
-  /** Infinite while the page displays ink, which stays until its replacement is complete. */
-  let nextProgressTime = 0;
+  let hasBasePicture = false;
 
   function publishBase(baseDrawing: PageDrawing): void {
     const picture = recordPagePicture(baseDrawing.page, (canvas) => {
@@ -66,6 +63,7 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
       for (const batch of batches) if (batch.picture) canvas.drawPicture(batch.picture);
       drawAboveInk(canvas, baseDrawing);
     });
+    hasBasePicture = true;
     onPicture('base', picture);
   }
 
@@ -80,12 +78,10 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
   function recordSlice(baseDrawing: PageDrawing, mergedCount: number): void {
     if (!recordBatches(batches, baseDrawing.page, TIME_SLICE_MS)) {
       sliceTimer = setTimeout(() => recordSlice(baseDrawing, mergedCount));
-      if (performance.now() < nextProgressTime) return;
-      nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
-      publishBase(baseDrawing);
+      // Each picture redraws all the ink so far, so publishing every slice would cost quadratic time.
+      if (!hasBasePicture) publishBase(baseDrawing);
       return;
     }
-    nextProgressTime = batches.length > 0 ? Infinity : 0;
     publishBase(baseDrawing);
     for (const picture of recentPictures.splice(0, mergedCount)) picture.dispose();
     if (mergedCount > 0) publishRecent(baseDrawing.page);
