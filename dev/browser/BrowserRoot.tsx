@@ -3,11 +3,16 @@ import type { ReactNode } from 'react';
 import { SampleLibraryLoader } from '../sampleLibrary/load/SampleLibraryLoader';
 import { createBrowserPlatform } from './createBrowserPlatform';
 import { exposeDatabaseQuery } from './exposeDatabaseQuery';
+import { exposeDatabaseSeeding } from './exposeDatabaseSeeding';
 import { translateWheelEvents } from './translateWheelEvents';
+
+// Benchmarks time the launch from here, because a device downloads neither the bundle nor CanvasKit.
+performance.mark('bundle-loaded');
 
 const platform = createBrowserPlatform();
 translateWheelEvents();
 exposeDatabaseQuery();
+exposeDatabaseSeeding();
 
 export default function BrowserRoot(): ReactNode {
   const app = <App platform={platform} />;

@@ -4,6 +4,7 @@ export interface ProcessGroup {
   /** Resolves when every process has exited: to 0 if the first to exit succeeded or was interrupted, otherwise to 1. */
   exitCode: Promise<number>;
   hasExited: () => boolean;
+  findProcessId: (commandName: string) => number | undefined;
   stop: () => Promise<void>;
 }
 
@@ -28,6 +29,7 @@ export function startProcessGroup(
   return {
     exitCode,
     hasExited: () => group.commands.some((command) => command.state !== 'started'),
+    findProcessId: (commandName) => group.commands.find((command) => command.name === commandName)?.pid,
     async stop() {
       group.commands.forEach((command) => command.kill('SIGTERM'));
       await exitCode;

@@ -27,26 +27,26 @@ export async function createNote(page: Page, { title = 'Notes', template = 'Blan
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
   await page.getByRole('radio', { name: template }).click();
   await page.getByRole('button', { name: 'Create note' }).click();
-  await expect(getPane(page)).toBeVisible();
+  await getPane(page).waitFor();
 }
 
 /** Imports a PDF from the Library, waits until it is listed there, and returns its title. */
 export async function importPdf(page: Page, file: InputFile) {
   const title = file.name.replace(/\.pdf$/i, '').normalize('NFC');
   await pickFiles(page.getByRole('button', { name: 'Import PDF' }).first(), [file]);
-  await expect(getDocumentTile(page, title)).toBeVisible();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await getDocumentTile(page, title).waitFor();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   return title;
 }
 
 export async function openDocument(page: Page, title: string) {
   await getDocumentTile(page, title).click();
-  await expect(getPane(page)).toBeVisible();
+  await getPane(page).waitFor();
 }
 
 export async function returnToLibrary(page: Page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(page.getByRole('heading', { name: 'Library', exact: true })).toBeVisible();
+  await page.getByRole('heading', { name: 'Library', exact: true }).waitFor();
 }
 
 /** Opens a folder from the tablet's sidebar. */
