@@ -1,2 +1,2 @@
-/** On screen the PDF is a separate view under the ink, so a highlight must be translucent for its text to show. */
+/** Keeps text visible where a highlight cannot blend with the PDF view: while it is drawn, and before Android 10. */
 export const HIGHLIGHTER_OPACITY = 0.4;

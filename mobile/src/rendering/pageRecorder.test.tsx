@@ -1,5 +1,5 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import { buildPage } from '../../test/fixtures';
+import { buildClip, buildPage } from '../../test/fixtures';
 import { buildDrawing, renderPixels } from '../../test/skiaFixtures';
 import { buildLinePoints, buildStroke } from '../../test/strokeFixtures';
 import type { Stroke } from '../domain/entities/stroke';
@@ -96,4 +96,22 @@ test('stops recording when it is disposed of', () => {
   setStrokes(strokes);
   recorder.dispose();
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test.each([
+  ['a PDF page', 'highlights', 'pdf', []],
+  ['a PDF page with a clip', 'base', 'pdf', [buildClip(page.id, { x: 0.5 })]],
+  ['a template page', 'base', 'template', []],
+] as const)('records a highlight on %s in the %s layer', (_name, expectedLayer, source, clips) => {
+  const { recorder, pictures } = createRecorder([]);
+  recorder.setDrawing(
+    buildDrawing(
+      { ...page, source, templateId: 'blank' },
+      { strokes: [{ ...strokes[5]!, tool: 'highlighter' }], clips },
+    ),
+  );
+  const paintedLayers = [...pictures].filter(([, picture]) =>
+    renderPixels(INK_AREA, (canvas) => canvas.drawPicture(picture)).some((value) => value < 255),
+  );
+  expect(paintedLayers.map(([layer]) => layer)).toEqual([expectedLayer]);
 });

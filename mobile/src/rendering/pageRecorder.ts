@@ -1,5 +1,6 @@
 import { ClipOp, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 import { shallow } from 'zustand/shallow';
+import { isPdfPage } from '../domain/entities/page';
 import type { Stroke } from '../domain/entities/stroke';
 import type { Size } from '../domain/geometry';
 import { drawAboveInk, drawBelowInk, type PageDrawing } from './drawPage';
@@ -14,9 +15,11 @@ const TIME_SLICE_MS = 6;
 
 /**
  * `base` holds the whole page. `recent` holds the pen strokes written since the last pause, and is displayed on
- * another canvas, so that writing never redraws the ink that is already there.
+ * another canvas, so that writing never redraws the ink that is already there. `highlights` takes the highlights of a
+ * PDF page from `base`, for a canvas that blends with the PDF view.
  */
-export type PictureLayer = 'base' | 'recent';
+export const PICTURE_LAYERS = ['highlights', 'base', 'recent'] as const;
+export type PictureLayer = (typeof PICTURE_LAYERS)[number];
 
 interface PageRecorderOptions {
   /** Receives each new picture, and disposes of it. */
@@ -38,6 +41,17 @@ function recordPagePicture({ width, height }: Size, draw: (canvas: SkCanvas) => 
   });
 }
 
+function drawBatches(canvas: SkCanvas, batches: readonly StrokeBatch[]): void {
+  for (const batch of batches) if (batch.picture) canvas.drawPicture(batch.picture);
+}
+
+/** A highlight stays in `base` on a page with clips, which would otherwise cover it. */
+function splitStrokesByLayer({ page, annotations }: PageDrawing): Record<'highlights' | 'base', Stroke[]> {
+  const { strokes, clips } = annotations;
+  if (!isPdfPage(page) || clips.length > 0) return { highlights: [], base: orderStrokes(strokes) };
+  return { highlights: strokes.filter(isHighlight), base: strokes.filter((stroke) => !isHighlight(stroke)) };
+}
+
 /** Returns the pen stroke that `next` adds on top of `previous`, or null when anything else differs. */
 function findAppendedStroke(previous: PageDrawing, next: PageDrawing): Stroke | null {
   const { strokes } = next.annotations;
@@ -53,14 +67,21 @@ function findAppendedStroke(previous: PageDrawing, next: PageDrawing): Stroke | 
 export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOptions): PageRecorder {
   let drawing: PageDrawing | null = null;
   let batches: StrokeBatch[] = [];
+  let highlightBatches: StrokeBatch[] = [];
   let recentPictures: SkPicture[] = [];
   let sliceTimer: ReturnType<typeof setTimeout> | undefined;
   let hasBasePicture = false;
 
   function publishBase(baseDrawing: PageDrawing): void {
+    if (isPdfPage(baseDrawing.page)) {
+      onPicture(
+        'highlights',
+        recordPagePicture(baseDrawing.page, (canvas) => drawBatches(canvas, highlightBatches)),
+      );
+    }
     const picture = recordPagePicture(baseDrawing.page, (canvas) => {
       drawBelowInk(canvas, baseDrawing);
-      for (const batch of batches) if (batch.picture) canvas.drawPicture(batch.picture);
+      drawBatches(canvas, batches);
       drawAboveInk(canvas, baseDrawing);
     });
     hasBasePicture = true;
@@ -76,7 +97,7 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
 
   /** `mergedCount` is the number of recent strokes that `baseDrawing` includes. */
   function recordSlice(baseDrawing: PageDrawing, mergedCount: number): void {
-    if (!recordBatches(batches, baseDrawing.page, TIME_SLICE_MS)) {
+    if (!recordBatches([...highlightBatches, ...batches], baseDrawing.page, TIME_SLICE_MS)) {
       sliceTimer = setTimeout(() => recordSlice(baseDrawing, mergedCount));
       // Each picture redraws all the ink so far, so publishing every slice would cost quadratic time.
       if (!hasBasePicture) publishBase(baseDrawing);
@@ -89,7 +110,9 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
 
   function recordBase(baseDrawing: PageDrawing): void {
     clearTimeout(sliceTimer);
-    batches = reconcileBatches(batches, orderStrokes(baseDrawing.annotations.strokes));
+    const strokesByLayer = splitStrokesByLayer(baseDrawing);
+    highlightBatches = reconcileBatches(highlightBatches, strokesByLayer.highlights);
+    batches = reconcileBatches(batches, strokesByLayer.base);
     recordSlice(baseDrawing, recentPictures.length);
   }
 
@@ -111,6 +134,7 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
     dispose() {
       clearTimeout(sliceTimer);
       drawing = null;
+      highlightBatches = reconcileBatches(highlightBatches, []);
       batches = reconcileBatches(batches, []);
       for (const picture of recentPictures) picture.dispose();
       recentPictures = [];

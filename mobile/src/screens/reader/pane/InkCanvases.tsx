@@ -1,8 +1,9 @@
-import { Canvas, Image, Picture } from '@shopify/react-native-skia';
+import { Canvas, Group, Image, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { convertToSkiaRect } from '../../../rendering/paints';
+import { HighlightCanvas } from './HighlightCanvas';
 import { PageGroup } from './PageGroup';
 import type { PagePictures } from './pagePictures';
 import type { PaneController } from './paneController';
@@ -23,7 +24,13 @@ const BaseCanvas = memo(function BaseCanvas({ pane, pagePictures }: BaseCanvasPr
         const detail = detailImages.get(page.id);
         return (
           <PageGroup key={page.id} pane={pane} page={page}>
-            {detail && <Image image={detail.image} rect={convertToSkiaRect(detail.rect)} fit="fill" />}
+            {detail && (
+              // The image is opaque, so it hides this part of the highlight canvas.
+              <Group clip={convertToSkiaRect(detail.rect)}>
+                <Image image={detail.image} rect={convertToSkiaRect(detail.rect)} fit="fill" />
+                <Picture picture={layers.highlights} />
+              </Group>
+            )}
             <Picture picture={layers.base} />
           </PageGroup>
         );
@@ -40,6 +47,7 @@ export function InkCanvases({ pane, liveLayer, renderPageLayer, reviewCounts }: 
   const mountedPages = useStore(pane.store, (state) => state.mountedPages);
   return (
     <>
+      <HighlightCanvas pane={pane} pagePictures={pagePictures} />
       <BaseCanvas pane={pane} pagePictures={pagePictures} />
       <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
         {pagePictures.map(({ page, layers }) => (

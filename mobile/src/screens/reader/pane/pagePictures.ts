@@ -6,7 +6,7 @@ import type { Page } from '../../../domain/entities/page';
 import { applyAnnotationEdit, filterByOmrSession } from '../../../domain/pageAnnotations';
 import { createClipImageCache } from '../../../rendering/clipImages';
 import type { PageDrawing } from '../../../rendering/drawPage';
-import { createPageRecorder, type PictureLayer } from '../../../rendering/pageRecorder';
+import { createPageRecorder, PICTURE_LAYERS, type PictureLayer } from '../../../rendering/pageRecorder';
 import { recordPicture } from '../../../rendering/recordPicture';
 import { scheduleDisposal } from '../../../rendering/scheduleDisposal';
 import type { Services } from '../../../services/services';
@@ -30,8 +30,12 @@ export function createPagePictures(
   getContext: () => DrawingContext,
 ): PagePictures {
   const emptyPicture = recordPicture({ x: 0, y: 0, w: 0, h: 0 }, () => undefined);
-  const layers = { base: makeMutable(emptyPicture), recent: makeMutable(emptyPicture) };
-  const displayedPictures = { base: emptyPicture, recent: emptyPicture };
+  const layers = {
+    highlights: makeMutable(emptyPicture),
+    base: makeMutable(emptyPicture),
+    recent: makeMutable(emptyPicture),
+  };
+  const displayedPictures = { highlights: emptyPicture, base: emptyPicture, recent: emptyPicture };
   const imageCache = createClipImageCache(services, updatePictures);
   const recorder = createPageRecorder({
     onPicture: displayPicture,
@@ -68,8 +72,7 @@ export function createPagePictures(
     dispose() {
       recorder.dispose();
       imageCache.dispose();
-      displayPicture('base', emptyPicture);
-      displayPicture('recent', emptyPicture);
+      for (const layer of PICTURE_LAYERS) displayPicture(layer, emptyPicture);
     },
   };
 }
