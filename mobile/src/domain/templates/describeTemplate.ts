@@ -5,9 +5,9 @@ import { findSlotClip, getSlotFrames, type TemplatePage } from './errorNoteLayou
 import type { TemplateLabels, TemplateLine, TemplateShapes } from './templateShapes';
 
 const POINTS_PER_MM = 72 / 25.4;
-const RULE_SPACING_PT = 8 * POINTS_PER_MM;
+export const RULE_SPACING_PT = 8 * POINTS_PER_MM;
 const RULE_MARGIN_PT = 36;
-const GRID_SPACING_PT = 5 * POINTS_PER_MM;
+export const GRID_SPACING_PT = 5 * POINTS_PER_MM;
 const LINE_COLOR = '#D3D6DB';
 const LINE_WIDTH_PT = 0.5;
 
