@@ -29,6 +29,8 @@ export const backup = defineStrings({
     arriving: {
       title_one: '{{count}} document is still arriving',
       title_other: '{{count}} documents are still arriving',
+      emptyTitle: 'Restoring your library',
+      emptyMessage: 'Each document appears as soon as it has downloaded.',
     },
     conflict: {
       toast: 'Edited on two devices. The older version is kept as “{{title}}”.',
@@ -63,7 +65,11 @@ export const backup = defineStrings({
         '이 서재는 {{previousEmail}} 계정에 백업되어 있었어요. 백업을 켜면 서재 전체가 {{email}} 계정에 복사돼요.',
       confirm: '백업하기',
     },
-    arriving: { title_other: '문서 {{count}}개를 받는 중이에요' },
+    arriving: {
+      title_other: '문서 {{count}}개를 받는 중이에요',
+      emptyTitle: '서재를 복원하고 있어요',
+      emptyMessage: '다 받은 문서부터 차례로 보여 드릴게요.',
+    },
     conflict: {
       toast: '두 기기에서 편집했어요. 이전 버전도 남겨 두었어요: “{{title}}”',
       banner_other: '두 기기에서 편집한 문서의 이전 버전 {{count}}개를 사본(conflict copy)으로 남겨 두었어요.',

@@ -10,35 +10,28 @@ import { ProgressTrack } from '../../components/ProgressTrack';
 import { useBackupState } from '../../contexts/BackupContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { listConflictCopies } from '../../db/repositories/documentRepository';
-import { listArrivingDocuments } from '../../db/repositories/remoteChangeRepository';
-import { useIsBackupActive } from '../../hooks/useIsBackupActive';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSyncStatusText } from '../../hooks/useSyncStatusText';
 import { spacing } from '../../theme/tokens';
+import { useArrivingTitles } from './useArrivingTitles';
 
 const MAX_LISTED_TITLES = 8;
 
 function ArrivingDocumentsPanel(): ReactNode {
   const { t } = useTranslation();
-  const { database } = useServices();
   const statusText = useSyncStatusText();
   const fraction = useBackupState(({ progress }) => (progress?.direction === 'download' ? progress.fraction : null));
-  const { data: documents = [] } = useLocalQuery({
-    queryKey: ['arrivingDocuments'],
-    queryFn: () => listArrivingDocuments(database),
-    dependsOn: ['document', 'remoteChange'],
-  });
-  if (documents.length === 0) return null;
+  const titles = useArrivingTitles();
+  if (titles.length === 0) return null;
 
-  const heading = t('backup.arriving.title', { count: documents.length });
-  const titles = documents.slice(0, MAX_LISTED_TITLES).map((document) => document.title);
+  const heading = t('backup.arriving.title', { count: titles.length });
   return (
     <Panel style={[styles.notice, styles.panel]}>
       <AppIcon name="cloud-download-outline" />
       <View style={styles.panelText}>
         <AppText variant="bodyStrong">{heading}</AppText>
         <AppText variant="caption" color="tertiaryLabel" numberOfLines={1}>
-          {titles.join(' · ')}
+          {titles.slice(0, MAX_LISTED_TITLES).join(' · ')}
         </AppText>
         {fraction !== null && <ProgressTrack label={heading} fraction={fraction} />}
         {fraction === null && statusText !== undefined && (
@@ -81,7 +74,6 @@ function ConflictBanner(): ReactNode {
 /** What the user should know about backup without opening Settings. */
 export function BackupNotices({ gutter }: { gutter: number }): ReactNode {
   const { t } = useTranslation();
-  const isBackupActive = useIsBackupActive();
   const failure = useBackupState((state) => state.failure);
   const needsUserAction = failure === 'quotaExceeded' || failure === 'updateRequired' || failure === 'storageFull';
   return (
@@ -89,7 +81,7 @@ export function BackupNotices({ gutter }: { gutter: number }): ReactNode {
       {needsUserAction && (
         <NoticeBanner tone="warning" message={t(`backup.failures.${failure}`)} style={styles.notice} />
       )}
-      {isBackupActive && !needsUserAction && <ArrivingDocumentsPanel />}
+      {!needsUserAction && <ArrivingDocumentsPanel />}
       <ConflictBanner />
     </View>
   );

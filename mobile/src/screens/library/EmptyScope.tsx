@@ -9,6 +9,7 @@ import { DEFAULT_PAGE_COLOR } from '../../domain/entities/page';
 import { useImportPdfs } from '../../hooks/useImportPdfs';
 import { createThemedStyles } from '../../theme/appTheme';
 import { radius } from '../../theme/tokens';
+import { useArrivingTitles } from './useArrivingTitles';
 import type { LibraryState } from './useLibraryState';
 
 const ILLUSTRATION_PAGES = [
@@ -37,7 +38,10 @@ export function EmptyScope({ state }: { state: LibraryState }): ReactNode {
   const importPdfs = useImportPdfs();
   const { kind } = state.scope;
   const folderId = state.folder?.id ?? null;
-  const labels = { title: t(`library.empty.${kind}Title`), message: t(`library.empty.${kind}Message`) };
+  const isRestoring = useArrivingTitles().length > 0 && kind !== 'recent';
+  const labels = isRestoring
+    ? { title: t('backup.arriving.emptyTitle'), message: t('backup.arriving.emptyMessage') }
+    : { title: t(`library.empty.${kind}Title`), message: t(`library.empty.${kind}Message`) };
 
   if (kind === 'recent') return <StatusMessage {...labels} icon="history" />;
   return (
