@@ -9,11 +9,13 @@ test('reports the displayed size of each page', async ({ pdfTools }) => {
   pdf.addPage([595, 842]);
   pdf.addPage([600, 800]).setCropBox(50, 20, 516, 729);
   pdf.addPage([842, 1191]).setRotation(degrees(90));
+  pdf.addPage([1800, 3600]).node.set(PDFName.of('UserUnit'), pdf.context.obj(10));
 
   expect(await pdfTools.client.getPageSizes(await pdfTools.addFile(await pdf.save()))).toEqual([
     { width: 595, height: 842 },
     { width: 516, height: 729 },
     { width: 1191, height: 842 },
+    { width: 1800, height: 3600 },
   ]);
 });
 

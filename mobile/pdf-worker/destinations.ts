@@ -1,6 +1,7 @@
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { clampValue, getBoundingRect, type Point } from '../src/domain/geometry';
 import type { PdfLink, PdfOutlineItem } from '../src/domain/pdfFile';
+import { getPageViewport } from './pageViewport';
 
 /** A name, or an array of the page, the fit mode and that mode's coordinates. */
 type Destination = string | unknown[] | null | undefined;
@@ -19,7 +20,7 @@ interface LinkAnnotation {
 
 /** Converts a point in PDF user space to 0–1 coordinates over the displayed page. */
 function normalizePoint(page: PDFPageProxy, userX: number, userY: number): Point {
-  const viewport = page.getViewport({ scale: 1 });
+  const viewport = getPageViewport(page);
   const [x, y] = viewport.convertToViewportPoint(userX, userY);
   return { x: x / viewport.width, y: y / viewport.height };
 }

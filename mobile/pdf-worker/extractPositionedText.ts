@@ -2,6 +2,7 @@ import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
 import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 import { getBoundingRect, intersectsRect, type Point, type Rect } from '../src/domain/geometry';
 import type { PositionedText } from '../src/domain/pageText';
+import { getPageViewport } from './pageViewport';
 
 /** The part of the em square above the baseline. The ascents that embedded fonts declare are unreliable. */
 const ASCENT_RATIO = 0.85;
@@ -30,7 +31,7 @@ function getRunRect(item: TextItem, isVertical: boolean, viewport: PageViewport)
 
 /** Returns the runs of `page` that are inside its crop box and not blank. A horizontal run is one em tall. */
 export async function extractPositionedText(page: PDFPageProxy): Promise<PositionedText> {
-  const viewport = page.getViewport({ scale: 1 });
+  const viewport = getPageViewport(page);
   const { width, height } = viewport;
   const { items, styles } = await page.getTextContent();
   const runs = items

@@ -5,13 +5,14 @@ import type { Rect, Size } from '../src/domain/geometry';
 import type { PdfImageOptions } from '../src/domain/pdfFile';
 import type { Base64 } from '../src/pdf/protocol';
 import { encodeCanvas, runWithCanvas } from './canvas';
+import { getPageViewport } from './pageViewport';
 
 const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 function drawRegion(page: PDFPageProxy, canvas: HTMLCanvasElement, region: Rect): Promise<void> {
   const pageWidth = canvas.width / region.w;
   const pageHeight = canvas.height / region.h;
-  const viewport = page.getViewport({ scale: pageWidth / page.getViewport({ scale: 1 }).width });
+  const viewport = getPageViewport(page, pageWidth / getPageViewport(page).width);
   const transform = [1, 0, 0, pageHeight / viewport.height, -region.x * pageWidth, -region.y * pageHeight];
   return page.render({ canvas, viewport, transform }).promise;
 }

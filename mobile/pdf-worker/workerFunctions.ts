@@ -3,6 +3,7 @@ import { extractLinks, extractOutline } from './destinations';
 import { createDocumentCache } from './documentCache';
 import { extractPositionedText } from './extractPositionedText';
 import { type OutputEnvironment, writePdf } from './output/writePdf';
+import { getPageViewport } from './pageViewport';
 import { renderGrayscale, renderImage } from './renderPage';
 
 export function createWorkerFunctions(environment: OutputEnvironment): WorkerFunctions {
@@ -16,7 +17,7 @@ export function createWorkerFunctions(environment: OutputEnvironment): WorkerFun
     async getPageSizes(file, startIndex, endIndex) {
       const pdf = await getDocument(file);
       const sizes = Array.from({ length: endIndex - startIndex }, async (_, offset) => {
-        const { width, height } = (await pdf.getPage(startIndex + offset + 1)).getViewport({ scale: 1 });
+        const { width, height } = getPageViewport(await pdf.getPage(startIndex + offset + 1));
         return { width, height };
       });
       return Promise.all(sizes);

@@ -1,6 +1,7 @@
 import { type PDFDocumentProxy, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { MAX_OUTPUT_BYTE_COUNT } from '../../src/domain/pdfFile';
 import type { SourceFile } from '../../src/pdf/protocol';
+import { getPageViewport } from '../pageViewport';
 import { type DocumentEnvironment, openRangeDocument } from '../rangeDocument';
 import { createOutputLimitError } from './outputLimit';
 
@@ -39,7 +40,7 @@ export async function openPageExtractor(environment: DocumentEnvironment, file: 
   return {
     extractPages,
     async getPageMatrix(pageIndex) {
-      const { transform } = (await pdf.getPage(pageIndex + 1)).getViewport({ scale: 1 });
+      const { transform } = getPageViewport(await pdf.getPage(pageIndex + 1));
       return Util.inverseTransform(transform) as Matrix;
     },
     closeFile: () => pdf.loadingTask.destroy(),

@@ -37,7 +37,7 @@ export const pdfImport = defineStrings({
   ko: {
     defaultTitle: '가져온 PDF',
     importingTitle_other: 'PDF 가져오는 중 ({{position}}/{{count}})',
-    failedTitle_other: '파일 {{count}}개를 가져오지 못했어요',
+    failedTitle_other: '가져오지 못한 파일 {{count}}개',
     progress: '{{title}} 가져오는 중',
     waiting: '대기 중',
     skipped: '건너뜀',
