@@ -6,6 +6,9 @@ import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 const partIdsByPath = createStore('galpi-files', 'partIds');
 const partsById = createStore('galpi-file-parts', 'parts');
 
+/** The PDF worker reads thousands of ranges from one file. A list of part ids always has the same content. */
+let lastReadFile: { partIds: string; blob: Blob } | undefined;
+
 function findPartIds(path: string): Promise<string[] | undefined> {
   return get<string[]>(path, partIdsByPath);
 }
@@ -29,8 +32,12 @@ async function getPartIds(path: string): Promise<string[]> {
 }
 
 export async function readBlob(path: string): Promise<Blob> {
-  const parts = await getMany<Blob>(await getPartIds(path), partsById);
-  return new Blob(parts as Blob[]);
+  const partIds = await getPartIds(path);
+  if (lastReadFile?.partIds !== partIds.join()) {
+    const parts = await getMany<Blob>(partIds, partsById);
+    lastReadFile = { partIds: partIds.join(), blob: new Blob(parts as Blob[]) };
+  }
+  return lastReadFile.blob;
 }
 
 export async function writeBlob(path: string, blob: Blob): Promise<void> {
