@@ -29,6 +29,6 @@ export function useDocumentRecords<Item>(
     };
   }, [events, queryClient, documentId, kind]);
 
-  // Changes are observed only while mounted, so each mount reads again.
-  return useQuery({ queryKey: [kind, documentId], queryFn: () => listRecords(database, documentId), staleTime: 0 });
+  // Changes are observed only while mounted, so the result is not kept afterwards.
+  return useQuery({ queryKey: [kind, documentId], queryFn: () => listRecords(database, documentId), gcTime: 0 });
 }

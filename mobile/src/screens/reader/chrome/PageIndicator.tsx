@@ -11,6 +11,7 @@ import { formatPageRange } from '../../../domain/pageNumbers';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { MIN_TOUCH_TARGET_DP, radius, spacing } from '../../../theme/tokens';
 import { GoToPageSheet } from '../pages/GoToPageSheet';
+import { useBookmarks } from '../pages/useBookmarks';
 import type { PaneController } from '../pane/paneController';
 import { PageScrubber } from './PageScrubber';
 
@@ -30,6 +31,8 @@ export function PageIndicator({ pane, bottomInset = 0, children }: PageIndicator
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pages = useStore(pane.documentStore, (state) => state.pages);
   const currentPages = useStore(pane.store, (state) => state.currentPages);
+  const { bookmarkedPageIds } = useBookmarks(pane.documentStore);
+  const isBookmarked = currentPages.some((page) => bookmarkedPageIds.has(page.id));
   const firstIndex = currentPages[0]?.index ?? 0;
   const range = formatPageRange({ firstIndex, lastIndex: currentPages.at(-1)?.index ?? 0 });
   const pageCount = pages.length;
@@ -58,6 +61,7 @@ export function PageIndicator({ pane, bottomInset = 0, children }: PageIndicator
             style={styles.target}
           >
             <View style={[styles.surface, styles.pill]}>
+              {isBookmarked && <AppIcon name="bookmark" size={16} color="link" />}
               <AppText variant="captionStrong" color="secondaryLabel" style={styles.pageNumbers}>
                 {`${range} / ${pageCount}`}
               </AppText>
