@@ -7,7 +7,7 @@ interface NoteOptions {
   template?: 'Blank' | 'Lined' | 'Grid' | 'Error note';
 }
 
-function escapePattern(text: string) {
+export function escapePattern(text: string) {
   return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 }
 

@@ -1,0 +1,71 @@
+import { createWrongCode } from '../../../e2e/support/account';
+import { publishPaper } from '../../fakeBackend/paperRoutes';
+import { lifeScience } from '../../samplePapers/content/lifeScience';
+import { generateSamplePapers } from '../../samplePapers/generateSamplePapers';
+import { closeSheet, getControl, pressControl, type Scene, type SceneContext } from '../scene';
+
+const EMAIL = 'student@example.com';
+
+async function submitEmail({ page, t }: SceneContext): Promise<void> {
+  await getControl(page, t('account.email'), 'textbox').fill(EMAIL);
+  await pressControl(page, t('account.sendCode'));
+  await getControl(page, t('account.code'), 'textbox').waitFor();
+}
+
+async function submitCode({ page, t, getSignInCode }: SceneContext): Promise<void> {
+  await getControl(page, t('account.code'), 'textbox').fill(getSignInCode());
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+async function capturePapers(context: SceneContext): Promise<void> {
+  const { page, t, backend, captureState } = context;
+  for (const source of await generateSamplePapers()) publishPaper(backend.state, source);
+  await pressControl(page, t('common.tabs.pastPapers'), 'tab');
+  await captureState('signed-out');
+  await pressControl(page, t('account.signIn'));
+  await captureState('email');
+  await submitEmail(context);
+  await getControl(page, t('account.code'), 'textbox').fill(createWrongCode(context.getSignInCode()));
+  await page.getByText(t('account.codeErrors.incorrect')).waitFor();
+  await captureState('wrong-code');
+  await submitCode(context);
+
+  const { title } = lifeScience;
+  await pressControl(page, t('papers.actionLabel', { action: t('papers.actions.download'), title }));
+  await getControl(page, t('papers.actionLabel', { action: t('papers.actions.open'), title })).waitFor();
+  await captureState('catalogue');
+  await page.getByRole('searchbox').last().fill('quasar');
+  await captureState('no-matches');
+  await pressControl(page, t('papers.clearFilters'));
+  await page.context().setOffline(true);
+  await page.getByText(t('papers.notices.offline')).waitFor();
+  await captureState('offline');
+}
+
+async function captureAccount(context: SceneContext): Promise<void> {
+  const { page, t, backend, captureState } = context;
+  await pressControl(page, t('common.tabs.settings'), 'tab');
+  await pressControl(page, t('account.signIn'));
+  await submitEmail(context);
+  await submitCode(context);
+  await pressControl(page, t('backup.title'), 'switch');
+  await page.getByText(t('backup.syncedJustNow')).waitFor();
+  await captureState('backup-on');
+  await pressControl(page, EMAIL);
+  await captureState('menu');
+  await pressControl(page, t('account.deleteAccount'), 'menuitem');
+  await captureState('delete-account');
+  await closeSheet(context);
+
+  backend.setFault('500');
+  await pressControl(page, t('backup.syncNow'));
+  await page.getByText(t('backup.failures.serverFailed')).waitFor();
+  await captureState('backup-failed');
+  await pressControl(page, t('common.tabs.pastPapers'), 'tab');
+  await captureState('catalogue-failed');
+}
+
+export const accountScenes: Scene[] = [
+  { name: 'past-papers', library: 'empty', runSteps: capturePapers },
+  { name: 'account', library: 'sample', runSteps: captureAccount },
+];
