@@ -5,7 +5,12 @@ import { buildLinePoints, buildStroke } from '../../test/strokeFixtures';
 import type { Stroke } from '../domain/entities/stroke';
 import * as strokeOutline from '../domain/ink/strokeOutline';
 import { drawPage } from './drawPage';
-import { createPageRecorder, MAX_RECENT_STROKE_COUNT, type PictureLayer } from './pageRecorder';
+import {
+  createPageRecorder,
+  MAX_RECENT_STROKE_COUNT,
+  MIN_MERGED_STROKE_COUNT,
+  type PictureLayer,
+} from './pageRecorder';
 import { STROKES_PER_BATCH } from './strokeBatches';
 
 const page = buildPage('document', 0);
@@ -63,8 +68,9 @@ test('keeps the base picture when a pen stroke is added', () => {
 });
 
 test('moves recent strokes into the base picture during a pause', async () => {
-  const { setStrokes, pictures } = createRecorder(strokes.slice(0, -1));
-  setStrokes(strokes);
+  const { setStrokes, pictures } = createRecorder(strokes.slice(0, -MIN_MERGED_STROKE_COUNT));
+  for (let count = MIN_MERGED_STROKE_COUNT - 1; count >= 0; count -= 1)
+    setStrokes(strokes.slice(0, strokes.length - count));
   await jest.runAllTimersAsync();
   expect(renderPixels(INK_AREA, (canvas) => canvas.drawPicture(pictures.get('base')!))).toEqual(
     renderDirectly(strokes),

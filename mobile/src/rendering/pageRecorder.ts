@@ -9,14 +9,17 @@ import { convertToSkiaRect } from './paints';
 import { recordPicture } from './recordPicture';
 import { reconcileBatches, recordBatches, type StrokeBatch } from './strokeBatches';
 
-export const MAX_RECENT_STROKE_COUNT = 24;
+/** A merge into the base picture redraws the page, so it waits for this many recent strokes and then for a pause. */
+export const MIN_MERGED_STROKE_COUNT = 12;
+/** This many recent strokes are merged without waiting for a pause. */
+export const MAX_RECENT_STROKE_COUNT = 32;
 
 const TIME_SLICE_MS = 6;
 
 /**
- * `base` holds the whole page. `recent` holds the pen strokes written since the last pause, and is displayed on
- * another canvas, so that writing never redraws the ink that is already there. `highlights` takes the highlights of a
- * PDF page from `base`, for a canvas that blends with the PDF view.
+ * `base` holds the whole page. `recent` holds the latest few pen strokes, and is displayed on another canvas, so that
+ * writing never redraws the ink that is already there. `highlights` takes the highlights of a PDF page from `base`, for
+ * a canvas that blends with the PDF view.
  */
 export const PICTURE_LAYERS = ['highlights', 'base', 'recent'] as const;
 export type PictureLayer = (typeof PICTURE_LAYERS)[number];
@@ -117,9 +120,11 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
   }
 
   async function recordRecentStroke(stroke: Stroke, strokeDrawing: PageDrawing): Promise<void> {
-    const { page } = strokeDrawing;
+    const { page, annotations } = strokeDrawing;
     recentPictures.push(recordPagePicture(page, (canvas) => drawStroke(canvas, stroke, page)));
     publishRecent(page);
+    // A mask covers only the ink of the base picture.
+    if (recentPictures.length < MIN_MERGED_STROKE_COUNT && annotations.masks.length === 0) return;
     if (recentPictures.length < MAX_RECENT_STROKE_COUNT) await waitUntilIdle();
     if (drawing === strokeDrawing) recordBase(strokeDrawing);
   }
