@@ -56,7 +56,7 @@ export const backup = defineStrings({
       serverFailed: '서버가 응답하지 않아요. 잠시 뒤에 다시 시도할게요.',
       quotaExceeded: '백업 공간이 가득 찼어요. 문서를 삭제하고 휴지통을 비우면 이틀 안에 공간이 생겨요.',
       storageFull: '기기 저장 공간이 부족해 일부 문서를 내려받지 못했어요.',
-      updateRequired: '더 새로운 버전에서 저장한 문서가 있어요. 앱을 업데이트하면 동기화돼요.',
+      updateRequired: '최신 버전에서 저장한 문서가 있어요. 앱을 업데이트하면 동기화돼요.',
       unexpected: '일부 문서를 동기화하지 못했어요. 다음 편집 뒤에 다시 시도할게요.',
     },
     switchAccount: {
@@ -71,7 +71,7 @@ export const backup = defineStrings({
       emptyMessage: '다 받은 문서부터 차례로 보여 드릴게요.',
     },
     conflict: {
-      toast: '두 기기에서 편집했어요. 이전 버전도 남겨 두었어요: “{{title}}”',
+      toast: '두 기기에서 편집했어요. 이전 버전도 남겨 두었어요: ‘{{title}}’',
       banner_other: '두 기기에서 편집한 문서의 이전 버전 {{count}}개를 사본(conflict copy)으로 남겨 두었어요.',
       open: '사본 열기',
     },

@@ -45,7 +45,7 @@ export const common = defineStrings({
     loadFailedTitle: '불러오지 못했어요',
     loadFailedMessage: '저장한 내용은 그대로 있어요. 다시 시도하거나 앱을 다시 열어 주세요.',
     crashTitle: '문제가 생겼어요',
-    updateRequired: '더 새로운 버전에서 저장한 서재예요. 앱을 업데이트해 주세요.',
+    updateRequired: '최신 버전에서 저장한 서재예요. 앱을 업데이트해 주세요.',
     tabs: { library: '서재', pastPapers: '기출문제', omr: 'OMR', settings: '설정' },
   },
 });

@@ -42,7 +42,7 @@ export const library = defineStrings({
       action: 'Move',
       title: 'Move to',
       root: 'Library (no folder)',
-      current: 'Here now',
+      current: 'Current',
       noFolders: 'There are no folders yet. Add one with New folder in the Library.',
       success: 'Moved to {{name}}',
     },

@@ -46,7 +46,7 @@ export const omrKey = defineStrings({
     complete_other: '정답 {{count}}개를 모두 읽었어요.',
     mismatch_other: '정답 {{count}}개를 읽었는데, 답안지는 {{questionCount}}문항({{numbers}}번)이에요.',
     ambiguous: '여러 가지로 읽을 수 있어요. 어느 쪽인가요?',
-    skipped: '읽지 않은 줄이에요. 정답 정정이 있는지 확인해 주세요. “{{lines}}”',
+    skipped: '읽지 않은 줄이에요. 정답 정정이 있는지 확인해 주세요. ‘{{lines}}’',
     errors: {
       noAnswers: '정답을 찾지 못했어요.',
       unknownAnswer: '정답 사이에 글자나 기호가 있어요. 숫자나 ①–⑤만 써 주세요.',

@@ -16,7 +16,7 @@ export const pane = defineStrings({
     saveFailed: '방금 바꾼 내용을 아직 저장하지 못했어요. 다시 저장하는 동안 앱을 끄지 마세요.',
     storageFull: '저장 공간이 부족해 방금 바꾼 내용을 저장하지 못했어요. 앱을 끄지 말고 공간을 비워 주세요.',
     pageFailed: '이 페이지를 표시하지 못했어요',
-    locked: '암호가 걸린 PDF예요',
-    enterPassword: '암호 입력',
+    locked: '비밀번호가 걸린 PDF예요',
+    enterPassword: '비밀번호 입력',
   },
 });

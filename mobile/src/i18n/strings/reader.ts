@@ -142,7 +142,7 @@ export const reader = defineStrings({
       position: '넣을 위치',
       positions: { start: '맨 앞', afterPage: '{{pageNumber}}쪽 뒤', end: '맨 뒤' },
       confirm: '합치기',
-      success_other: '{{count}}쪽을 넣었어요',
+      success_other: '페이지 {{count}}개를 넣었어요',
       pageLimit: '한 문서는 {{limit, number}}쪽까지예요. 이대로는 {{pageCount, number}}쪽이 돼요.',
     },
   },

@@ -123,7 +123,7 @@ export const tools = defineStrings({
     selection: {
       title: '선택 영역',
       actions: '선택 영역 메뉴',
-      resize: '크기 조절 손잡이',
+      resize: '크기 조절점',
       cut: '잘라내기',
       copy: '복사',
       duplicate: '복제',
