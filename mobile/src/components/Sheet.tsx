@@ -118,6 +118,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
   stackedActions: { flexDirection: 'column-reverse' },

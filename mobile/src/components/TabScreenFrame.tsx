@@ -34,14 +34,16 @@ export function TabScreenFrame({
       {sidebar}
       <View style={styles.main}>
         <View style={[styles.header, { paddingHorizontal: gutter }]}>
-          <View style={styles.title}>
-            <AppText role="heading" variant="display" numberOfLines={1}>
-              {title}
-            </AppText>
-            {subtitle !== undefined && <AppText color="secondaryLabel">{subtitle}</AppText>}
-          </View>
+          <AppText role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+            {title}
+          </AppText>
           {actions}
         </View>
+        {subtitle !== undefined && (
+          <AppText color="secondaryLabel" style={[styles.subtitle, { marginHorizontal: gutter }]}>
+            {subtitle}
+          </AppText>
+        )}
         {children}
       </View>
     </SafeAreaView>
@@ -53,4 +55,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   main: { flex: 1 },
   header: { minHeight: 84, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
   title: { flexGrow: 1, flexShrink: 1 },
+  subtitle: { marginTop: -spacing.lg, marginBottom: spacing.md },
 }));

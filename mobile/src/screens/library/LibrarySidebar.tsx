@@ -22,7 +22,7 @@ interface SidebarRowProps {
   documentCount?: number;
   depth?: number;
   isSelected: boolean;
-  /** A separate control at the end of the row. */
+  /** A separate control before the count, which stays aligned with the other rows' counts. */
   accessory?: ReactNode;
   onPress(): void;
   onLongPress?(): void;
@@ -50,7 +50,6 @@ function SidebarRow({
           styles.rowButton,
           {
             paddingLeft: spacing.md + Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg,
-            paddingRight: accessory ? 0 : spacing.lg,
           },
         ]}
       >
@@ -58,13 +57,14 @@ function SidebarRow({
         <AppText variant={isSelected ? 'bodyStrong' : 'body'} color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
+        {accessory ? <View style={styles.accessorySpace} /> : null}
         {documentCount > 0 && (
           <AppText variant="caption" color="tertiaryLabel">
             {documentCount}
           </AppText>
         )}
       </Touchable>
-      {accessory}
+      <View style={styles.accessory}>{accessory}</View>
     </View>
   );
 }
@@ -163,6 +163,15 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
   hint: { paddingHorizontal: spacing.md },
   row: { flexDirection: 'row', borderRadius: radius.md },
   selectedRow: { backgroundColor: isDark ? colors.cardMuted : colors.card, boxShadow: shadows.soft },
-  rowButton: { flex: 1, minHeight: MIN_TOUCH_TARGET_DP, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rowButton: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET_DP,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+  accessory: { position: 'absolute', right: spacing.xxl },
+  accessorySpace: { width: spacing.xl },
   label: { flex: 1 },
 }));
