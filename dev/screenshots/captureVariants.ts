@@ -32,7 +32,9 @@ async function setTextScale(page: Page, textScale: number): Promise<void> {
     const id = 'textScale';
     for (const animation of document.getAnimations()) if (animation.id === id) animation.cancel();
     if (scale === 1) return;
-    for (const element of document.querySelectorAll('[dir="auto"], input, textarea')) {
+    const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')];
+    // Nested text comes first, so that it does not inherit a size that is already scaled.
+    for (const element of elements.reverse()) {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       if (fontFamily.includes('material-community')) continue;
       const scaledLineHeight = lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`;

@@ -47,3 +47,11 @@ export async function openDocument({ page }: SceneContext, title: string): Promi
 export function getDocumentPage({ page, t }: SceneContext, pageNumber: number, pageCount: number): Locator {
   return page.getByRole('img', { name: t('pane.pageLabel', { pageNumber, pageCount }), exact: true });
 }
+
+/** Waits until `container` displays `count` images, since thumbnails are rendered in the background. */
+export async function waitForImages(container: Locator, count = 1): Promise<void> {
+  await container
+    .locator('img')
+    .nth(count - 1)
+    .waitFor({ state: 'attached' });
+}

@@ -13,9 +13,9 @@ const MARGIN_PT = 50;
 const TEXT_WIDTH_PT = PAGE_SIZE.width - 2 * MARGIN_PT;
 const TEXT_COLOR = '#17181A';
 const BODY_TOP_PT = 116;
-const FONT_SIZE_PT = 12;
-const LINE_HEIGHT_PT = 20;
-const MARK_HEIGHT_PT = 15;
+const FONT_SIZE_PT = 14;
+const LINE_HEIGHT_PT = 23;
+const MARK_HEIGHT_PT = 18;
 const BLOCK_GAP_PT = 12;
 const FIGURE_HEIGHT_PT = 180;
 const CURVE_SEGMENT_COUNT = 80;
@@ -34,7 +34,7 @@ function drawCover(pdf: PDFKit.PDFDocument, { title, coverSubtitle = '', color }
   pdf.rect(0, 0, PAGE_SIZE.width, PAGE_SIZE.height).fill(color);
   for (const radius of COVER_RING_RADII_PT) pdf.circle(385, 640, radius);
   pdf.lineWidth(2.5).strokeColor('white', 0.35).stroke();
-  pdf.fillColor('white').font(HEADING_FONT, 62).text(title, MARGIN_PT, 64, { width: 290 });
+  pdf.fillColor('white').font(HEADING_FONT, 62).text(title.replace(' ', '\n'), MARGIN_PT, 64);
   pdf.fontSize(20).moveDown().text(coverSubtitle, { width: TEXT_WIDTH_PT });
 }
 
@@ -82,7 +82,7 @@ function drawFigure(pdf: PDFKit.PDFDocument, { caption, curves }: BookFigure, to
 
 function drawSection(pdf: PDFKit.PDFDocument, section: BookSection, color: string): SamplePage {
   const noteStyle = { color: PEN_COLORS.red, fontSize: 19 };
-  const inks: Ink[] = createHandwriting(section.handwrittenNote ?? '', { x: 305, y: 86 }, noteStyle);
+  const inks: Ink[] = createHandwriting(section.handwrittenNote ?? '', { x: 292, y: 88 }, noteStyle);
   const masks: Rect[] = [];
   pdf.fillColor(TEXT_COLOR).font(HEADING_FONT, 25).text(section.title, MARGIN_PT, 68);
 
@@ -124,8 +124,10 @@ export async function renderBook(book: Book): Promise<Pick<SampleDocument, 'titl
       chapterOutline.addItem(section.title);
       pdf.fillColor(book.color).font(HEADING_FONT, 10);
       pdf.text(chapter.title.toUpperCase(), MARGIN_PT, MARGIN_PT);
-      pdf.text(String(pages.length + 1), 0, PAGE_SIZE.height - 40, { width: PAGE_SIZE.width, align: 'center' });
       pages.push(drawSection(pdf, section, book.color));
+      pdf
+        .fontSize(10)
+        .text(String(pages.length), 0, PAGE_SIZE.height - 36, { width: PAGE_SIZE.width, align: 'center' });
     }
   }
   pdf.end();

@@ -7,6 +7,7 @@ import {
   pressControl,
   type Scene,
   type SceneContext,
+  waitForImages,
 } from '../scene';
 
 async function captureClips(context: SceneContext): Promise<void> {
@@ -60,10 +61,7 @@ async function captureOmrResult(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
   await pressControl(page, t('common.tabs.omr'), 'tab');
   await page.getByLabel(t('omr.list.score', { score: 75 })).click();
-  await page
-    .getByText(t('omrResult.page', { pageNumber: 1 }))
-    .last()
-    .waitFor();
+  await waitForImages(page.getByRole('button').filter({ hasText: t('omr.question', { questionNumber: 18 }) }));
   await captureState('score');
   await pressControl(page, t('omrResult.explanations'));
   await captureState('explanations');

@@ -7,6 +7,7 @@ import {
   pressControl,
   type Scene,
   type SceneContext,
+  waitForImages,
 } from '../scene';
 
 /** Playwright answers every request for this URL, so none reaches the network. */
@@ -31,10 +32,7 @@ async function captureReading(context: SceneContext): Promise<void> {
   await captureState('layout-menu');
   await pressControl(page, t('common.pageCount', { count: 2 }), 'radio');
   await pressControl(page, t('reader.sidebar.action'));
-  await page
-    .getByRole('button', { name: t('reader.pages.page', { pageNumber: 7 }), exact: true })
-    .locator('img')
-    .waitFor({ state: 'attached' });
+  await waitForImages(page.getByRole('button', { name: t('reader.pages.page', { pageNumber: 7 }), exact: true }));
   await captureState('two-pages');
   await pressControl(page, t('reader.sidebar.tabs.outline'), 'radio');
   await captureState('outline');
