@@ -18,7 +18,7 @@ def find_missing_hashes(user: User, hashes: Collection[str]) -> list[str]:
     """Returns the hashes that have no chunk, and restarts the grace period of those that have one."""
     stored_chunks = lock_backup(user).chunks.filter(sha256__in=hashes)
     stored_chunks.update(last_used_at=timezone.now())
-    return sorted(set(hashes) - set(stored_chunks.values_list("sha256", flat=True)))
+    return sorted(set(hashes) - {chunk.sha256 for chunk in stored_chunks if chunk.has_file()})
 
 
 def store_chunk(user: User, sha256: str, content: bytes) -> None:
@@ -29,10 +29,13 @@ def store_chunk(user: User, sha256: str, content: bytes) -> None:
 
     with transaction.atomic():
         backup = lock_backup(user)
-        is_stored = backup.chunks.filter(sha256=sha256).update(last_used_at=timezone.now()) > 0
-        if not is_stored:
+        chunk, is_new = backup.chunks.update_or_create(
+            sha256=sha256, defaults={"size_bytes": len(content), "last_used_at": timezone.now()}
+        )
+        if is_new:
             change_used_bytes(backup, len(content))
-            backup.chunks.create(sha256=sha256, size_bytes=len(content), file=ContentFile(content, name=sha256))
+        if is_new or not chunk.has_file():
+            chunk.file.save(sha256, ContentFile(content))
 
 
 @transaction.atomic

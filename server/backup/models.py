@@ -48,6 +48,10 @@ class Chunk(models.Model):
     def __str__(self) -> str:
         return self.sha256
 
+    def has_file(self) -> bool:
+        """A restored database can list a chunk whose file has since been purged."""
+        return bool(self.file.storage.exists(self.file.name))
+
 
 @receiver(post_delete, sender=Chunk)
 def delete_chunk_file(instance: Chunk, **kwargs: Any) -> None:

@@ -43,6 +43,18 @@ def commit_record(user: User, kind: RecordKind, record_id: str, commit: Commit) 
     return backup.mutations.create(mutation_id=commit.mutation_id, is_applied=is_applied, revision=record.revision)
 
 
+@transaction.atomic
+def delete_incomplete_records(user: User) -> int:
+    """Deletes the records that no device could download because a chunk's file is lost, and returns their count."""
+    backup = lock_backup(user)
+    lost_hashes = {chunk.sha256 for chunk in backup.chunks.iterator() if not chunk.has_file()}
+    records = [record for record in backup.records.iterator() if list_chunk_hashes(record.manifest) & lost_hashes]
+    for record in records:
+        change_used_bytes(backup, -record.size_bytes)
+        record.delete()
+    return len(records)
+
+
 def _require_chunks(backup: Backup, hashes: set[str]) -> None:
     missing_count = len(hashes) - backup.chunks.filter(sha256__in=hashes).count()
     if missing_count > 0:

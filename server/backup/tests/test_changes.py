@@ -1,3 +1,4 @@
+import shutil
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -6,7 +7,7 @@ from django.db import connection
 
 from accounts.tests.helpers import create_api_client
 from accounts.tokens import issue_device_token
-from backup.tests.helpers import get_changes, put_record
+from backup.tests.helpers import get_changes, put_document, put_record
 
 
 def put_folders(client, *folder_ids):
@@ -36,6 +37,14 @@ def test_the_command_rotates_the_sync_epoch(api_client):
     sync_epoch = get_changes(api_client)["syncEpoch"]
     call_command("rotate_sync_epochs")
     assert get_changes(api_client)["syncEpoch"] != sync_epoch
+
+
+def test_the_command_deletes_only_the_records_whose_files_are_lost(api_client, media_root):
+    put_document(api_client, b"purged since the database was saved")
+    shutil.rmtree(media_root)
+    put_document(api_client, b"intact", metadata={"title": "Intact"}, updatedAt=2000)
+    call_command("rotate_sync_epochs")
+    assert [record["metadata"]["title"] for record in get_changes(api_client)["records"]] == ["Intact"]
 
 
 @pytest.mark.django_db(transaction=True)

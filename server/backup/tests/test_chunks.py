@@ -1,3 +1,4 @@
+import shutil
 from datetime import timedelta
 
 import pytest
@@ -40,6 +41,19 @@ def test_a_repeated_upload_counts_once(api_client):
     put_chunk(api_client, b"12345")
     put_chunk(api_client, b"12345")
     assert get_changes(api_client)["usedBytes"] == 5
+
+
+def test_reports_a_chunk_whose_file_is_lost_as_missing(api_client, media_root):
+    put_chunk(api_client, b"ink")
+    shutil.rmtree(media_root)
+    assert find_missing(api_client, b"ink") == [hash_content(b"ink")]
+
+
+def test_a_repeated_upload_restores_a_lost_file(api_client, media_root):
+    put_chunk(api_client, b"ink")
+    shutil.rmtree(media_root)
+    put_chunk(api_client, b"ink")
+    assert api_client.get(f"/backup/chunks/{hash_content(b'ink')}").status_code == 200
 
 
 def test_refuses_a_chunk_over_the_quota(api_client, settings):
