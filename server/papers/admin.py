@@ -36,6 +36,7 @@ class PaperAdmin(admin.ModelAdmin[Paper]):
 
     @admin.action(description="Publish selected papers", permissions=["change"])
     def publish_papers(self, request: HttpRequest, papers: QuerySet[Paper]) -> None:
+        papers.update(has_been_published=True)
         self._set_status(request, papers, Status.PUBLISHED)
 
     @admin.action(description="Return selected papers to draft", permissions=["change"])

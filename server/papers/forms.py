@@ -6,6 +6,7 @@ from django.core.files import File
 
 from papers import notation, validation
 from papers.models import Paper
+from papers.storage import compute_storage_name
 
 
 def _create_list_field(help_text: str, row_count: int = 1) -> forms.CharField:
@@ -102,6 +103,24 @@ class PaperForm(forms.ModelForm[Paper]):
         if self._are_valid("question_count"):
             validation.validate_item_count(len(question_points), self.cleaned_data["question_count"])
         return question_points
+
+    def clean(self) -> None:
+        super().clean()
+        if self.instance.has_been_published and self._mismatches_downloaded_copies():
+            self.add_error(
+                "file",
+                "Students keep the old PDF, and would be marked with the new key and page ranges. "
+                "If the questions or pages differ, publish the new PDF under a new ID. "
+                "If they are the same, replace the file and correct the other fields in separate saves.",
+            )
+
+    def _mismatches_downloaded_copies(self) -> bool:
+        """Returns whether the file changes together with a field that describes its content."""
+        if not self._are_valid("file", "answer_key", "page_ranges"):
+            return False
+        if all(self.cleaned_data[name] == getattr(self.instance, name) for name in ("answer_key", "page_ranges")):
+            return False
+        return bool(compute_storage_name(self.cleaned_data["file"]) != self.instance.file.name)
 
     def _are_valid(self, *field_names: str) -> bool:
         return all(field_name in self.cleaned_data for field_name in field_names)

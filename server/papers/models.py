@@ -41,6 +41,8 @@ class Paper(models.Model):
     status = models.CharField(
         max_length=20, choices=Status.choices, default=Status.DRAFT, help_text="Students see published papers only."
     )
+    # Stays true in a draft, because students keep the copies that they have downloaded.
+    has_been_published = models.BooleanField(default=False, editable=False)
 
     question_count = models.PositiveSmallIntegerField(
         validators=[MinValueValidator(1), MaxValueValidator(MAX_QUESTION_COUNT)]
@@ -77,4 +79,6 @@ class Paper(models.Model):
     def save(self, *args: Any, **kwargs: Any) -> None:
         self.size_bytes = self.file.size
         self.explanation_size_bytes = self.explanation_file.size if self.explanation_file else None
+        if self.status == Status.PUBLISHED:
+            self.has_been_published = True
         super().save(*args, **kwargs)

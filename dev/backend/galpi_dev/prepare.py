@@ -1,13 +1,16 @@
 """Checks the prerequisites, then creates, migrates and seeds the database at DATABASE_URL."""
 
+import csv
 import io
 import os
 import sys
 from argparse import ArgumentParser
+from pathlib import Path
 
 import django
 import psycopg
 import redis
+from django.apps import apps
 from django.conf import settings
 from django.contrib.auth import get_user_model
 from django.contrib.auth.hashers import make_password
@@ -40,11 +43,19 @@ def create_admin_login(email: str, password: str) -> None:
     get_user_model().objects.get_or_create(email=email, defaults=defaults)
 
 
+def replace_papers(catalogue_path: Path) -> None:
+    """Deletes the papers first, because an import may not change both the file and the key of a published one."""
+    with catalogue_path.open(encoding="utf-8-sig", newline="") as file:
+        paper_ids = [row["id"] for row in csv.DictReader(file)]
+    apps.get_model("papers", "Paper").objects.filter(id__in=paper_ids).delete()
+    call_command("import_papers", catalogue_path, stdout=io.StringIO())
+
+
 def main() -> None:
     parser = ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="Drop the database and delete the Redis keys first.")
     parser.add_argument("--admin", nargs=2, required=True, metavar=("EMAIL", "PASSWORD"))
-    parser.add_argument("--catalogue", required=True, help="The CSV file to import.")
+    parser.add_argument("--catalogue", type=Path, required=True, help="The CSV file to import.")
     options = parser.parse_args()
 
     try:
@@ -60,7 +71,7 @@ def main() -> None:
     django.setup()
     call_command("migrate", verbosity=0)
     create_admin_login(*options.admin)
-    call_command("import_papers", options.catalogue, stdout=io.StringIO())
+    replace_papers(options.catalogue)
 
 
 if __name__ == "__main__":

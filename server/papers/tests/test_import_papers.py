@@ -146,3 +146,11 @@ def test_every_invalid_row_is_named() -> None:
 def test_malformed_catalogue_names_the_cause(text: str, expected_message: str) -> None:
     with pytest.raises(CommandError, match=expected_message):
         import_catalogue(text)
+
+
+def test_refuses_a_new_file_with_a_new_key_for_a_published_paper() -> None:
+    import_catalogue(CATALOGUE)
+    Path("paper.pdf").write_bytes(create_pdf(3))
+
+    with pytest.raises(CommandError, match="new ID"):
+        import_catalogue(CATALOGUE.replace("①③②", "②③①"))
