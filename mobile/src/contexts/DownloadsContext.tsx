@@ -16,33 +16,35 @@ export function useDownloadProgress(fileId: string): DownloadProgress | undefine
   return useStore(useDownloadStore(), ({ progressByFileId }) => progressByFileId.get(fileId));
 }
 
-/** Resumes interrupted downloads at launch, on sign-in, in the foreground and when the network returns. */
+/** Resumes downloads and revalidates the catalogue at launch, on sign-in, in the foreground and on reconnection. */
 export function DownloadsProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const queryClient = useQueryClient();
   const [store] = useState(() => createDownloadStore(services));
 
   useEffect(() => {
-    const resumeDownloads = (): void => void store.getState().resumeDownloads().catch(services.reportError);
-    const unsubscribeFromSession = services.sessionStore.subscribe(resumeDownloads);
-    const unsubscribeFromConnectivity = services.connectivityStore.subscribe(resumeDownloads);
+    const { sessionStore, connectivityStore, reportError } = services;
+
+    function updatePapers(): void {
+      store.getState().resumeDownloads().catch(reportError);
+      // Marking needs corrected keys, and those of papers that backup delivers, without a visit to Past papers.
+      if (sessionStore.getState().session && connectivityStore.getState().isOnline) {
+        void queryClient.prefetchQuery(createRevalidationQuery(services));
+      }
+    }
+
+    const unsubscribeFromSession = sessionStore.subscribe(updatePapers);
+    const unsubscribeFromConnectivity = connectivityStore.subscribe(updatePapers);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') resumeDownloads();
+      if (appState === 'active') updatePapers();
     });
-    resumeDownloads();
+    updatePapers();
     return () => {
       unsubscribeFromSession();
       unsubscribeFromConnectivity();
       appStateSubscription.remove();
     };
-  }, [services, store]);
-
-  useEffect(() => {
-    // Papers that backup restores need their answer keys before the Past papers screen is first opened.
-    return services.sessionStore.subscribe(({ session }) => {
-      if (session) void queryClient.prefetchQuery(createRevalidationQuery(services));
-    });
-  }, [queryClient, services]);
+  }, [queryClient, services, store]);
 
   return <DownloadsContext value={store}>{children}</DownloadsContext>;
 }
