@@ -48,10 +48,7 @@ export function getDocumentPage({ page, t }: SceneContext, pageNumber: number, p
   return page.getByRole('img', { name: t('pane.pageLabel', { pageNumber, pageCount }), exact: true });
 }
 
-/** Waits until `container` displays `count` images, since thumbnails are rendered in the background. */
-export async function waitForImages(container: Locator, count = 1): Promise<void> {
-  await container
-    .locator('img')
-    .nth(count - 1)
-    .waitFor({ state: 'attached' });
+/** Thumbnails are rendered in the background, after their control appears. */
+export async function waitForImage(control: Locator): Promise<void> {
+  await control.locator('img').first().waitFor({ state: 'attached' });
 }

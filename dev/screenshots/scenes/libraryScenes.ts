@@ -1,6 +1,6 @@
 import { createInputFile, pickFiles } from '../../../e2e/support/pdfFiles';
 import { createEncryptedFile, PDF_PASSWORD } from '../../../e2e/support/pdfImport';
-import { closeSheet, getControl, pressControl, type Scene, type SceneContext, waitForImages } from '../scene';
+import { closeSheet, getControl, pressControl, type Scene, type SceneContext, waitForImage } from '../scene';
 
 async function captureFirstLaunch(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
@@ -38,7 +38,7 @@ async function captureImport({ page, t, captureState }: SceneContext): Promise<v
 
 async function captureLibrary(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
-  await waitForImages(getControl(page, 'Calculus Drills'));
+  await waitForImage(getControl(page, 'Calculus Drills'));
   await captureState('all-documents');
   await pressControl(page, t('library.sort.button', { order: t('library.sort.lastOpened') }));
   await captureState('sort-menu');
@@ -61,7 +61,7 @@ async function captureLibrary(context: SceneContext): Promise<void> {
   await closeSheet(context);
 
   await page.getByRole('searchbox').fill('enzyme');
-  await waitForImages(page.getByRole('button').filter({ hasText: t('search.pageLabel', { pageNumber: 5 }) }));
+  await waitForImage(page.getByRole('button').filter({ hasText: t('search.pageLabel', { pageNumber: 5 }) }));
   await captureState('search');
   await page.getByRole('searchbox').fill('quasar');
   await page.getByText(t('search.noResultsMessage')).waitFor();

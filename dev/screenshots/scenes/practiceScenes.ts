@@ -7,7 +7,7 @@ import {
   pressControl,
   type Scene,
   type SceneContext,
-  waitForImages,
+  waitForImage,
 } from '../scene';
 
 async function captureClips(context: SceneContext): Promise<void> {
@@ -61,7 +61,7 @@ async function captureOmrResult(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
   await pressControl(page, t('common.tabs.omr'), 'tab');
   await page.getByLabel(t('omr.list.score', { score: 75 })).click();
-  await waitForImages(page.getByRole('button').filter({ hasText: t('omr.question', { questionNumber: 18 }) }));
+  await waitForImage(page.getByRole('button').filter({ hasText: t('omr.question', { questionNumber: 18 }) }));
   await captureState('score');
   await pressControl(page, t('omrResult.explanations'));
   await captureState('explanations');

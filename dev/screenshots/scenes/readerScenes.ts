@@ -1,3 +1,4 @@
+import { SIDEBAR_TABS, type SidebarTab } from '@galpi/mobile/src/screens/reader/sidebar/sidebarTab';
 import { drawOnPage } from '../../../e2e/support/pen';
 import {
   closeSheet,
@@ -7,7 +8,7 @@ import {
   pressControl,
   type Scene,
   type SceneContext,
-  waitForImages,
+  waitForImage,
 } from '../scene';
 
 /** Playwright answers every request for this URL, so none reaches the network. */
@@ -16,6 +17,26 @@ const LECTURE_URL = 'https://lectures.example/enzymes';
 async function chooseMoreAction({ page, t }: SceneContext, name: string): Promise<void> {
   await pressControl(page, t('reader.more'));
   await pressControl(page, name, 'menuitem');
+}
+
+/** A narrow top bar lists the action in its More menu. */
+async function toggleSidebar(context: SceneContext): Promise<void> {
+  const name = context.t('reader.sidebar.action');
+  const button = getControl(context.page, name);
+  await ((await button.isVisible()) ? button.click() : chooseMoreAction(context, name));
+}
+
+function captureSidebar(context: SceneContext, tab: SidebarTab): Promise<void> {
+  const { page, t, captureState } = context;
+  return captureState(`sidebar-${tab}`, {
+    async setUp() {
+      await toggleSidebar(context);
+      await pressControl(page, t(`reader.sidebar.tabs.${tab}`), 'radio');
+      const name = t('reader.pages.page', { pageNumber: 6 });
+      if (tab === 'pages') await waitForImage(page.getByRole('button', { name, exact: true }));
+    },
+    tearDown: async () => ((await page.getByRole('dialog').isVisible()) ? closeSheet(context) : toggleSidebar(context)),
+  });
 }
 
 async function captureReading(context: SceneContext): Promise<void> {
@@ -31,14 +52,7 @@ async function captureReading(context: SceneContext): Promise<void> {
   await pressControl(page, t('reader.layout'));
   await captureState('layout-menu');
   await pressControl(page, t('common.pageCount', { count: 2 }), 'radio');
-  await pressControl(page, t('reader.sidebar.action'));
-  await waitForImages(page.getByRole('button', { name: t('reader.pages.page', { pageNumber: 7 }), exact: true }));
-  await captureState('two-pages');
-  await pressControl(page, t('reader.sidebar.tabs.outline'), 'radio');
-  await captureState('outline');
-  await pressControl(page, t('reader.sidebar.tabs.bookmarks'), 'radio');
-  await captureState('bookmarks');
-  await pressControl(page, t('reader.sidebar.action'));
+  for (const tab of SIDEBAR_TABS) await captureSidebar(context, tab);
 
   await pressControl(page, t('reader.layout'));
   await pressControl(page, t('common.pageCount', { count: 4 }), 'radio');

@@ -89,7 +89,7 @@ export const cellBiology: Book = {
   coverSubtitle: 'Concepts for the exam',
   color: '#0F766E',
   chapters: [
-    { title: 'Chapter 1 · Membranes', sections: [diffusion, osmosis] },
+    { title: 'Chapter 1 · Membranes', sections: [osmosis, diffusion] },
     { title: 'Chapter 2 · Catalysis', sections: [enzymes, inhibition] },
     { title: 'Chapter 3 · Energy', sections: [respiration, photosynthesis] },
   ],
