@@ -65,6 +65,11 @@ export class File extends Entry {
     if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
   }
 
+  async bytes() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return files.get(this.uri)!;
+  }
+
   async copy(destination: File, { overwrite = false } = {}) {
     if (overwrite) files.delete(destination.uri);
     destination.create();

@@ -17,7 +17,7 @@ export interface QuestionToCapture {
   /** On PDF pages, in reading order. Never empty. */
   regions: readonly PageRegion[];
   passageRegions: readonly PageRegion[];
-  /** Without it, the answer comes from the key of the document's past paper. */
+  /** Without it, the answer comes from the document's key. */
   answer?: string | null;
 }
 
