@@ -11,6 +11,7 @@ import { OmrResultScreen } from '../screens/omr/result/OmrResultScreen';
 import { OmrSetupScreen } from '../screens/omr/setup/OmrSetupScreen';
 import { OmrSheetScreen } from '../screens/omr/sheet/OmrSheetScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
 import type { StackRoutes } from '../screens/routes';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { TrashScreen } from '../screens/settings/TrashScreen';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="OmrManualClips" component={OmrManualClipsScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="OmrSetup" component={OmrSetupScreen} />
         <Stack.Screen name="OmrResult" component={OmrResultScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Trash" component={TrashScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

@@ -39,6 +39,7 @@ export type StackRoutes = {
   };
   OmrResult: { sessionId: string };
   OmrManualClips: { sessionId: string; documentId: string; noteId: string; questions: MissingQuestion[] };
+  Review: undefined;
   Trash: undefined;
   About: undefined;
 };

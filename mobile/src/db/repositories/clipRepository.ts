@@ -12,3 +12,8 @@ export async function listDocumentClips(database: Queryable, documentId: string)
     .where(eq(pages.documentId, documentId))
     .orderBy(pages.index, clips.createdAt);
 }
+
+export async function findClip(database: Queryable, id: string): Promise<Clip | null> {
+  const [clip] = await database.select().from(clips).where(eq(clips.id, id));
+  return clip ?? null;
+}

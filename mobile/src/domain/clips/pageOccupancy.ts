@@ -1,8 +1,9 @@
 import type { Annotations } from '../documentContent';
+import type { Clip } from '../entities/clip';
 import type { Page } from '../entities/page';
-import { containsPoint, type Point, type Rect } from '../geometry';
+import { containsPoint, getUnionRect, type Point, type Rect } from '../geometry';
 import { decodeBounds } from '../ink/strokeCodec';
-import { findSlotClip, getSlotAreas, getSlotFrames } from '../templates/errorNoteLayout';
+import { findSlotClip, getCenterInPoints, getSlotAreas, getSlotFrames } from '../templates/errorNoteLayout';
 import type { FreeSlot } from './slotLayout';
 
 /** Returns the bounds of the page's ink, memos and clips, in page points. */
@@ -14,6 +15,10 @@ function listContentRects(page: Page, { strokes, memos, clips }: Annotations): R
   ];
 }
 
+function listContentCenters(page: Page, annotations: Annotations): Point[] {
+  return listContentRects(page, annotations).map(({ x, y, w, h }) => ({ x: x + w / 2, y: y + h / 2 }));
+}
+
 /** Returns the y coordinate in page points below which the page is unused. A PDF page counts as full. */
 export function getContentBottom(page: Page, annotations: Annotations): number {
   if (page.source === 'pdf') return page.height;
@@ -22,7 +27,7 @@ export function getContentBottom(page: Page, annotations: Annotations): number {
 
 /** Returns the slots that hold neither a clipped nor a handwritten question. */
 export function listFreeSlots(page: Page, annotations: Annotations): FreeSlot[] {
-  const centers = listContentRects(page, annotations).map(({ x, y, w, h }) => ({ x: x + w / 2, y: y + h / 2 }));
+  const centers = listContentCenters(page, annotations);
   const isUnused = (area: Rect): boolean => !centers.some((center) => containsPoint(area, center));
   return getSlotFrames(page)
     .filter(
@@ -37,4 +42,13 @@ export function findAnswerArea(page: Page, { clips }: Annotations, point: Point)
     .map((frame) => getSlotAreas(page, frame, findSlotClip(page, frame, clips)?.isWide ?? false))
     .flatMap(({ solution, reason }) => [solution, reason])
     .find((area) => containsPoint(area, point));
+}
+
+/** Returns the solution and reason areas of the slot that holds `clip` as one rectangle, or null when both are unused. */
+export function findWrittenSolution(page: Page, annotations: Annotations, clip: Clip): Rect | null {
+  const frame = getSlotFrames(page).find((slotFrame) => containsPoint(slotFrame, getCenterInPoints(clip, page)));
+  if (!frame) return null;
+  const { solution, reason } = getSlotAreas(page, frame, clip.isWide);
+  const area = getUnionRect([solution, reason]);
+  return listContentCenters(page, annotations).some((center) => containsPoint(area, center)) ? area : null;
 }

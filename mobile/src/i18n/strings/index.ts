@@ -14,6 +14,7 @@ export { papers } from './papers';
 export { pdfExport } from './pdfExport';
 export { pdfImport } from './pdfImport';
 export { reader } from './reader';
+export { review } from './review';
 export { search } from './search';
 export { settings } from './settings';
 export { templateLabels } from './templateLabels';

@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
+import { countReviews } from '../../db/repositories/reviewRepository';
+import { getItemAt } from '../../domain/collections';
 import type { Page } from '../../domain/entities/page';
 import { PdfError } from '../../domain/pdfError';
 import { isStorageFullError } from '../../domain/storageErrors';
@@ -61,10 +63,11 @@ export function useExport(onReady: (files: readonly ExportedFile[]) => void): Ex
       if (plan.hasEncryptedSource && !request.allowsDecryption) return setStep({ kind: 'confirmDecryption', request });
       const fonts = await queryClient.fetchQuery(pageFontsQuery);
       const labels = t('templateLabels', { returnObjects: true });
+      const reviewCounts = await countReviews(services.database, getItemAt(request.pages, 0).documentId);
       const files = await exportPages(services, plan, {
         title: request.title,
         includesAnnotations: request.includesAnnotations,
-        describePage: (page, annotations) => describePageGraphics(page, annotations, { fonts, labels }),
+        describePage: (page, annotations) => describePageGraphics(page, annotations, { fonts, labels, reviewCounts }),
         signal,
         onProgress: (fraction) => !signal.aborted && setStep({ kind: 'writing', fraction }),
       });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReadingProgress } from '../../services/library/loadLibraryOverview';
 import { spacing } from '../../theme/tokens';
+import { ReviewShortcut } from './ReviewShortcut';
 import { ShortcutCard } from './ShortcutCard';
 
 function ContinueCard({ document, pageIndex }: ReadingProgress): ReactNode {
@@ -21,7 +22,12 @@ function ContinueCard({ document, pageIndex }: ReadingProgress): ReactNode {
 
 /** The row of cards above the documents. It has no height while no card applies. */
 export function ShortcutCards({ readingProgress }: { readingProgress: ReadingProgress | null }): ReactNode {
-  return <View style={styles.row}>{readingProgress && <ContinueCard {...readingProgress} />}</View>;
+  return (
+    <View style={styles.row}>
+      <ReviewShortcut />
+      {readingProgress && <ContinueCard {...readingProgress} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

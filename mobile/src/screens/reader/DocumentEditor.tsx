@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useSetting } from '../../contexts/SettingsContext';
+import { useReviewCounts } from '../../hooks/useReviewCounts';
 import { PageIndicator } from './chrome/PageIndicator';
 import { useClipExtension } from './clips/useClipExtension';
 import { BackChip } from './links/BackChip';
@@ -28,6 +29,7 @@ export function DocumentEditor({ entry, pane, bottomInset }: DocumentEditorProps
   const endsWithTemplate = useStore(pane.documentStore, (state) => state.pages.at(-1)?.source === 'template');
   const extensions = [useLinkExtension(entry.id, pane), useClipExtension(entry.id, pane)];
   const { overlay, ...toolProps } = useToolHost(pane, extensions);
+  const reviewCounts = useReviewCounts(pane.documentStore.documentId);
   const search = getPaneSearch(entry);
   const jumpOrigin = entry.backStack.at(-1);
 
@@ -36,6 +38,7 @@ export function DocumentEditor({ entry, pane, bottomInset }: DocumentEditorProps
       {...toolProps}
       pane={pane}
       layout={entry.layout}
+      reviewCounts={reviewCounts}
       footer={endsWithTemplate && !isFocusMode && <AddPageButton pane={pane} />}
       onActivate={() => readerStore.activatePane(entry.id)}
     >

@@ -21,6 +21,8 @@ export interface ReaderPaneProps {
   pane: PaneController;
   /** The requested layout. Four pages fall back to two on a narrow screen. */
   layout: PageLayout;
+  /** The accessibility label. The default names the document. */
+  label?: string;
   /** Receives the drawing pointer. Without a handler the pane is in read mode, where the pen scrolls too. */
   pointerHandler?: PanePointerHandler | null;
   /** Forces read mode, and disables the two-finger tap that undoes. */
@@ -45,6 +47,7 @@ export interface ReaderPaneProps {
 export function ReaderPane({
   pane,
   layout,
+  label,
   liveLayer,
   renderPageLayer,
   reviewCounts,
@@ -61,7 +64,7 @@ export function ReaderPane({
   const gesture = usePaneGesture(pane, pointerListeners);
 
   return (
-    <View role="region" aria-label={t('pane.label', { title })} style={styles.pane} onLayout={handleLayout}>
+    <View role="region" aria-label={label ?? t('pane.label', { title })} style={styles.pane} onLayout={handleLayout}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.pane}>
           <View ref={captureRef} collapsable={false} style={styles.pages}>

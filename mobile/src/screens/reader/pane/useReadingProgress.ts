@@ -12,7 +12,8 @@ export function useReadingProgress(pane: PaneController): void {
 
     function writePosition(write: typeof recordDocumentVisit): void {
       const position = pane.getReadingPosition();
-      if (position) write(services, pane.documentStore.documentId, position).catch(services.reportError);
+      const { document } = pane.documentStore.getState();
+      if (document && position) write(services, document.id, position).catch(services.reportError);
     }
 
     const unsubscribe = pane.store.subscribe((state, previousState) => {

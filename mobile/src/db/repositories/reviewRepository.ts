@@ -1,0 +1,60 @@
+import { and, count, eq, getTableColumns, inArray, isNull, or, sql } from 'drizzle-orm';
+import type { ReviewRating } from '../../domain/entities/reviewRating';
+import type { CardClip } from '../../domain/review/reviewQueue';
+import type { SizedClip } from '../../domain/review/scratchPage';
+import { selectInBatches } from '../batchStatements';
+import type { Queryable } from '../database';
+import { clips } from '../schema/annotations';
+import { documents, pages } from '../schema/library';
+import { reviewRatings } from '../schema/reviewRatings';
+
+/** Returns the first clip of each question in the documents that are not in Trash. */
+export async function listCardClips(database: Queryable): Promise<CardClip[]> {
+  const { id, createdAt, fromDocId, fromPageId, questionNumber, sourceLabel } = clips;
+  return database
+    .select({ id, createdAt, fromDocId, fromPageId, questionNumber, sourceLabel, noteId: pages.documentId })
+    .from(clips)
+    .innerJoin(pages, eq(pages.id, clips.pageId))
+    .innerJoin(documents, eq(documents.id, pages.documentId))
+    .where(and(eq(clips.role, 'question'), isNull(clips.firstClipId), isNull(documents.deletedAt)));
+}
+
+/** Returns the clip `firstClipId` of a note and the clips that continue it, in reading order. */
+export async function listClipParts(database: Queryable, noteId: string, firstClipId: string): Promise<SizedClip[]> {
+  return database
+    .select({
+      ...getTableColumns(clips),
+      width: sql<number>`${clips.w} * ${pages.width}`,
+      height: sql<number>`${clips.h} * ${pages.height}`,
+    })
+    .from(clips)
+    .innerJoin(pages, eq(pages.id, clips.pageId))
+    .where(and(eq(pages.documentId, noteId), or(eq(clips.id, firstClipId), eq(clips.firstClipId, firstClipId))))
+    .orderBy(clips.createdAt);
+}
+
+export function listRatings(database: Queryable, clipIds: readonly string[]): Promise<ReviewRating[]> {
+  return selectInBatches(clipIds, (batch) =>
+    database.select().from(reviewRatings).where(inArray(reviewRatings.clipId, batch)),
+  );
+}
+
+/** Returns the number of ratings of each reviewed question in a document, by the id of its first clip. */
+export async function countReviews(database: Queryable, documentId: string): Promise<Map<string, number>> {
+  const rows = await database
+    .select({ clipId: reviewRatings.clipId, reviewCount: count() })
+    .from(reviewRatings)
+    .innerJoin(clips, eq(clips.id, reviewRatings.clipId))
+    .innerJoin(pages, eq(pages.id, clips.pageId))
+    .where(eq(pages.documentId, documentId))
+    .groupBy(reviewRatings.clipId);
+  return new Map(rows.map(({ clipId, reviewCount }) => [clipId, reviewCount]));
+}
+
+export async function insertRating(database: Queryable, rating: ReviewRating): Promise<void> {
+  await database.insert(reviewRatings).values(rating);
+}
+
+export async function deleteRating(database: Queryable, id: string): Promise<void> {
+  await database.delete(reviewRatings).where(eq(reviewRatings.id, id));
+}

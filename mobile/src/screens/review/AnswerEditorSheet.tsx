@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { useServices } from '../../contexts/ServicesContext';
+import type { ReviewCard } from '../../domain/review/reviewQueue';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { saveCardAnswer } from '../../services/review/cardContent';
+
+const MAX_ANSWER_LENGTH = 200;
+
+interface AnswerEditorSheetProps {
+  card: ReviewCard;
+  initialAnswer: string;
+  onClose(): void;
+}
+
+export function AnswerEditorSheet({ card, initialAnswer, onClose }: AnswerEditorSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [answer, setAnswer] = useState(initialAnswer);
+  const { mutate: saveAnswer, isPending } = useMutation({
+    mutationFn: () => saveCardAnswer(services, card, answer),
+    onSuccess: onClose,
+    onError: useErrorToast(),
+  });
+
+  const actions = (
+    <>
+      <ActionButton label={t('common.cancel')} onPress={onClose} />
+      <ActionButton variant="primary" label={t('common.save')} isBusy={isPending} onPress={() => saveAnswer()} />
+    </>
+  );
+  return (
+    <Sheet
+      title={t(initialAnswer === '' ? 'review.addAnswer' : 'review.editAnswer')}
+      actions={actions}
+      closesOnBackdropPress={answer === initialAnswer}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        label={t('review.answer')}
+        value={answer}
+        maxLength={MAX_ANSWER_LENGTH}
+        enterKeyHint="done"
+        onChangeText={setAnswer}
+        onSubmitEditing={() => saveAnswer()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import { buildOmrSession } from '../../../test/omrFixtures';
+import { createTestCard } from '../../../test/reviewFixtures';
+import { findDocument } from '../../db/repositories/documentRepository';
+import { insertOmrSession } from '../../db/repositories/omrSessionRepository';
+import { getVersion } from '../../db/repositories/recordVersionRepository';
+import { moveToTrash } from '../library/trash';
+import { listReviewCards } from './listReviewCards';
+import { rateCard, undoRating } from './ratings';
+
+async function isCardDue(services) {
+  const [card] = await listReviewCards(services);
+  return card.schedule.dueAt <= services.clock.getTime();
+}
+
+test('a question of two parts with a passage is one card', async () => {
+  const { services, clips } = await createTestCard();
+  expect(await listReviewCards(services)).toMatchObject([{ id: clips[1].id }]);
+});
+
+test('a note in Trash has no cards', async () => {
+  const { services, note } = await createTestCard();
+  await moveToTrash(services, { folderIds: [], documentIds: [note.id] });
+  expect(await listReviewCards(services)).toEqual([]);
+});
+
+describe('a rating', () => {
+  test('postpones its card', async () => {
+    const { services, card } = await createTestCard();
+    await rateCard(services, card, 'good');
+    expect(await isCardDue(services)).toBe(false);
+  });
+
+  test('leaves the note unchanged', async () => {
+    const { services, card, note } = await createTestCard();
+    const expectedNote = await findDocument(services.database, note.id);
+    services.clock.advanceTime(1000);
+    await rateCard(services, card, 'good');
+    expect(await findDocument(services.database, note.id)).toEqual(expectedNote);
+  });
+
+  test('that is undone makes its card due again', async () => {
+    const { services, card } = await createTestCard();
+    await undoRating(services, (await rateCard(services, card, 'good')).id);
+    expect(await isCardDue(services)).toBe(true);
+  });
+
+  test('is marked for backup when it is given and when it is undone', async () => {
+    const { services, card } = await createTestCard();
+    const { id } = await rateCard(services, card, 'good');
+    await undoRating(services, id);
+    expect(await getVersion(services.database, 'reviewRating', id)).toBe(2);
+  });
+});
+
+describe('an OMR sheet after a review', () => {
+  /** Rates the card, then submits a sheet on which its question is wrong unless `getFields` overrides that. */
+  async function submitSheet(getFields = (_pageIds: string[]) => ({})) {
+    const { services, card, paper } = await createTestCard();
+    await rateCard(services, card, 'easy');
+    services.clock.advanceTime(1000);
+    const session = buildOmrSession({
+      documentId: paper.document.id,
+      answerKey: [[1], [2]],
+      answers: [1, 5],
+      state: 'submitted',
+      submittedAt: services.clock.getTime(),
+      ...getFields(paper.pages.map((page) => page.id)),
+    });
+    await insertOmrSession(services.database, session);
+    return { services, session, card };
+  }
+
+  test.each([
+    ['wrong', () => ({})],
+    ['blank', () => ({ answers: [1, null] })],
+    ['marked wrong by the student', () => ({ answerKey: null, questionCount: 2, manualGrades: [true, false] })],
+    ['common to the chosen elective', ([, pageId]) => ({ sectionKey: `${pageId}:0.10:0.10` })],
+  ])('makes the card due when its question is %s', async (_description, getFields) => {
+    const { services } = await submitSheet(getFields);
+    expect(await isCardDue(services)).toBe(true);
+  });
+
+  test.each([
+    ['has the question right', () => ({ answers: [5, 2] })],
+    ['is in progress', () => ({ state: 'inProgress', submittedAt: null })],
+    ['is for another paper', () => ({ documentId: 'other-paper' })],
+    ['covers other pages', ([, pageId]) => ({ pageRanges: [{ firstPageId: pageId, lastPageId: pageId }] })],
+    ['covers other numbers', () => ({ firstQuestionNumber: 21 })],
+  ])('does not make the card due when it %s', async (_description, getFields) => {
+    const { services } = await submitSheet(getFields);
+    expect(await isCardDue(services)).toBe(false);
+  });
+
+  test('does not make the card due when it is for a later chapter with the same numbers', async () => {
+    const { services, session, card } = await submitSheet(([, pageId]) => ({ sectionKey: `${pageId}:0.10:0.10` }));
+    const firstChapterFields = { id: 'first-chapter', submittedAt: 0, sectionKey: `${card.fromPageId}:0.10:0.10` };
+    await insertOmrSession(services.database, { ...session, ...firstChapterFields });
+    expect(await isCardDue(services)).toBe(false);
+  });
+
+  test('keeps the card due only until it is rated again', async () => {
+    const { services } = await submitSheet();
+    const [missedCard] = await listReviewCards(services);
+    await rateCard(services, missedCard, 'good');
+    expect(await isCardDue(services)).toBe(false);
+  });
+});

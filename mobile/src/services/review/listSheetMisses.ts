@@ -1,0 +1,44 @@
+import type { Queryable } from '../../db/database';
+import { listOmrSessions } from '../../db/repositories/omrSessionRepository';
+import { listPages } from '../../db/repositories/pageRepository';
+import { groupByKey } from '../../domain/collections';
+import type { OmrSession } from '../../domain/entities/omrSession';
+import { getOutcome } from '../../domain/omr/grading';
+import { filterSessionsByQuestion } from '../../domain/omr/sheetCoverage';
+import type { CardClip } from '../../domain/review/reviewQueue';
+import type { ReviewEvent } from '../../domain/review/reviewSchedule';
+
+function findMiss(session: OmrSession, questionNumber: number): ReviewEvent | null {
+  const outcome = getOutcome(session, questionNumber - session.firstQuestionNumber);
+  // Without a key, a blank on the sheet may be a question that the student answered on the paper.
+  const isMissed = outcome === 'incorrect' || (outcome === 'blank' && session.answerKey !== null);
+  return isMissed && session.submittedAt !== null ? { grade: 'missed', time: session.submittedAt } : null;
+}
+
+/**
+ * Returns, by clip id, each time that a question was missed on an OMR sheet after it had been clipped. Misses are read
+ * from the sheets instead of stored, so they follow a corrected key, a deleted attempt and a sheet from another device.
+ */
+export async function listSheetMisses(
+  database: Queryable,
+  cardClips: readonly CardClip[],
+): Promise<Map<string, ReviewEvent[]>> {
+  const sessionsByDocumentId = groupByKey(await listOmrSessions(database), (session) => session.documentId);
+  const missesByClipId = new Map<string, ReviewEvent[]>();
+
+  const retakenClips = cardClips.filter(({ fromDocId, createdAt }) =>
+    sessionsByDocumentId.get(fromDocId)?.some(({ submittedAt }) => submittedAt !== null && submittedAt > createdAt),
+  );
+  for (const [documentId, clips] of groupByKey(retakenClips, (clip) => clip.fromDocId)) {
+    const sessions = sessionsByDocumentId.get(documentId) ?? [];
+    const pages = await listPages(database, documentId);
+    for (const { id, fromPageId, questionNumber, createdAt } of clips) {
+      if (questionNumber === null) continue;
+      const misses = filterSessionsByQuestion(sessions, pages, { pageId: fromPageId, questionNumber })
+        .flatMap((session) => findMiss(session, questionNumber) ?? [])
+        .filter((miss) => miss.time > createdAt);
+      missesByClipId.set(id, misses);
+    }
+  }
+  return missesByClipId;
+}
