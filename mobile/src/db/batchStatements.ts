@@ -9,18 +9,44 @@ export const ROWS_PER_STATEMENT = 250;
 
 export type TableWithId = SQLiteTable & { id: SQLiteColumn };
 
-/** Inserts `rows`, and updates those whose id exists. Unlike REPLACE, this never triggers a cascading delete. */
+/**
+ * Inserts `rows`, and updates those whose id exists. Unlike REPLACE, this never triggers a cascading delete. An absent
+ * field is stored as NULL.
+ */
 export async function upsertRows(
   database: Queryable,
   table: TableWithId,
   rows: readonly { id: string }[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const updatedKeys = Object.keys(getTableColumns(table)).filter((key) => key !== 'id');
-  const set = Object.fromEntries(updatedKeys.map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]));
+  const columns = Object.entries(getTableColumns(table));
+  const columnNames = columns.map(([key]) => `"${toSnakeCase(key)}"`);
+  const assignments = columnNames.filter((name) => name !== '"id"').map((name) => `${name} = excluded.${name}`);
+  const listValues = (row: Record<string, unknown>): unknown[] =>
+    columns.map(([key, column]) => ((row[key] ?? null) === null ? null : column.mapToDriverValue(row[key])));
+
+  // Without a JIT, drizzle's insert builder takes several times as long as this template.
   for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
-    await database.insert(table).values(batch).onConflictDoUpdate({ target: table.id, set });
+    await database.run(
+      sql`insert into ${table} (${sql.raw(columnNames.join())}) values ${sql.join(batch.map(listValues), sql`,`)}
+      on conflict (id) do update set ${sql.raw(assignments.join())}`,
+    );
   }
+}
+
+/** Runs `select().from(table)` for a result of thousands of rows, which drizzle maps too slowly without a JIT. */
+export async function selectTableRows<Table extends SQLiteTable>(
+  table: Table,
+  query: { values(): Promise<unknown[][]> },
+): Promise<Table['$inferSelect'][]> {
+  const fields = Object.entries(getTableColumns(table)).map(([key, column], index) => ({ key, column, index }));
+  return (await query.values()).map((values) => {
+    const row: Record<string, unknown> = {};
+    for (const { key, column, index } of fields) {
+      row[key] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
+    }
+    return row;
+  });
 }
 
 export async function deleteRows(database: Queryable, table: TableWithId, ids: readonly string[]): Promise<void> {

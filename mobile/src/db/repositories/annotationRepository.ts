@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { splitIntoBatches } from '../../domain/collections';
 import {
   ANNOTATION_KINDS,
@@ -8,17 +8,32 @@ import {
   buildAnnotations,
 } from '../../domain/documentContent';
 import { type DocumentEdit, getRemovedIds } from '../../domain/documentEdit';
-import { deleteRows, ROWS_PER_STATEMENT, selectInBatches, upsertRows } from '../batchStatements';
+import { deleteRows, ROWS_PER_STATEMENT, selectInBatches, selectTableRows, upsertRows } from '../batchStatements';
 import type { Queryable } from '../database';
 import { annotationTables } from '../schema/annotations';
+
+/** Most pages have no annotations or only strokes, so this one statement saves a query for nearly every kind. */
+async function listPresentKinds(database: Queryable, pageIds: readonly string[]): Promise<AnnotationKind[]> {
+  if (pageIds.length === 0) return [];
+  const tests = ANNOTATION_KINDS.map(
+    (kind) => sql`exists (select 1 from ${annotationTables[kind]} where page_id in ids)`,
+  );
+  const flags = await database.get<number[]>(
+    sql`with ids as (select value from json_each(${JSON.stringify(pageIds)})) select ${sql.join(tests, sql`,`)}`,
+  );
+  return ANNOTATION_KINDS.filter((_kind, index) => flags[index]);
+}
 
 /** Returns every annotation of the pages. Each page's annotations are in stacking order. */
 export async function listAnnotations(database: Queryable, pageIds: readonly string[]): Promise<Annotations> {
   const recordsByKind = new Map<AnnotationKind, AnyAnnotation[]>();
-  for (const kind of ANNOTATION_KINDS) {
+  for (const kind of await listPresentKinds(database, pageIds)) {
     const table = annotationTables[kind];
     const records = await selectInBatches(pageIds, (batch) =>
-      database.select().from(table).where(inArray(table.pageId, batch)).orderBy(table.createdAt, table.id),
+      selectTableRows(
+        table,
+        database.select().from(table).where(inArray(table.pageId, batch)).orderBy(table.createdAt, table.id),
+      ),
     );
     recordsByKind.set(kind, records);
   }

@@ -2,12 +2,13 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import { groupByKey, splitIntoBatches } from '../../domain/collections';
 import { applyPageEdit, type DocumentEdit, getRemovedIds } from '../../domain/documentEdit';
 import type { Page } from '../../domain/entities/page';
-import { deleteRows, ROWS_PER_STATEMENT, upsertRows } from '../batchStatements';
+import { deleteRows, ROWS_PER_STATEMENT, selectTableRows, upsertRows } from '../batchStatements';
 import type { Queryable } from '../database';
 import { pages } from '../schema/library';
 
 export async function listPages(database: Queryable, documentId: string): Promise<Page[]> {
-  return database.select().from(pages).where(eq(pages.documentId, documentId)).orderBy(pages.index);
+  const query = database.select().from(pages).where(eq(pages.documentId, documentId)).orderBy(pages.index);
+  return selectTableRows(pages, query);
 }
 
 export async function findPage(database: Queryable, id: string): Promise<Page | null> {
