@@ -77,17 +77,17 @@ export function findItemIdAt(items: SelectedItems, point: Point, view: PageView)
 /** Returns the items that are mostly inside `lasso`, which is closed by a straight line. */
 export function findEnclosedItems(items: SelectedItems, lasso: readonly Point[], pageSize: Size): SelectedItems {
   const polygon = thinPoints(lasso, getPolylineLength(lasso) / MAX_LASSO_VERTEX_COUNT);
-  const polygonBounds = getBoundingRect(polygon);
+  const edgeBounds = polygon.map((vertex, index) => getBoundingRect([polygon.at(index - 1) ?? vertex, vertex]));
 
   function areMostlyEnclosed(points: readonly Point[]): boolean {
     return points.filter((point) => isInsidePolygon(point, polygon)).length * 2 >= points.length;
   }
 
+  /** Decodes only a stroke that the lasso passes through: any other is wholly on the same side as its bounds. */
   function isStrokeEnclosed(stroke: Stroke): boolean {
-    return (
-      intersectsRect(getStrokeBounds(stroke, pageSize), polygonBounds) &&
-      areMostlyEnclosed(sampleStroke(stroke, pageSize, STROKE_SAMPLE_COUNT))
-    );
+    const bounds = getStrokeBounds(stroke, pageSize);
+    if (!edgeBounds.some((edge) => intersectsRect(edge, bounds))) return isInsidePolygon(bounds, polygon);
+    return areMostlyEnclosed(sampleStroke(stroke, pageSize, STROKE_SAMPLE_COUNT));
   }
 
   function isBoxEnclosed(box: Rect): boolean {
