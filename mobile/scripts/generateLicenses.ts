@@ -6,7 +6,7 @@ import { dirname, join, resolve } from 'node:path';
 const OUTPUT_PATH = 'assets/generated/licenses.json';
 
 /** Development dependencies whose code is bundled into the PDF worker. */
-const WORKER_PACKAGES = ['pdf-lib', 'pdfjs-dist'];
+const WORKER_PACKAGES = ['fontkit', 'pdf-lib', 'pdfjs-dist'];
 
 /** Dependencies of Expo and React Native that run only at build time. */
 const BUILD_TOOL_PATTERNS = [
