@@ -13,12 +13,18 @@ export function getDateLocale({ language }: I18n): Locale {
   return language === 'ko' ? ko : enGB;
 }
 
-/** Returns "Today", "Yesterday", "6 Jan" or "29 Dec 2025". */
-export function formatDay(timestamp: number, i18n: I18n): string {
+/** Returns "Today", "Yesterday" or "6 Jan". */
+export function formatDayWithoutYear(timestamp: number, i18n: I18n): string {
   if (isToday(timestamp)) return i18n.t('common.today');
   if (isYesterday(timestamp)) return i18n.t('common.yesterday');
   const dayPattern = i18n.language === 'ko' ? 'MMM do' : 'd MMM';
-  return format(timestamp, isThisYear(timestamp) ? dayPattern : 'PP', { locale: getDateLocale(i18n) });
+  return format(timestamp, dayPattern, { locale: getDateLocale(i18n) });
+}
+
+/** Returns "Today", "Yesterday", "6 Jan" or "29 Dec 2025". */
+export function formatDay(timestamp: number, i18n: I18n): string {
+  if (isThisYear(timestamp) || isYesterday(timestamp)) return formatDayWithoutYear(timestamp, i18n);
+  return format(timestamp, 'PP', { locale: getDateLocale(i18n) });
 }
 
 /** Returns "320 KB", "8.1 MB" or "2 GB". */

@@ -10,7 +10,7 @@ import { listOmrSessions } from '../../../db/repositories/omrSessionRepository';
 import type { OmrSession } from '../../../domain/entities/omrSession';
 import { selectChartAttempts } from '../../../domain/omr/attempts';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { formatDay } from '../../../i18n/formatters';
+import { formatDayWithoutYear } from '../../../i18n/formatters';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { radius, spacing } from '../../../theme/tokens';
 
@@ -46,7 +46,7 @@ export function AttemptChart({ session }: { session: OmrSession }): ReactNode {
               style={[styles.bar, id === session.id && styles.currentBar, { height: score * BAR_HEIGHT_PER_POINT_DP }]}
             />
             <AppText isCentered variant="caption" color="tertiaryLabel" numberOfLines={1} adjustsFontSizeToFit>
-              {formatDay(startedAt, i18n)}
+              {formatDayWithoutYear(startedAt, i18n)}
             </AppText>
           </Touchable>
         ))}

@@ -30,7 +30,7 @@ function MarkProgress({ children }: { children: ReactNode }): ReactNode {
   return (
     <View>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
           {t('omr.sheet.title')}
         </AppText>
         <AppText variant="caption" color="tertiaryLabel">
