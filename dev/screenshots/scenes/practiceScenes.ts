@@ -73,9 +73,31 @@ async function captureOmrResult(context: SceneContext): Promise<void> {
   await captureState('new-error-note');
 }
 
+async function captureReview({ page, t, captureState }: SceneContext): Promise<void> {
+  const cardCount = 5;
+  await pressControl(page, t('review.dueToday', { count: cardCount }));
+  await page.getByRole('region', { name: t('review.scratchPage') }).waitFor();
+  await captureState('question');
+  for (let cardNumber = 1; cardNumber <= cardCount; cardNumber += 1) {
+    await page.getByText(t('review.position', { cardNumber, cardCount })).waitFor();
+    await pressControl(page, t('review.reveal'));
+    if (cardNumber === 1) {
+      await page
+        .getByRole('img', { name: t('review.solution') })
+        .first()
+        .waitFor();
+      await captureState('answer');
+    }
+    await pressControl(page, `${t('review.grades.good')},`);
+  }
+  await page.getByText(t('review.finishedTitle')).waitFor();
+  await captureState('finished');
+}
+
 export const practiceScenes: Scene[] = [
   { name: 'clips', library: 'sample', runSteps: captureClips },
   { name: 'omr-setup', library: 'empty', runSteps: captureOmrSetup },
   { name: 'omr-sheet', library: 'sample', runSteps: captureOmrSheet },
   { name: 'omr-result', library: 'sample', runSteps: captureOmrResult },
+  { name: 'review', library: 'sample', runSteps: captureReview },
 ];

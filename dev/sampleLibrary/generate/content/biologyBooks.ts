@@ -6,7 +6,7 @@ const diffusion: BookSection = {
     'A membrane is a double layer of phospholipids with proteins set into it. ==Small non-polar molecules pass straight through==, while ions and sugars need a channel or a carrier.',
     'Simple diffusion speeds up for as long as the gradient grows. Facilitated diffusion levels off, because __a cell has a limited number of carriers__. Neither process uses ATP.',
     {
-      caption: 'Figure 1.1  Rate of uptake against concentration',
+      caption: 'Figure 1.2  Rate of uptake against concentration',
       curves: { Simple: (x) => 0.5 * x, Facilitated: (x) => x / (x + 0.15) },
     },
     'Active transport moves a solute against its gradient. For each ATP that it spends, the sodium-potassium pump exports [[three]] sodium ions and imports [[two]] potassium ions.',
@@ -21,7 +21,7 @@ const osmosis: BookSection = {
     'Water crosses a partially permeable membrane ==from higher to lower water potential==. Pure water has a potential of [[zero]], and every solute lowers it.',
     'An animal cell in a dilute solution swells and may burst. A plant cell swells only until its wall pushes back, and is then __turgid__.',
     {
-      caption: 'Figure 1.2  Cell volume against solute concentration',
+      caption: 'Figure 1.1  Cell volume against solute concentration',
       curves: { Volume: (x) => 0.25 + 0.7 * Math.exp(-3 * x) },
     },
     'In a concentrated solution both kinds of cell lose water. The membrane of a plant cell pulls away from its wall, which is called [[plasmolysis]].',
