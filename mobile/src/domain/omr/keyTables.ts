@@ -1,18 +1,12 @@
 import { getItemAt, splitIntoBatches } from '../collections';
 import type { KeyToken } from './keyTokens';
+import { type KeyEntry, type KeyVariant, listKeyVariants } from './keyVariants';
 import { includesQuestion, isNumericQuestion, isValidAnswer, listChoices, type SheetFormat } from './sheetFormat';
 
 export type KeyColumn = 'number' | 'answer' | 'points';
 
-export interface KeyEntry {
-  questionNumber: number;
-  answers: number[];
-  points: number | null;
-}
-
-export interface KeyTable {
+export interface KeyTable extends KeyVariant {
   columns: readonly KeyColumn[];
-  entries: KeyEntry[];
 }
 
 type TokenRow = readonly KeyToken[];
@@ -56,16 +50,19 @@ function readEntry(row: TokenRow, columns: readonly KeyColumn[], format: SheetFo
   return hasValidAnswers || !includesQuestion(format, questionNumber) ? { questionNumber, answers, points } : null;
 }
 
-function readTable(rows: readonly TokenRow[], columns: readonly KeyColumn[], format: SheetFormat): KeyTable | null {
-  const entries = rows.map((row) => readEntry(row, columns, format)).filter((entry) => entry !== null);
-  const numbers = entries.map((entry) => entry.questionNumber);
-  if (rows.length === 0 || new Set(numbers).size < rows.length) return null;
-  if (rows.some((row) => row.some((token) => token.kind !== 'plain'))) return { columns, entries };
+/** Bare digits are a table only when their question numbers count without a gap or a repetition. */
+function areNumbersConsecutive(entries: readonly KeyEntry[], format: SheetFormat): boolean {
+  const numbers = entries.map((entry) => entry.questionNumber).sort((first, second) => first - second);
+  const hasEnoughRows = numbers.length >= Math.min(MIN_PLAIN_ROW_COUNT, format.questionCount);
+  return hasEnoughRows && numbers.every((questionNumber, index) => questionNumber - index === numbers[0]);
+}
 
-  // Bare digits are a table only when their first column counts.
-  const isConsecutive = Math.max(...numbers) - Math.min(...numbers) + 1 === numbers.length;
-  const hasEnoughRows = rows.length >= Math.min(MIN_PLAIN_ROW_COUNT, format.questionCount);
-  return columns[0] === 'number' && isConsecutive && hasEnoughRows ? { columns, entries } : null;
+function readTables(rows: readonly TokenRow[], columns: readonly KeyColumn[], format: SheetFormat): KeyTable[] {
+  const entries = rows.map((row) => readEntry(row, columns, format));
+  if (entries.length === 0 || !entries.every((entry) => entry !== null)) return [];
+  const hasOnlyBareDigits = rows.every((row) => row.every((token) => token.kind === 'plain'));
+  if (hasOnlyBareDigits && (columns[0] !== 'number' || !areNumbersConsecutive(entries, format))) return [];
+  return listKeyVariants(entries).map((variant) => ({ ...variant, columns }));
 }
 
 /** Returns the rows of a table that has a line of numbers above a line of answers; none unless the lines align. */
@@ -79,18 +76,18 @@ function transposeLines(lines: readonly TokenRow[], columnCount: number): TokenR
 }
 
 /** Reads a table with one question on each line, and more columns than number, answer and points. */
-function readWideTable(lines: readonly TokenRow[], format: SheetFormat): KeyTable | null {
+function readWideTable(lines: readonly TokenRow[], format: SheetFormat): KeyTable[] {
   const rows = lines.filter((line) => includesQuestion(format, Number(line[0]?.values[0])));
   const isWide = rows.every((row) => row.length > 3 && row.length === rows[0]?.length);
-  return isWide && rows.length === format.questionCount ? readTable(rows, ['number', 'answer'], format) : null;
+  return isWide && rows.length === format.questionCount ? readTables(rows, ['number', 'answer'], format) : [];
 }
 
 /** Returns every way in which the non-empty `lines` form a valid table of numbered answers. */
 export function listKeyTables(lines: readonly TokenRow[], format: SheetFormat): KeyTable[] {
   const tokens = lines.flat();
   const tables = COLUMN_ORDERS.flatMap((columns) => [
-    readTable(splitIntoBatches(tokens, columns.length), columns, format),
-    readTable(transposeLines(lines, columns.length), columns, format),
+    readTables(splitIntoBatches(tokens, columns.length), columns, format),
+    readTables(transposeLines(lines, columns.length), columns, format),
   ]);
-  return [...tables, readWideTable(lines, format)].filter((table) => table !== null);
+  return [...tables, readWideTable(lines, format)].flat();
 }

@@ -79,6 +79,20 @@ test('takes the column order of bare digits from the header', () => {
   expect(parseUnambiguousText('번호 배점 정답\n1 3 2 2 5 3 3 1 2').acceptedAnswers).toEqual([[2], [3], [2]]);
 });
 
+test('returns a candidate for each elective', () => {
+  expect(parseText('1 ③ 2 ⑤ 2 ④\n3 ① 3 ②').candidates).toMatchObject([
+    { electivePosition: 1, acceptedAnswers: [[3], [5], [1]] },
+    { electivePosition: 2, acceptedAnswers: [[3], [4], [2]] },
+  ]);
+});
+
+test('returns a candidate for each form', () => {
+  expect(parseText('홀수형\n1 ③ 2 ⑤ 3 ①\n짝수형\n1 ② 2 ⑤ 3 ④').candidates).toMatchObject([
+    { tablePosition: 1, acceptedAnswers: [[3], [5], [1]] },
+    { tablePosition: 2, acceptedAnswers: [[2], [5], [4]] },
+  ]);
+});
+
 test('reports a footnote that names a question instead of reading it', () => {
   const footnote = '※ 이의 심사 결과 2번 문항은 오류로 판정함';
   expect(parseText(`1 ③ 2 ⑤ 3 ① ${footnote}`).skippedLines).toEqual([footnote]);

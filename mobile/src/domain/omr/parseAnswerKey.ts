@@ -1,12 +1,12 @@
-import { type KeyColumn, type KeyEntry, type KeyTable, listKeyTables } from './keyTables';
+import { type KeyTable, listKeyTables } from './keyTables';
 import { hasUnknownAnswer, type KeyToken, mergeJoinedTokens, splitKeyLines, tokenizeLine } from './keyTokens';
+import type { KeyEntry } from './keyVariants';
 import { isNumericQuestion, isValidAnswer, listChoices, listQuestionNumbers, type SheetFormat } from './sheetFormat';
 
 export const MAX_KEY_TEXT_LENGTH = 20_000;
 
 /** One valid interpretation of the text. */
-export interface KeyCandidate {
-  columns: readonly KeyColumn[];
+export interface KeyCandidate extends Omit<KeyTable, 'entries'> {
   /** For each question on the sheet; empty where the text has no answer. */
   acceptedAnswers: number[][];
   questionPoints: number[] | null;
@@ -51,15 +51,16 @@ function readAnswerList(tokens: readonly KeyToken[], format: SheetFormat): KeyTa
       entries.push({ questionNumber, answers: [Number(answer)], points: null });
     }
   }
-  return entries.length > 0 ? { columns: ['answer'], entries } : { code: 'noAnswers' };
+  if (entries.length === 0) return { code: 'noAnswers' };
+  return { columns: ['answer'], entries, tablePosition: null, electivePosition: null };
 }
 
-function createCandidate({ columns, entries }: KeyTable, format: SheetFormat): KeyCandidate {
+function createCandidate({ entries, ...layout }: KeyTable, format: SheetFormat): KeyCandidate {
   const entriesByNumber = new Map(entries.map((entry) => [entry.questionNumber, entry]));
   const sheetEntries = listQuestionNumbers(format).map((questionNumber) => entriesByNumber.get(questionNumber));
   const points = sheetEntries.map((entry) => entry?.points ?? null);
   return {
-    columns,
+    ...layout,
     acceptedAnswers: sheetEntries.map((entry) => entry?.answers ?? []),
     questionPoints: points.every((value) => value !== null) ? points : null,
     answerCount: entries.length,

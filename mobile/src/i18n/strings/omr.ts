@@ -4,8 +4,6 @@ export const omr = defineStrings({
   en: {
     dayAndTime: '{{day}}, {{time}}',
     question: 'Question {{questionNumber}}',
-    questionCount_one: '{{count}} question',
-    questionCount_other: '{{count}} questions',
     markedCount: '{{markedCount}} of {{questionCount}} marked',
     bestScore: 'Best score {{score}}',
     options: 'Options for {{title}}',
@@ -51,7 +49,6 @@ export const omr = defineStrings({
   ko: {
     dayAndTime: '{{day}} {{time}}',
     question: '{{questionNumber}}번',
-    questionCount_other: '{{count}}문항',
     markedCount: '{{questionCount}}문항 중 {{markedCount}}개 마킹',
     bestScore: '최고 {{score}}점',
     options: '{{title}} 메뉴',

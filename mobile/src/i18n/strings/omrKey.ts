@@ -15,6 +15,8 @@ export const omrKey = defineStrings({
     complete_other: 'All {{count}} answers read.',
     mismatch_one: '{{count}} answer read, but the sheet has {{questionCount}} ({{numbers}}).',
     mismatch_other: '{{count}} answers read, but the sheet has {{questionCount}} ({{numbers}}).',
+    table: 'Table {{position}}',
+    elective: 'Elective {{position}}',
     ambiguous: 'This can be read in more than one way. Which is it?',
     skipped: 'Not read. Check whether it corrects an answer: “{{lines}}”',
     errors: {
@@ -45,6 +47,8 @@ export const omrKey = defineStrings({
     columns: { number: '번호', answer: '정답', points: '배점' },
     complete_other: '정답 {{count}}개를 모두 읽었어요.',
     mismatch_other: '정답 {{count}}개를 읽었는데, 답안지는 {{questionCount}}문항({{numbers}}번)이에요.',
+    table: '{{position}}번째 표',
+    elective: '선택 과목 {{position}}',
     ambiguous: '여러 가지로 읽을 수 있어요. 어느 쪽인가요?',
     skipped: '읽지 않은 줄이에요. 정답 정정이 있는지 확인해 주세요. ‘{{lines}}’',
     errors: {

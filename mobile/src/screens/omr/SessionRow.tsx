@@ -9,7 +9,9 @@ import { Panel } from '../../components/Panel';
 import { StatusTag } from '../../components/StatusTag';
 import { Touchable } from '../../components/Touchable';
 import type { OmrSession } from '../../domain/entities/omrSession';
+import { formatNumberList } from '../../domain/omr/numberLists';
 import { countMarkedAnswers, getDeadline } from '../../domain/omr/sessionChanges';
+import { listQuestionNumbers } from '../../domain/omr/sheetFormat';
 import { formatDayAndTime, formatDuration } from '../../i18n/formatOmr';
 import { createThemedStyles } from '../../theme/appTheme';
 import { radius, spacing } from '../../theme/tokens';
@@ -35,7 +37,7 @@ export function SessionRow({ session, onOpenMenu }: { session: OmrSession; onOpe
   const deadline = getDeadline(session);
   const progress = isInProgress
     ? t('omr.markedCount', { markedCount: countMarkedAnswers(session), questionCount })
-    : t('omr.questionCount', { count: questionCount });
+    : t('omrSetup.summary', { numbers: formatNumberList(listQuestionNumbers(session)) });
 
   return (
     <Panel role="listitem" style={styles.row}>

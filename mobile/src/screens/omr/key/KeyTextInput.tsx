@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ChoiceChip } from '../../../components/ChoiceChip';
+import { ListRow } from '../../../components/ListRow';
 import { NoticeBanner } from '../../../components/NoticeBanner';
+import { RowGroup } from '../../../components/RowGroup';
 import { TextField } from '../../../components/TextField';
 import { formatNumberList } from '../../../domain/omr/numberLists';
 import {
@@ -17,7 +18,7 @@ import { listQuestionNumbers, type SheetFormat } from '../../../domain/omr/sheet
 import { spacing } from '../../../theme/tokens';
 
 const MAX_QUOTED_LINE_COUNT = 3;
-const MAX_QUOTED_ANSWER_COUNT = 4;
+const MAX_QUOTED_ANSWER_COUNT = 3;
 
 interface KeyTextInputProps {
   format: SheetFormat;
@@ -30,8 +31,16 @@ function formatLayout({ columns }: KeyCandidate, t: TFunction): string {
   return columns.map((column) => t(`omrKey.columns.${column}`)).join(', ');
 }
 
-function formatFirstAnswers({ acceptedAnswers }: KeyCandidate): string {
-  return acceptedAnswers.flat().slice(0, MAX_QUOTED_ANSWER_COUNT).join(' ');
+function formatVariant({ tablePosition, electivePosition }: KeyCandidate, t: TFunction): string {
+  const parts = [
+    tablePosition && t('omrKey.table', { position: tablePosition }),
+    electivePosition && t('omrKey.elective', { position: electivePosition }),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+function formatLastAnswers({ acceptedAnswers }: KeyCandidate): string {
+  return `… ${acceptedAnswers.flat().slice(-MAX_QUOTED_ANSWER_COUNT).join(', ')}`;
 }
 
 function CandidateSummary({ candidate, format }: { candidate: KeyCandidate; format: SheetFormat }): ReactNode {
@@ -80,16 +89,20 @@ export function KeyTextInput({ format, onRead }: KeyTextInputProps): ReactNode {
       {candidates.length > 1 && (
         <>
           <NoticeBanner tone={chosenCandidate ? 'neutral' : 'warning'} message={t('omrKey.ambiguous')} />
-          <View role="radiogroup" style={styles.chips}>
+          <RowGroup>
             {candidates.map((candidate, index) => (
-              <ChoiceChip
+              <ListRow
                 key={index}
-                label={`${formatLayout(candidate, t)} (${formatFirstAnswers(candidate)}…)`}
-                isSelected={candidate === chosenCandidate}
+                role="radio"
+                aria-checked={candidate === chosenCandidate}
+                icon={candidate === chosenCandidate ? 'radiobox-marked' : 'radiobox-blank'}
+                label={formatVariant(candidate, t) || formatLayout(candidate, t)}
+                value={formatLastAnswers(candidate)}
+                accessory={null}
                 onPress={() => chooseCandidate(candidate)}
               />
             ))}
-          </View>
+          </RowGroup>
         </>
       )}
       {chosenCandidate && <CandidateSummary candidate={chosenCandidate} format={format} />}
@@ -104,5 +117,4 @@ export function KeyTextInput({ format, onRead }: KeyTextInputProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

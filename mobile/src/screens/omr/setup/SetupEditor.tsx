@@ -72,6 +72,12 @@ export function SetupEditor({ defaults, onChangePaper }: SetupEditorProps): Reac
     setEditedFields((previousFields) => ({ ...previousFields, ...fields }));
   }
 
+  function changePaper(documentId: string | undefined): void {
+    // A key or page range that was entered for one paper does not apply to another.
+    if (hasPaper && documentId !== undefined && documentId !== defaults.setup.documentId) setEditedFields({});
+    onChangePaper(documentId);
+  }
+
   function getErrorMessage(field: SetupField): string | null {
     if (!showsErrors || !invalidFields.includes(field)) return null;
     return t(`omrSetup.errors.${field}`, { ...FIELD_LIMITS, pageCount: defaults.pages.length });
@@ -88,7 +94,7 @@ export function SetupEditor({ defaults, onChangePaper }: SetupEditorProps): Reac
     <>
       <KeyboardAwareScrollView bottomOffset={spacing.xxxl} keyboardShouldPersistTaps="handled" style={styles.fill}>
         <View style={[styles.content, { paddingHorizontal }]}>
-          <PaperChoiceRow documentId={defaults.setup.documentId} onChange={onChangePaper} />
+          <PaperChoiceRow documentId={defaults.setup.documentId} onChange={changePaper} />
           <View style={styles.fieldRow}>
             <TextField
               label={t('omrSetup.name')}
