@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNotNull, max } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, isNull, max, or } from 'drizzle-orm';
 import type { OmrSession } from '../../domain/entities/omrSession';
 import type { Stroke } from '../../domain/entities/stroke';
 import type { Queryable } from '../database';
@@ -60,6 +60,15 @@ export async function listSessionStrokes(
     .from(strokes)
     .innerJoin(pages, eq(pages.id, strokes.pageId))
     .where(and(eq(pages.documentId, documentId), eq(strokes.omrSessionId, sessionId)));
+}
+
+/** Returns the page's own ink and that of attempt `sessionId`, in stacking order. */
+export async function listDisplayedStrokes(database: Queryable, pageId: string, sessionId: string): Promise<Stroke[]> {
+  return database
+    .select()
+    .from(strokes)
+    .where(and(eq(strokes.pageId, pageId), or(isNull(strokes.omrSessionId), eq(strokes.omrSessionId, sessionId))))
+    .orderBy(strokes.createdAt, strokes.id);
 }
 
 export async function insertOmrSession(database: Queryable, session: OmrSession): Promise<void> {

@@ -66,7 +66,7 @@ export const omr = defineStrings({
       newSheet: '새 답안지',
       inProgress: '푸는 중',
       submitted: '채점 결과',
-      noKey: '정답 없음',
+      noKey: '직접 채점',
       score: '{{score}}점',
       emptyTitle: '아직 답안지가 없어요',
       emptyMessage: '문제지 옆에서 마킹하고 채점한 뒤, 틀린 문제로 오답노트를 만들어 보세요.',

@@ -12,6 +12,7 @@ import { ThumbnailRowSkeletons } from '../../components/ThumbnailRow';
 import { useServices } from '../../contexts/ServicesContext';
 import { listOmrSessions } from '../../db/repositories/omrSessionRepository';
 import { OMR_STATES, type OmrSession } from '../../domain/entities/omrSession';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useScreenGutter } from '../../hooks/useScreenGutter';
 import { MAX_COLUMN_WIDTH_DP, spacing } from '../../theme/tokens';
@@ -33,6 +34,7 @@ function buildListItems(sessions: readonly OmrSession[]): ListItem[] {
 export function OmrListScreen({ navigation }: TabScreenProps<'Omr'>): ReactNode {
   const { t } = useTranslation();
   const { database } = useServices();
+  const isCompact = useIsCompact();
   const gutter = useScreenGutter(MAX_COLUMN_WIDTH_DP);
   const [dialog, setDialog] = useState<{ kind: 'menu' | 'delete'; session: OmrSession } | null>(null);
   const query = useLocalQuery({
@@ -105,7 +107,7 @@ export function OmrListScreen({ navigation }: TabScreenProps<'Omr'>): ReactNode 
   return (
     <TabScreenFrame
       title={t('common.tabs.omr')}
-      subtitle={t('omr.list.subtitle')}
+      subtitle={isCompact ? undefined : t('omr.list.subtitle')}
       maxContentWidth={MAX_COLUMN_WIDTH_DP}
       actions={!isEmpty && newSheetButton}
     >

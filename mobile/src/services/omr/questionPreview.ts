@@ -1,10 +1,9 @@
-import { listAnnotations } from '../../db/repositories/annotationRepository';
+import { listDisplayedStrokes } from '../../db/repositories/omrSessionRepository';
 import { encodeBase64 } from '../../domain/base64';
 import type { PdfPage } from '../../domain/entities/page';
 import type { Stroke } from '../../domain/entities/stroke';
 import { intersectsRect, type Rect } from '../../domain/geometry';
 import { getStrokeBounds } from '../../domain/ink/strokeOutline';
-import { filterByOmrSession } from '../../domain/pageAnnotations';
 import { normalizeRect } from '../../domain/pageSpace';
 import type { Services } from '../services';
 
@@ -33,6 +32,6 @@ export async function listPreviewStrokes(
   rect: Rect,
   sessionId: string,
 ): Promise<Stroke[]> {
-  const { strokes } = filterByOmrSession(await listAnnotations(database, [page.id]), sessionId);
+  const strokes = await listDisplayedStrokes(database, page.id, sessionId);
   return strokes.filter((stroke) => intersectsRect(getStrokeBounds(stroke, page), rect));
 }
