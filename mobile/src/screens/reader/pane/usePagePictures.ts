@@ -7,6 +7,11 @@ import { pageFontsQuery } from '../../../stores/pageFontsQuery';
 import { createPagePictures, type DrawingContext, type PagePictures } from './pagePictures';
 import type { PaneController } from './paneController';
 
+/** A tall clip changes the template of an unused error-note page, which keeps its id. */
+function hasSameIdAndTemplate(first: Page, second: Page): boolean {
+  return first.id === second.id && first.templateId === second.templateId;
+}
+
 /** Loads and records the annotations of each page while it is mounted, and frees them when it leaves. */
 export function usePagePictures(pane: PaneController, reviewCounts: DrawingContext['reviewCounts']): PagePictures[] {
   const services = useServices();
@@ -27,7 +32,7 @@ export function usePagePictures(pane: PaneController, reviewCounts: DrawingConte
     function mountPages(pages: readonly Page[]): void {
       const pageIds = pages.map((page) => page.id);
       for (const [pageId, pictures] of picturesByPageId) {
-        if (pageIds.includes(pageId)) continue;
+        if (pages.some((page) => hasSameIdAndTemplate(page, pictures.page))) continue;
         pictures.dispose();
         picturesByPageId.delete(pageId);
       }
