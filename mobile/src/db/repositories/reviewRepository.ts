@@ -1,6 +1,8 @@
 import { and, count, eq, getTableColumns, inArray, isNull, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 import type { ReviewRating } from '../../domain/entities/reviewRating';
 import type { CardClip } from '../../domain/review/reviewQueue';
+import type { ReviewEvent } from '../../domain/review/reviewSchedule';
 import type { SizedClip } from '../../domain/review/scratchPage';
 import { selectInBatches } from '../batchStatements';
 import type { Queryable } from '../database';
@@ -8,15 +10,16 @@ import { clips } from '../schema/annotations';
 import { documents, pages } from '../schema/library';
 import { reviewRatings } from '../schema/reviewRatings';
 
-/** Returns the first clip of each question in the documents that are not in Trash. */
+/** Returns the first clip of each question in the documents that are not in Trash, originals before copies. */
 export async function listCardClips(database: Queryable): Promise<CardClip[]> {
-  const { id, createdAt, fromDocId, fromPageId, questionNumber, sourceLabel } = clips;
+  const { id, createdAt, imagePath, fromDocId, fromPageId, questionNumber, sourceLabel } = clips;
   return database
-    .select({ id, createdAt, fromDocId, fromPageId, questionNumber, sourceLabel, noteId: pages.documentId })
+    .select({ id, createdAt, imagePath, fromDocId, fromPageId, questionNumber, sourceLabel, noteId: pages.documentId })
     .from(clips)
     .innerJoin(pages, eq(pages.id, clips.pageId))
     .innerJoin(documents, eq(documents.id, pages.documentId))
-    .where(and(eq(clips.role, 'question'), isNull(clips.firstClipId), isNull(documents.deletedAt)));
+    .where(and(eq(clips.role, 'question'), isNull(clips.firstClipId), isNull(documents.deletedAt)))
+    .orderBy(createdAt, documents.conflictSourceId, pages.sourceDocId, id);
 }
 
 /** Returns the clip `firstClipId` of a note and the clips that continue it, in reading order. */
@@ -33,21 +36,31 @@ export async function listClipParts(database: Queryable, noteId: string, firstCl
     .orderBy(clips.createdAt);
 }
 
-export function listRatings(database: Queryable, clipIds: readonly string[]): Promise<ReviewRating[]> {
-  return selectInBatches(clipIds, (batch) =>
-    database.select().from(reviewRatings).where(inArray(reviewRatings.clipId, batch)),
+/** Returns the ratings of every clip that has one of `imagePaths`, also of clips in Trash. */
+export function listImageRatings(
+  database: Queryable,
+  imagePaths: readonly string[],
+): Promise<(ReviewEvent & { imagePath: string })[]> {
+  return selectInBatches(imagePaths, (batch) =>
+    database
+      .select({ imagePath: clips.imagePath, grade: reviewRatings.grade, time: reviewRatings.ratedAt })
+      .from(clips)
+      .innerJoin(reviewRatings, eq(reviewRatings.clipId, clips.id))
+      .where(inArray(clips.imagePath, batch)),
   );
 }
 
-/** Returns the number of ratings of each reviewed question in a document, by the id of its first clip. */
+/** Returns the number of ratings of each reviewed question in a document and its copies, by the id of its first clip. */
 export async function countReviews(database: Queryable, documentId: string): Promise<Map<string, number>> {
+  const ratedClips = alias(clips, 'rated_clips');
   const rows = await database
-    .select({ clipId: reviewRatings.clipId, reviewCount: count() })
-    .from(reviewRatings)
-    .innerJoin(clips, eq(clips.id, reviewRatings.clipId))
+    .select({ clipId: clips.id, reviewCount: count() })
+    .from(clips)
     .innerJoin(pages, eq(pages.id, clips.pageId))
+    .innerJoin(ratedClips, eq(ratedClips.imagePath, clips.imagePath))
+    .innerJoin(reviewRatings, eq(reviewRatings.clipId, ratedClips.id))
     .where(eq(pages.documentId, documentId))
-    .groupBy(reviewRatings.clipId);
+    .groupBy(clips.id);
   return new Map(rows.map(({ clipId, reviewCount }) => [clipId, reviewCount]));
 }
 

@@ -1,15 +1,18 @@
+import { createTestNote } from '../../../test/fixtures';
 import { buildOmrSession } from '../../../test/omrFixtures';
 import { createTestCard } from '../../../test/reviewFixtures';
 import { findDocument } from '../../db/repositories/documentRepository';
 import { insertOmrSession } from '../../db/repositories/omrSessionRepository';
 import { getVersion } from '../../db/repositories/recordVersionRepository';
+import { countReviews } from '../../db/repositories/reviewRepository';
+import { buildReviewQueue } from '../../domain/review/reviewQueue';
+import { applyDocumentEdit } from '../documents/applyDocumentEdit';
 import { moveToTrash } from '../library/trash';
 import { listReviewCards } from './listReviewCards';
 import { rateCard, undoRating } from './ratings';
 
 async function isCardDue(services) {
-  const [card] = await listReviewCards(services);
-  return card.schedule.dueAt <= services.clock.getTime();
+  return buildReviewQueue(await listReviewCards(services), services.clock.getTime()).dueCards.length > 0;
 }
 
 test('a question of two parts with a passage is one card', async () => {
@@ -21,6 +24,35 @@ test('a note in Trash has no cards', async () => {
   const { services, note } = await createTestCard();
   await moveToTrash(services, { folderIds: [], documentIds: [note.id] });
   expect(await listReviewCards(services)).toEqual([]);
+});
+
+describe('a question that was merged into another note', () => {
+  async function createMergedCopy() {
+    const { services, card, clips } = await createTestCard();
+    const { document, pages } = await createTestNote(services);
+    const copy = { ...clips[1], id: '0-copy', pageId: pages[0].id };
+    const after = { pages: [{ ...pages[0], sourceDocId: card.noteId }], clips: [copy] };
+    await applyDocumentEdit(services, { documentId: document.id, before: { pages }, after });
+    return { services, card, copy, mergedId: document.id };
+  }
+
+  test('is one card, in its original note', async () => {
+    const { services, card } = await createMergedCopy();
+    expect(await listReviewCards(services)).toEqual([card]);
+  });
+
+  test('has its reviews marked in the copy too', async () => {
+    const { services, card, copy, mergedId } = await createMergedCopy();
+    await rateCard(services, card, 'good');
+    expect(await countReviews(services.database, mergedId)).toEqual(new Map([[copy.id, 1]]));
+  });
+
+  test('keeps its schedule when the original note is in Trash', async () => {
+    const { services, card } = await createMergedCopy();
+    await rateCard(services, card, 'good');
+    await moveToTrash(services, { folderIds: [], documentIds: [card.noteId] });
+    expect(await listReviewCards(services)).toMatchObject([{ schedule: { fsrsCard: { reps: 1 } } }]);
+  });
 });
 
 describe('a rating', () => {

@@ -1,5 +1,5 @@
-import { listCardClips, listRatings } from '../../db/repositories/reviewRepository';
-import { groupByKey, splitIntoBatches } from '../../domain/collections';
+import { listCardClips, listImageRatings } from '../../db/repositories/reviewRepository';
+import { getItemAt, groupByKey, splitIntoBatches } from '../../domain/collections';
 import type { ReviewCard } from '../../domain/review/reviewQueue';
 import { deriveSchedule } from '../../domain/review/reviewSchedule';
 import type { Services } from '../services';
@@ -8,18 +8,22 @@ import { listSheetMisses } from './listSheetMisses';
 /** Input is handled between batches, while the next one's ratings are read. */
 const CARDS_PER_BATCH = 50;
 
-/** Returns a card for every question in the library's error notes. */
+/**
+ * Returns a card for every question in the library's error notes. Images are named by their content, so clips with one
+ * `imagePath`, such as merged or conflict copies, are one card and share their ratings.
+ */
 export async function listReviewCards({ database }: Pick<Services, 'database'>): Promise<ReviewCard[]> {
-  const cardClips = await listCardClips(database);
+  const copiesByImagePath = groupByKey(await listCardClips(database), (clip) => clip.imagePath);
+  const cardClips = [...copiesByImagePath.values()].map((copies) => getItemAt(copies, 0));
   if (cardClips.length === 0) return [];
   const missesByClipId = await listSheetMisses(database, cardClips);
 
   const cards: ReviewCard[] = [];
   for (const batch of splitIntoBatches(cardClips, CARDS_PER_BATCH)) {
-    const clipIds = batch.map((clip) => clip.id);
-    const ratingsByClipId = groupByKey(await listRatings(database, clipIds), (rating) => rating.clipId);
+    const imagePaths = batch.map((clip) => clip.imagePath);
+    const ratingsByImagePath = groupByKey(await listImageRatings(database, imagePaths), (rating) => rating.imagePath);
     for (const clip of batch) {
-      const ratings = (ratingsByClipId.get(clip.id) ?? []).map(({ grade, ratedAt }) => ({ grade, time: ratedAt }));
+      const ratings = ratingsByImagePath.get(clip.imagePath) ?? [];
       const misses = missesByClipId.get(clip.id) ?? [];
       cards.push({ ...clip, schedule: deriveSchedule(clip.createdAt, [...ratings, ...misses]) });
     }
