@@ -73,6 +73,21 @@ test.describe('a swipe over a question', () => {
     ]);
   });
 
+  test('gives a clip that opens its source when it is tapped', async ({ page }) => {
+    await swipeQuestion(page, 1);
+    await sendToNote(page, 'New error note');
+    await returnToLibrary(page);
+    await openDocument(page, 'Biology errors');
+    await selectTool(page, 'Read');
+    const [clipPoint] = await convertToScreen(getDocumentPage(getPane(page), 1), [{ x: 0.2, y: 0.103 }]);
+    await expect.poll(() => hasInkAt(page, clipPoint!)).toBe(true);
+
+    await page.touchscreen.tap(clipPoint!.x, clipPoint!.y);
+
+    await expect(getPane(page)).toHaveAccessibleName('Pages of Biology');
+    await expect(page.getByRole('button', { name: 'Back to Biology errors, p. 1' })).toBeVisible();
+  });
+
   test('gives a region that its handles adjust', async ({ page }) => {
     await swipeQuestion(page, 1);
     const [target] = await convertToScreen(getDocumentPage(getPane(page), 1), [{ x: 0.9, y: 0.28 }]);

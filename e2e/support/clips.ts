@@ -19,8 +19,8 @@ export function getQuestionY(questionNumber: number) {
   return 0.12 + ((questionNumber - 1) % QUESTIONS_PER_PAGE) * 0.2;
 }
 
-export function createPaperFile(pageCount = 2) {
-  return createPdfFile('Biology.pdf', {
+export function createPaperFile(name = 'Biology.pdf', pageCount = 2) {
+  return createPdfFile(name, {
     pageCount,
     drawPage(pdfPage, pageIndex, font) {
       for (let index = 0; index < QUESTIONS_PER_PAGE; index += 1) {

@@ -15,10 +15,10 @@ async function setUpPaper(pageSize = { width: 720, height: 720 }) {
   return { services, document, region, question, capture, renderImage: jest.spyOn(services.pdfClient, 'renderImage') };
 }
 
-test('renders a region of 5 × 1 inches at 216 dpi', async () => {
+test('renders a region of 5 × 2 inches at 216 dpi', async () => {
   const { capture, renderImage } = await setUpPaper();
   await capture();
-  expect(renderImage.mock.calls[0][1]).toMatchObject({ width: 1080, height: 216 });
+  expect(renderImage.mock.calls[0][1]).toMatchObject({ width: 1080, height: 432 });
 });
 
 test('keeps the image of an oversized page within 4,096 pixels', async () => {

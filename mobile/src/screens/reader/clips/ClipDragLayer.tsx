@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { PageThumbnail } from '../../../components/PageThumbnail';
 import { StoredImage } from '../../../components/StoredImage';
 import { inflateRect, type Rect } from '../../../domain/geometry';
+import { denormalizeRect } from '../../../domain/pageSpace';
 import { lightPalette } from '../../../theme/palettes';
 import { radius, spacing, TRANSITION_DURATION_MS } from '../../../theme/tokens';
 import { useReaderState } from '../ReaderContext';
@@ -31,9 +33,10 @@ function DropHighlight({ location: { paneFrame, area } }: { location: DropLocati
 }
 
 function LiftedClip({ drag: { pointer, preview } }: { drag: ClipDrag }): ReactNode {
-  const scale = Math.min(1, MAX_PREVIEW_SIDE_DP / Math.max(preview.width, preview.height));
-  const width = preview.width * scale + 2 * spacing.sm;
-  const height = preview.height * scale + 2 * spacing.sm;
+  const { page, rect, imagePath } = preview;
+  const scale = Math.min(1, MAX_PREVIEW_SIDE_DP / Math.max(rect.w * page.width, rect.h * page.height));
+  const pageSize = { width: page.width * scale, height: page.height * scale };
+  const { x, y, w: width, h: height } = denormalizeRect(rect, pageSize);
   const liftProgress = useSharedValue(0);
 
   useEffect(() => liftProgress.set(withTiming(1, { duration: TRANSITION_DURATION_MS })), [liftProgress]);
@@ -47,12 +50,14 @@ function LiftedClip({ drag: { pointer, preview } }: { drag: ClipDrag }): ReactNo
     ],
   }));
   return (
-    <Animated.View style={[styles.clip, { width, height }, liftStyle]}>
-      {preview.imagePath === undefined ? (
-        <ActivityIndicator color={lightPalette.label} style={styles.fill} />
-      ) : (
-        <StoredImage path={preview.imagePath} resizeMode="contain" style={styles.fill} />
-      )}
+    <Animated.View style={[styles.clip, liftStyle]}>
+      <View style={[styles.content, { width, height }]}>
+        {/* The page's thumbnail shows until the sharp image has been captured. */}
+        <View style={[styles.thumbnail, { left: -x, top: -y }]}>
+          <PageThumbnail page={page} width={pageSize.width} />
+        </View>
+        {imagePath !== undefined && <StoredImage path={imagePath} style={{ width, height }} />}
+      </View>
     </Animated.View>
   );
 }
@@ -74,8 +79,8 @@ const styles = StyleSheet.create({
   pane: { position: 'absolute', overflow: 'hidden' },
   clip: {
     position: 'absolute',
-    left: 0,
-    top: 0,
+    left: -spacing.sm,
+    top: -spacing.sm,
     padding: spacing.sm,
     borderRadius: radius.sm,
     borderWidth: 1.5,
@@ -83,5 +88,6 @@ const styles = StyleSheet.create({
     backgroundColor: lightPalette.card,
     boxShadow: `0 14px 32px -8px ${lightPalette.scrim}`,
   },
-  fill: { flex: 1 },
+  content: { overflow: 'hidden' },
+  thumbnail: { position: 'absolute' },
 });

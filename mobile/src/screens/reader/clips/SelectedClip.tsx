@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getItemAt } from '../../../domain/collections';
-import { denormalizeRect } from '../../../domain/pageSpace';
 import type { PaneController } from '../pane/paneController';
 import { useReaderState } from '../ReaderContext';
 import { findOtherPane } from '../readerStore';
@@ -49,8 +48,7 @@ export function SelectedClip({ paneId, pane, selection, selectionStore }: Select
   }
 
   const firstRegion = getItemAt(selection.regions, 0);
-  const { w: width, h: height } = denormalizeRect(firstRegion, getRegionPage(pane, firstRegion));
-  const preview = { width, height, imagePath: draft?.parts[0]?.imagePath };
+  const preview = { page: getRegionPage(pane, firstRegion), rect: firstRegion, imagePath: draft?.parts[0]?.imagePath };
   const { isDragging, createDragGesture } = useClipDrag(paneId, preview, handleDrop);
   const isIdle = !isDragging && !sending.isPending;
 

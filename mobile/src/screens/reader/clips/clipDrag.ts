@@ -1,8 +1,8 @@
 import type { SharedValue } from 'react-native-reanimated';
-import type { ClipPart } from '../../../domain/clips/clipDraft';
 import { findDropTarget, getDropArea } from '../../../domain/clips/dropTarget';
 import type { Document } from '../../../domain/entities/document';
-import { containsPoint, type Point, type Rect, type Size } from '../../../domain/geometry';
+import type { Page } from '../../../domain/entities/page';
+import { containsPoint, type Point, type Rect } from '../../../domain/geometry';
 import { convertPageRectToPane } from '../../../domain/pageSpace';
 import type { ClipDrop } from '../../../services/clips/addClipsToNote';
 import type { PaneController } from '../pane/paneController';
@@ -18,8 +18,14 @@ export interface DropLocation {
   area: Rect | null;
 }
 
-/** The first part of a clip. `imagePath` is undefined until it has been captured. */
-export type ClipPreview = Size & Partial<Pick<ClipPart, 'imagePath'>>;
+/** The first part of a clip. */
+export interface ClipPreview {
+  page: Page;
+  /** 0–1 over `page`. */
+  rect: Rect;
+  /** Undefined until the clip has been captured. */
+  imagePath: string | undefined;
+}
 
 export interface ClipDrag {
   /** In window coordinates. */

@@ -20,7 +20,7 @@ interface ClipDragSource {
 /** Lifts a clip out of the pane `paneId`. `onDrop` receives null when it is released outside the other pane. */
 export function useClipDrag(
   paneId: number,
-  { width, height, imagePath }: ClipPreview,
+  { page, rect, imagePath }: ClipPreview,
   onDrop: (location: DropLocation | null) => void,
 ): ClipDragSource {
   const readerStore = useReaderStore();
@@ -29,9 +29,9 @@ export function useClipDrag(
 
   useEffect(() => {
     if (!drag) return;
-    readerStore.setState({ clipDrag: { ...drag, pointer, preview: { width, height, imagePath } } });
+    readerStore.setState({ clipDrag: { ...drag, pointer, preview: { page, rect, imagePath } } });
     return () => readerStore.setState({ clipDrag: null });
-  }, [readerStore, drag, pointer, width, height, imagePath]);
+  }, [readerStore, drag, pointer, page, rect, imagePath]);
 
   async function locateDrop(windowPoint: Point): Promise<DropLocation | null> {
     const otherPane = findOtherPane(readerStore.getState(), paneId)?.controller;
