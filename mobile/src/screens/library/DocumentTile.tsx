@@ -54,7 +54,7 @@ export const DocumentTile = memo(function DocumentTile({
             </View>
           )}
         </View>
-        <AppText variant="captionStrong" numberOfLines={2} style={styles.title}>
+        <AppText variant="captionStrong" numberOfLines={3} style={styles.title}>
           {document.title}
         </AppText>
         <AppText variant="caption" color="tertiaryLabel">
