@@ -39,9 +39,13 @@ export async function closeSheet({ page, t }: SceneContext): Promise<void> {
     .click({ position: { x: 10, y: 10 } });
 }
 
+export async function waitForPages(page: Page): Promise<void> {
+  await page.getByRole('region').getByRole('img').first().waitFor();
+}
+
 export async function openDocument({ page }: SceneContext, title: string): Promise<void> {
   await pressControl(page, `${title},`);
-  await page.getByRole('toolbar').first().waitFor();
+  await waitForPages(page);
 }
 
 export function getDocumentPage({ page, t }: SceneContext, pageNumber: number, pageCount: number): Locator {

@@ -8,6 +8,7 @@ import {
   type Scene,
   type SceneContext,
   waitForImage,
+  waitForPages,
 } from '../scene';
 
 async function captureClips(context: SceneContext): Promise<void> {
@@ -69,7 +70,7 @@ async function captureOmrResult(context: SceneContext): Promise<void> {
   await pressControl(page, t('omrResult.clip.action'));
   await captureState('choose-note');
   await pressControl(page, t('omrResult.clip.newNote'));
-  await page.getByRole('toolbar').first().waitFor();
+  await waitForPages(page);
   await captureState('new-error-note');
 }
 
