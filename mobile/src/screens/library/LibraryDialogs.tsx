@@ -12,6 +12,7 @@ import { TRASH_RETENTION_DAYS } from '../../domain/library/trashEntries';
 import { createFolder } from '../../services/library/createFolder';
 import { renameDocument, renameFolder } from '../../services/library/renameItems';
 import { ExportSheet } from '../export/ExportSheet';
+import { usePracticeMenuItems } from '../omr/usePracticeMenuItems';
 import { MoveSheet } from './MoveSheet';
 import { NewNoteSheet } from './NewNoteSheet';
 import { useItemActions } from './useItemActions';
@@ -26,6 +27,7 @@ export function LibraryDialogs({ state, folderTree }: LibraryDialogsProps): Reac
   const { t } = useTranslation();
   const services = useServices();
   const { moveToFolder, deleteItems } = useItemActions();
+  const listPracticeItems = usePracticeMenuItems();
   const { dialog, setDialog } = state;
   const closeDialog = (): void => setDialog(null);
 
@@ -36,6 +38,7 @@ export function LibraryDialogs({ state, folderTree }: LibraryDialogsProps): Reac
   function buildDocumentMenu(document: Document): MenuItem[] {
     const items = { folderIds: [], documentIds: [document.id] };
     return [
+      ...listPracticeItems(document),
       { ...renameItem, onPress: () => setDialog({ kind: 'renameDocument', document }) },
       { ...moveItem, onPress: () => setDialog({ kind: 'move', items, originId: document.folderId }) },
       { label: t('pdfExport.action'), icon: 'export-variant', onPress: () => setDialog({ kind: 'export', document }) },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { type MenuItem, MenuSheet } from '../../../components/MenuSheet';
 import type { Page } from '../../../domain/entities/page';
+import { usePracticeMenuItems } from '../../omr/usePracticeMenuItems';
 import { usePageMenuItems } from '../pages/usePageMenuItems';
 import type { PaneController } from '../pane/paneController';
 import { useReaderStore } from '../ReaderContext';
@@ -16,6 +17,8 @@ export function MoreMenu({ pane }: { pane: PaneController }): ReactNode {
   const { isCondensed } = useTopBarLayout();
   const actions = useReaderActions(pane);
   const buildPageItems = usePageMenuItems(pane);
+  const listPracticeItems = usePracticeMenuItems();
+  const document = useStore(pane.documentStore, (state) => state.document);
   const title = useDocumentTitle(pane.documentStore);
   const currentPage = useStore(pane.store, (state) => state.currentPages[0]);
 
@@ -37,6 +40,7 @@ export function MoreMenu({ pane }: { pane: PaneController }): ReactNode {
     ...overflowActions.map(({ label, icon, disabled, onPress }) => ({ label, icon, disabled, onPress })),
     { label: t('reader.goTo.title'), icon: 'dialpad', onPress: () => openDialog({ kind: 'goToPage' }) },
     ...(currentPage ? listPageItems(currentPage) : []),
+    ...(document ? listPracticeItems(document) : []),
     { label: t('lectures.title'), icon: 'play-box-outline', onPress: () => openDialog({ kind: 'lectures' }) },
     { label: t('library.rename'), icon: 'pencil-outline', onPress: () => openDialog({ kind: 'rename' }) },
     { label: t('pdfExport.action'), icon: 'export-variant', onPress: () => openDialog({ kind: 'export' }) },
