@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { useAutoFocus } from '../hooks/useAutoFocus';
 import { createThemedStyles, useAppTheme } from '../theme/appTheme';
 import { MIN_TOUCH_TARGET_DP, radius, spacing } from '../theme/tokens';
 import { fontFamilies } from '../theme/typography';
@@ -12,10 +13,11 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, errorMessage, style, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ label, errorMessage, style, autoFocus = false, ...inputProps }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const autoFocusProps = useAutoFocus(autoFocus);
   return (
     <View style={[styles.field, style]}>
       <AppText aria-hidden variant="overline" color="tertiaryLabel">
@@ -25,6 +27,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }: TextFie
         aria-label={label}
         placeholderTextColor={colors.tertiaryLabel}
         {...inputProps}
+        {...autoFocusProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

@@ -6,17 +6,16 @@ import { TransparentModal } from '../../../components/TransparentModal';
 interface OverlayModalProps {
   /** The accessibility label. */
   label: string;
-  onShow?(): void;
   onClose(): void;
   /** Positioned in window coordinates. */
   children: ReactNode;
 }
 
 /** A modal that leaves the page fully visible, and closes when the user presses outside its children. */
-export function OverlayModal({ label, onShow, onClose, children }: OverlayModalProps): ReactNode {
+export function OverlayModal({ label, onClose, children }: OverlayModalProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <TransparentModal aria-label={label} onShow={onShow} onRequestClose={onClose}>
+    <TransparentModal aria-label={label} onRequestClose={onClose}>
       <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={styles.backdrop} />
       {children}
     </TransparentModal>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, Text, TextInput, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +7,7 @@ import type { Memo } from '../../../../domain/entities/memo';
 import type { Page } from '../../../../domain/entities/page';
 import { clampValue, type Point } from '../../../../domain/geometry';
 import { normalizeMemoText } from '../../../../domain/tools/memoTool';
+import { useAutoFocus } from '../../../../hooks/useAutoFocus';
 import { MEMO_LINE_HEIGHT } from '../../../../rendering/drawMemo';
 import { SELECTION_COLOR } from '../../../../rendering/toolPreviewRenderer';
 import { lightPalette } from '../../../../theme/palettes';
@@ -35,7 +36,7 @@ export function MemoEditor({ pane, page, initialMemo, onSave, onClose }: MemoEdi
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
-  const inputRef = useRef<TextInput>(null);
+  const autoFocusProps = useAutoFocus(true);
   const [memo, setMemo] = useState(initialMemo);
   const [paneOrigin, setPaneOrigin] = useState<Point | null>(null);
 
@@ -71,7 +72,7 @@ export function MemoEditor({ pane, page, initialMemo, onSave, onClose }: MemoEdi
     clampValue(left, spacing.xs, windowWidth - viewWidth - spacing.xs);
 
   return (
-    <OverlayModal label={t('tools.names.memo')} onShow={() => inputRef.current?.focus()} onClose={() => closeEditor()}>
+    <OverlayModal label={t('tools.names.memo')} onClose={() => closeEditor()}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View
           style={[styles.spacer, { height: top - FORMAT_BAR_SIZE_DP.height - spacing.sm, minHeight: insets.top }]}
@@ -88,7 +89,7 @@ export function MemoEditor({ pane, page, initialMemo, onSave, onClose }: MemoEdi
           </Text>
           {/* The input is uncontrolled, because writing its value back would interrupt Hangul composition. */}
           <TextInput
-            ref={inputRef}
+            {...autoFocusProps}
             multiline
             allowFontScaling={false}
             aria-label={t('tools.memo.text')}
