@@ -64,8 +64,6 @@ export function ImportHost(): ReactNode {
 
   useEffect(() => fileExchange.subscribeToIncomingFiles((file) => void importIncomingFile(file)), [fileExchange]);
 
-  // iOS does not present a sheet while another is open. The key presents this one again when a file is added.
-  if (passwordPrompt)
-    return <ImportPasswordSheet key={`${passwordPrompt.itemId}/${items.length}`} {...passwordPrompt} />;
-  return items.length > 0 && <ImportSheet key={items.length} items={items} onClose={dismissBatch} />;
+  if (passwordPrompt) return <ImportPasswordSheet key={passwordPrompt.itemId} {...passwordPrompt} />;
+  return items.length > 0 && <ImportSheet items={items} onClose={dismissBatch} />;
 }
