@@ -18,8 +18,7 @@ export interface AppRuntime {
   queryClient: QueryClient;
 }
 
-/** Loads everything that the first screen needs, while the splash screen is visible. */
-export async function loadAppRuntime(platform: AppPlatform): Promise<AppRuntime> {
+async function createAppRuntime(platform: AppPlatform): Promise<AppRuntime> {
   const [services, settingsStore] = await Promise.all([
     createServices(platform),
     loadSettingsStore(AsyncStorage),
@@ -27,4 +26,17 @@ export async function loadAppRuntime(platform: AppPlatform): Promise<AppRuntime>
   ]);
   await deleteUnusedFiles(services).catch(services.reportError);
   return { platform, services, settingsStore, queryClient: createQueryClient(services) };
+}
+
+/**
+ * Android mounts the app again in the same process when it recreates the activity, such as for a new font size. A second
+ * runtime would interleave transactions on the first one's connection, and delete the files of a running import.
+ */
+const runtimesByPlatform = new WeakMap<AppPlatform, AppRuntime>();
+
+/** Loads everything that the first screen needs, while the splash screen is visible. */
+export async function loadAppRuntime(platform: AppPlatform): Promise<AppRuntime> {
+  const runtime = runtimesByPlatform.get(platform) ?? (await createAppRuntime(platform));
+  runtimesByPlatform.set(platform, runtime);
+  return runtime;
 }

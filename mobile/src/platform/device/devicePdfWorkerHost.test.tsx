@@ -32,6 +32,14 @@ test.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])('reports
   expect(listeners.onCrash).toHaveBeenCalled();
 });
 
+test('reports the unmounting of its view as a crash', async () => {
+  const { listeners } = await startWorker();
+
+  screen.unmount();
+
+  expect(listeners.onCrash).toHaveBeenCalled();
+});
+
 test('gives a restarted worker a new WebView', async () => {
   const { host, handle, listeners, webView } = await startWorker();
 

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { createRef, type ReactNode, type RefObject } from 'react';
+import { createRef, type ReactNode, type RefObject, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { createStore, useStore } from 'zustand';
@@ -43,6 +43,8 @@ export function createDevicePdfWorkerHost(): PdfWorkerHost {
 
   function HostView(): ReactNode {
     const instance = useStore(store, (state) => state.instance);
+    // Android unmounts the app when it recreates the activity, and the client would wait for the lost page to answer.
+    useEffect(() => () => store.getState().instance?.onCrash('HostView was unmounted'), []);
     // Android cannot reuse a WebView whose process has ended, so each instance gets a new one.
     return instance && <WorkerWebView key={instance.id} {...instance} />;
   }
