@@ -1,10 +1,11 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Pdf from 'react-native-pdf';
 import { createMemoryFileStorage, createMemoryKeyValueStorage } from '../../../test/memoryStorage';
 import { savePassword } from '../../pdf/pdfPasswords';
-import { createDevicePdfPageView } from './devicePdfPageView';
+import { createDevicePdfPageView, RENDER_DELAY_MS } from './devicePdfPageView';
 
 jest.mock('react-native-pdf', () => 'Pdf');
+jest.useFakeTimers();
 
 const PAGE = { filePath: 'files/book.pdf', sourcePageIndex: 4, width: 300, height: 400 };
 
@@ -23,6 +24,17 @@ test('opens the one-based page with the stored password', async () => {
     page: 5,
     password: 'secret',
   });
+});
+
+test('reports the load only when the page has had time to render', async () => {
+  const onLoad = jest.fn();
+  render(<PdfPageView {...PAGE} onLoad={onLoad} />);
+
+  fireEvent(await findNativeView(), 'loadComplete');
+  expect(onLoad).not.toHaveBeenCalled();
+
+  act(() => jest.advanceTimersByTime(RENDER_DELAY_MS));
+  expect(onLoad).toHaveBeenCalledTimes(1);
 });
 
 test('keeps the native view when only a callback changes', async () => {

@@ -5,6 +5,9 @@ import { findPassword } from '../../pdf/pdfPasswords';
 import type { AppPlatform } from '../appPlatform';
 import type { PdfPageViewProps } from '../pdfPageView';
 
+/** The native view reports that the file is open, but not that the page has been drawn. */
+export const RENDER_DELAY_MS = 600;
+
 interface NativeSource {
   uri: string;
   password: string | null;
@@ -16,6 +19,8 @@ export function createDevicePdfPageView({
 }: Pick<AppPlatform, 'fileStorage' | 'secureStorage'>): ComponentType<PdfPageViewProps> {
   function NativePage({ filePath, sourcePageIndex, onLoad, onError }: PdfPageViewProps): ReactNode {
     const [source, setSource] = useState<NativeSource | null>(null);
+    const [isFileOpen, setIsFileOpen] = useState(false);
+    const reportLoad = useEffectEvent(() => onLoad?.());
     const reportError = useEffectEvent((error: unknown) => onError?.(error));
 
     useEffect(() => {
@@ -24,6 +29,12 @@ export function createDevicePdfPageView({
         (error) => reportError(error),
       );
     }, [filePath]);
+
+    useEffect(() => {
+      if (!isFileOpen) return;
+      const timer = setTimeout(() => reportLoad(), RENDER_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, [isFileOpen]);
 
     if (!source) return null;
     return (
@@ -37,7 +48,7 @@ export function createDevicePdfPageView({
         scrollEnabled={false}
         enableTextSelection={false}
         renderActivityIndicator={() => <View />}
-        onLoadComplete={() => onLoad?.()}
+        onLoadComplete={() => setIsFileOpen(true)}
         onError={onError}
         style={styles.page}
       />
@@ -57,5 +68,6 @@ export function createDevicePdfPageView({
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'none' },
-  page: { flex: 1, backgroundColor: 'transparent' },
+  // Android treats 'transparent' as no background, and the view then paints white over the thumbnail.
+  page: { flex: 1, backgroundColor: '#FFFFFF00' },
 });

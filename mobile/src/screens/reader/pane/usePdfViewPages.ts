@@ -6,7 +6,7 @@ import type { PaneController } from './paneController';
 /** Gives the visible pages time to render before their neighbours compete with them. */
 export const PRELOAD_DELAY_MS = 400;
 
-/** Android can crash when a PDF view unmounts while it renders a tile. */
+/** On Android, a PDF view that unmounts while it renders a tile blocks the UI thread. */
 export const UNMOUNT_DELAY_MS = 3000;
 
 /**
