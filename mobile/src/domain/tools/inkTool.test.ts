@@ -1,4 +1,4 @@
-import { buildCursivePoints, buildLinePoints } from '../../../test/strokeFixtures';
+import { buildCursivePoints, buildLinePoints, buildStroke } from '../../../test/strokeFixtures';
 import { NOTE_PAGE, PDF_PAGE, performGesture, type ToolContextOptions } from '../../../test/toolFixtures';
 import type { Point } from '../geometry';
 import { decodeBounds, decodePoints } from '../ink/strokeCodec';
@@ -58,6 +58,22 @@ describe('underline', () => {
     ['a scribble back and forth', [...underSecondLine, ...[...underSecondLine].reverse()]],
   ])('keeps %s as a pen stroke', (_name, points) => {
     expect(drawStroke(points).tool).toBe('pen');
+  });
+
+  test.each([
+    ['just under a numerator', 390, 'pen'],
+    ['just over a denominator', 412, 'pen'],
+    ['two lines under handwriting', 360, 'underline'],
+  ])('saves a long stroke %s at y %i as %s', (_name, handwritingY, expectedTool) => {
+    const strokes = [buildStroke(PDF_PAGE.id, { points: buildCursivePoints({ x: 150, y: handwritingY }) })];
+    const points = buildLinePoints({ x: 100, y: 400 }, { x: 260, y: 402 });
+    expect(drawStroke(points, { page: PDF_PAGE, annotations: { strokes } }).tool).toBe(expectedTool);
+  });
+
+  test('stays above the next line of tightly set text', () => {
+    const tightRuns = [100, 113.5].map((y) => ({ text: 'an exothermic reaction', x: 60, y, w: 240, h: 11.5 }));
+    const { bounds, width } = drawStroke(buildLinePoints({ x: 100, y: 112 }, { x: 200, y: 112 }), { runs: tightRuns });
+    expect(bounds.y + width / 2).toBeLessThan(113.5);
   });
 
   test('leaves a template page alone', () => {

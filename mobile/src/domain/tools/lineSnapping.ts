@@ -2,6 +2,7 @@ import { isPdfPage } from '../entities/page';
 import { getBoundingRect, type Point } from '../geometry';
 import { type Ink, type InkStyle, NOMINAL_PRESSURE } from '../ink/inkPoint';
 import { getPolylineLength, thinPoints } from '../ink/polyline';
+import { decodeBounds } from '../ink/strokeCodec';
 import {
   findNearestLine,
   findTextLines,
@@ -30,6 +31,8 @@ const MIN_UNDERLINE_LENGTH_RATIO = 1.7;
 /** Protects handwriting between lines of small print. */
 const MIN_UNDERLINE_LENGTH_PT = 15;
 const MIN_FREE_UNDERLINE_PAGE_RATIO = 0.15;
+/** Handwriting this close above or below a stroke makes it a fraction bar. */
+const FRACTION_GAP_PT = 12;
 /** One short word of print, in line heights. */
 const MIN_HIGHLIGHT_LENGTH_RATIO = 0.8;
 /** One short word of handwriting. */
@@ -39,8 +42,8 @@ const UNDER_LINE: LineOffsetRange = { minimum: 0.65, ideal: 1.1, maximum: 1.9 };
 const THROUGH_LINE: LineOffsetRange = { minimum: 0.38, ideal: 0.5, maximum: UNDER_LINE.minimum };
 export const ON_OR_UNDER_LINE: LineOffsetRange = { minimum: -0.1, ideal: 0.8, maximum: UNDER_LINE.maximum };
 
-/** In line heights. */
-const UNDERLINE_OFFSET_RATIO = 1.08;
+/** In line heights. A lower underline would touch the next line of tightly set text. */
+const UNDERLINE_OFFSET_RATIO = 1.04;
 const HIGHLIGHT_HEIGHT_RATIO = 1.2;
 
 function getMean(values: readonly number[]): number {
@@ -75,8 +78,19 @@ function createRuledInk(style: InkStyle, { left, right, y }: HorizontalSpan): In
   return { ...style, points: [left, right].map((x) => ({ x, y, p: NOMINAL_PRESSURE })) };
 }
 
+/** Either side counts, because Korean students often write the denominator first. */
+function isFractionBar({ left, right, y }: HorizontalSpan, { page, annotations }: ToolContext): boolean {
+  return annotations.strokes.some((stroke) => {
+    if (stroke.tool !== 'pen') return false;
+    const bounds = decodeBounds(stroke.points, page);
+    const gap = Math.max(bounds.y - y, y - bounds.y - bounds.h);
+    return gap <= FRACTION_GAP_PT && bounds.x >= left && bounds.x + bounds.w <= right;
+  });
+}
+
 /** Returns the underline that a straight pen stroke becomes, or null when it stays handwriting. */
-export function snapUnderline(span: HorizontalSpan, { page, textLineSource, options }: ToolContext): Ink | null {
+export function snapUnderline(span: HorizontalSpan, context: ToolContext): Ink | null {
+  const { page, textLineSource, options } = context;
   const length = span.right - span.left;
   if (!isPdfPage(page) || length < MIN_UNDERLINE_LENGTH_PT) return null;
   const style: InkStyle = { ...getInkStyle(options, 'pen'), tool: 'underline' };
@@ -84,7 +98,10 @@ export function snapUnderline(span: HorizontalSpan, { page, textLineSource, opti
   const isStrikethrough = findNearestLine(lines, span.y, THROUGH_LINE) !== undefined;
   if (isStrikethrough) return null;
   const line = findNearestLine(lines, span.y, UNDER_LINE);
-  if (!line) return length < page.width * MIN_FREE_UNDERLINE_PAGE_RATIO ? null : createRuledInk(style, span);
+  if (!line) {
+    const isHandwriting = length < page.width * MIN_FREE_UNDERLINE_PAGE_RATIO || isFractionBar(span, context);
+    return isHandwriting ? null : createRuledInk(style, span);
+  }
   if (length < line.h * MIN_UNDERLINE_LENGTH_RATIO) return null;
   const { x, y, w, h } = fitSpanToLine(span, line);
   return createRuledInk(style, { left: x, right: x + w, y: y + h * UNDERLINE_OFFSET_RATIO + style.width / 2 });
