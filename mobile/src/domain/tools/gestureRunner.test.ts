@@ -29,6 +29,14 @@ test.each([
   expect(onHold).toHaveBeenCalledTimes(expectedHoldCount);
 });
 
+test('does not take a stall for a hold when the timer expires before a queued move arrives', () => {
+  const { gesture, onHold } = startStraightStroke();
+  jest.runOnlyPendingTimers();
+  gesture.movePointer({ x: 220, y: 100, p: 0.5 });
+  jest.advanceTimersByTime(HOLD_DURATION_MS / 2);
+  expect(onHold).not.toHaveBeenCalled();
+});
+
 test('keeps the preview until the result is applied', () => {
   const { gesture, onPreview } = startStraightStroke();
   const applyResult = jest.fn();

@@ -3,6 +3,8 @@ import type { InkPoint } from '../ink/inkPoint';
 import type { Tool, ToolContext, ToolPreview } from './tool';
 
 export const HOLD_DURATION_MS = 500;
+/** The end of a hold has its own timer, so that moves which queued up during a stall arrive before it expires. */
+const HOLD_CONFIRMATION_MS = 100;
 /** A resting hand drifts by up to this distance. */
 const HOLD_SLOP_DP = 4;
 
@@ -44,6 +46,13 @@ export function runGesture<State, Result>(
     listener.onHold();
   }
 
+  function restartHoldTimer(): void {
+    clearTimeout(holdTimer);
+    holdTimer = setTimeout(() => {
+      holdTimer = setTimeout(handleHold, HOLD_CONFIRMATION_MS);
+    }, HOLD_DURATION_MS - HOLD_CONFIRMATION_MS);
+  }
+
   function clearGesture(): void {
     clearTimeout(holdTimer);
     listener.onPreview({});
@@ -55,8 +64,7 @@ export function runGesture<State, Result>(
     movePointer(point) {
       if (tool.holdPointer && getDistance(restPoint, point) * context.scale > HOLD_SLOP_DP) {
         restPoint = point;
-        clearTimeout(holdTimer);
-        holdTimer = setTimeout(handleHold, HOLD_DURATION_MS);
+        restartHoldTimer();
       }
       const movedState = tool.movePointer(state, point, context);
       if (movedState !== state) setState(movedState);
