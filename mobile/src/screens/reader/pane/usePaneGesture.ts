@@ -28,7 +28,9 @@ export function usePaneGesture(pane: PaneController, listeners: PointerListeners
 
   return useMemo(() => {
     function handleAction(action: PointerAction): void {
-      if (action.type === 'draw') inputActivity.recordInput();
+      if (action.type === 'draw') {
+        inputActivity.recordInput({ isPointerDown: action.sample.phase === 'down' || action.sample.phase === 'move' });
+      }
       dispatcher.dispatchAction(action);
       const isStylus = 'sample' in action && action.sample.kind === 'stylus';
       if (isStylus && !settingsStore.getState().hasDetectedStylus) settingsStore.setState({ hasDetectedStylus: true });
