@@ -1,6 +1,7 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useServices } from '../../contexts/ServicesContext';
 import { DocumentEditor } from './DocumentEditor';
 import { DocumentStatus } from './DocumentStatus';
 import { usePaneController } from './pane/usePaneController';
@@ -23,6 +24,7 @@ export function DocumentPane({
   bottomInset,
 }: DocumentPaneProps): ReactNode {
   const paneId = entry.id;
+  const { inputActivity } = useServices();
   const { updatePane, activatePane, openDialog, setSearch } = useReaderStore();
   const pane = usePaneController(documentId, { initialPosition, omrSessionId });
   const status = useStore(pane.documentStore, (state) => state.status);
@@ -32,7 +34,8 @@ export function DocumentPane({
 
   /** Observes a touch on any of the pane's buttons without claiming it. */
   function activateOnTouch(): boolean {
-    activatePane(paneId);
+    // A touch during writing is the palm, which can rest on the pane beside the pen.
+    if (inputActivity.isIdle()) activatePane(paneId);
     return false;
   }
 

@@ -136,3 +136,21 @@ test('opens a new error note beside the document', async () => {
   expect(await screen.findByLabelText('Pages of Summary errors')).toBeOnTheScreen();
   expect(screen.getByLabelText('Pages of Summary')).toBeOnTheScreen();
 });
+
+test.each([
+  [false, 'Textbook'],
+  [true, 'Summary'],
+])(
+  'after a touch on the second pane while isPointerDown is %s, the active pane is %s',
+  async (isPointerDown, title) => {
+    const { services } = await openNote();
+    await pressControl('button', 'Split view');
+    await pressControl('button', /^Textbook/);
+    const secondPane = await screen.findByLabelText('Pages of Textbook');
+    if (isPointerDown) services.inputActivity.recordInput({ isPointerDown });
+
+    fireEvent(secondPane, 'startShouldSetResponderCapture');
+
+    expect(screen.getByRole('button', { name: new RegExp(title), selected: true })).toBeOnTheScreen();
+  },
+);

@@ -61,6 +61,14 @@ test('ignores a touch that is reported after its pane has closed', () => {
   expect(getActivePane(store.getState()).content).toEqual(PAPER);
 });
 
+test('ignores a touch that is reported after its pane has become a lecture', () => {
+  const { store, getPaneId } = createSplitStore(LECTURE);
+
+  store.activatePane(getPaneId(1));
+
+  expect(getActivePane(store.getState()).content).toEqual(PAPER);
+});
+
 test('keeps the only document pane open beside a lecture', () => {
   const { store, getPaneId, listContents } = createSplitStore(LECTURE);
 

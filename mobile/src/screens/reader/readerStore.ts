@@ -104,6 +104,10 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
     return { id: lastPaneId, content, layout, backStack: [], highlightedRegion: null, controller: null };
   }
 
+  function findContent(paneId: number): PaneContent | undefined {
+    return store.getState().panes.find((pane) => pane.id === paneId)?.content;
+  }
+
   function updatePane(paneId: number, fields: Partial<PaneEntry>): void {
     store.setState(({ panes }) => ({
       panes: panes.map((pane) => (pane.id === paneId ? { ...pane, ...fields } : pane)),
@@ -124,9 +128,8 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
     updatePane,
     replaceContent,
     activatePane(paneId) {
-      // A gesture reports from the UI thread, so its pane may have closed in the meantime.
-      const isOpen = store.getState().panes.some((pane) => pane.id === paneId);
-      if (isOpen) store.setState({ activePaneId: paneId });
+      // A gesture reports from the UI thread, so its pane may have closed or become a lecture in the meantime.
+      if (findContent(paneId)?.kind === 'document') store.setState({ activePaneId: paneId });
     },
     openInOtherPane(content) {
       const state = store.getState();
@@ -140,7 +143,7 @@ export function createReaderStore(firstContent: DocumentPaneContent, firstLayout
       store.setState({ panes: [{ ...otherPane, layout: layoutBeforeSplit }], activePaneId: otherPane.id });
     },
     setSearch(paneId, search) {
-      const content = store.getState().panes.find((pane) => pane.id === paneId)?.content;
+      const content = findContent(paneId);
       if (content?.kind === 'document') updatePane(paneId, { content: { ...content, search } });
     },
     openDialog: (dialog) => store.setState({ dialog }),
