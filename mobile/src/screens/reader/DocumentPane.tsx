@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext';
 import { DocumentEditor } from './DocumentEditor';
 import { DocumentStatus } from './DocumentStatus';
+import { JumpOrigins } from './links/JumpOrigins';
 import { usePaneController } from './pane/usePaneController';
 import { useReaderStore } from './ReaderContext';
 import type { DocumentPaneContent, PaneEntry } from './readerStore';
@@ -41,6 +42,7 @@ export function DocumentPane({
 
   return (
     <View onStartShouldSetResponderCapture={activateOnTouch} style={styles.pane}>
+      <JumpOrigins backStack={entry.backStack} />
       <PaneHeader paneId={paneId} title={title} />
       {status === 'ready' && search && (
         <DocumentSearchBar

@@ -21,9 +21,7 @@ export interface DocumentPaneContent {
 
 export type PaneContent = DocumentPaneContent | { kind: 'lecture'; lecture: LectureLink };
 
-export interface DocumentPosition extends ReadingPosition {
-  documentId: string;
-}
+export type DocumentPosition = ReadingPosition & Pick<DocumentPaneContent, 'documentId' | 'omrSessionId'>;
 
 export interface PageRegion {
   page: Page;

@@ -24,8 +24,8 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
   const readerStore = useReaderStore();
   const settingsStore = useSettingsStore();
   const isReady = useStore(documentStore, (state) => state.status === 'ready');
-  const canUndo = useStore(documentStore, (state) => state.canUndo);
-  const canRedo = useStore(documentStore, (state) => state.canRedo);
+  const canUndo = useStore(documentStore, (state) => state.canUndo) && isReady;
+  const canRedo = useStore(documentStore, (state) => state.canRedo) && isReady;
   const isSidebarOpen = useReaderState((state) => state.isSidebarOpen);
   const isSearchOpen = useReaderState((state) => getPaneSearch(getActivePane(state)) !== null);
   const otherPaneId = useReaderState((state) => findOtherPane(state, state.activePaneId)?.id);

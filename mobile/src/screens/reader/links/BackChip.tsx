@@ -11,7 +11,7 @@ import { MIN_TOUCH_TARGET_DP, radius, spacing } from '../../../theme/tokens';
 import type { DocumentPosition } from '../readerStore';
 import { useDocumentTitle } from '../useDocumentTitle';
 
-/** Names where the last jump began. It keeps that document open, so its undo history survives the jump. */
+/** Names where the last jump began. */
 export function BackChip({ origin, onPress }: { origin: DocumentPosition; onPress(): void }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -7,10 +7,11 @@ const START = { documentId: 'note', pageId: 'first', offsetY: 0.3 };
 const BOOK_PAGE = { documentId: 'book', pageId: 'enzymes', offsetY: 0 };
 const BOOK_INDEX = { documentId: 'book', pageId: 'index', offsetY: 0.5 };
 
-function createFakeController({ documentId, initialPosition }: DocumentPaneContent) {
+function createFakeController({ documentId, initialPosition, omrSessionId }: DocumentPaneContent) {
   let position = initialPosition ?? { pageId: START.pageId, offsetY: START.offsetY };
   return {
     documentStore: { documentId },
+    omrSessionId: omrSessionId ?? null,
     getReadingPosition: () => position,
     scrollToPage(pageId: string, offsetY = 0) {
       position = { pageId, offsetY };
@@ -71,4 +72,14 @@ test('forgets the jumps when the user changes the document of the pane', () => {
   store.replaceContent(paneId, { kind: 'document', documentId: 'paper' });
 
   expect(returnFromJump(store, paneId)).toBe(false);
+});
+
+test('returns to the ink of the OMR attempt that the jump left', () => {
+  const { store, paneId } = openReader();
+  store.replaceContent(paneId, { kind: 'document', documentId: 'paper', omrSessionId: 'attempt' });
+  jumpToPosition(store, paneId, BOOK_PAGE);
+
+  returnFromJump(store, paneId);
+
+  expect(getItemAt(store.getState().panes, 0).content).toMatchObject({ documentId: 'paper', omrSessionId: 'attempt' });
 });

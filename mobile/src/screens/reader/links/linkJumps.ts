@@ -4,9 +4,14 @@ function displaysDocument({ controller }: PaneEntry, documentId: string): boolea
   return controller?.documentStore.documentId === documentId;
 }
 
-function showPosition(store: ReaderStore, pane: PaneEntry, { documentId, ...position }: DocumentPosition): void {
+function showPosition(
+  store: ReaderStore,
+  pane: PaneEntry,
+  { documentId, omrSessionId, ...position }: DocumentPosition,
+): void {
   if (displaysDocument(pane, documentId)) pane.controller?.scrollToPage(position.pageId, position.offsetY);
-  else store.updatePane(pane.id, { content: { kind: 'document', documentId, initialPosition: position } });
+  else
+    store.updatePane(pane.id, { content: { kind: 'document', documentId, omrSessionId, initialPosition: position } });
   store.activatePane(pane.id);
 }
 
@@ -26,7 +31,8 @@ export function jumpToPosition(
   const pane = [sourcePane, ...panes].find((candidate) => displaysDocument(candidate, target.documentId)) ?? sourcePane;
   const position = pane.controller?.getReadingPosition();
   if (pane.controller && position) {
-    const origin = { ...position, documentId: pane.controller.documentStore.documentId };
+    const { documentStore, omrSessionId } = pane.controller;
+    const origin = { ...position, documentId: documentStore.documentId, omrSessionId: omrSessionId ?? undefined };
     store.updatePane(pane.id, { backStack: [...pane.backStack, origin], highlightedRegion });
   }
   showPosition(store, pane, target);

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ToastHost';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -5,7 +6,7 @@ import { normalizePoint } from '../../../domain/pageSpace';
 import { PdfError } from '../../../domain/pdfError';
 import { type LinkResult, linkTool } from '../../../domain/tools/linkTool';
 import { useErrorToast } from '../../../hooks/useErrorToast';
-import { findTappedLink, type TappedLink } from '../../../services/links/findTappedLink';
+import { findTappedLink, type PageTap, type TappedLink } from '../../../services/links/findTappedLink';
 import type { PaneController } from '../pane/paneController';
 import type { PanePointerEvent } from '../pane/panePointer';
 import { useReaderStore } from '../ReaderContext';
@@ -18,6 +19,15 @@ export function useLinkExtension(paneId: number, pane: PaneController): ToolExte
   const services = useServices();
   const readerStore = useReaderStore();
   const showError = useErrorToast();
+  /** A busy PDF worker answers late, after the user has tapped again or left the document. */
+  const latestTapRef = useRef<PageTap | null>(null);
+
+  useEffect(
+    () => () => {
+      latestTapRef.current = null;
+    },
+    [pane],
+  );
 
   function followLink({ target, offsetY, rect }: TappedLink): void {
     if (!target) {
@@ -35,9 +45,10 @@ export function useLinkExtension(paneId: number, pane: PaneController): ToolExte
 
   async function followLinkAt({ page, pagePoint }: PanePointerEvent): Promise<void> {
     const tap = { page, annotations: pane.getAnnotations(page.id), point: normalizePoint(pagePoint, page) };
+    latestTapRef.current = tap;
     try {
       const link = await findTappedLink(services, tap);
-      if (link) followLink(link);
+      if (link && latestTapRef.current === tap) followLink(link);
     } catch (error) {
       // Most taps are on no link, so an unreadable PDF page is not worth a message each time.
       if (error instanceof PdfError) services.reportError(error);
