@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Clip } from '../src/domain/entities/clip';
-import { createTemplatePage, type TemplateOptions } from '../src/domain/entities/page';
+import type { Link } from '../src/domain/entities/link';
+import { createTemplatePage, type Page, type TemplateOptions } from '../src/domain/entities/page';
 import { createDocument } from '../src/services/documents/createDocument';
 import type { Services } from '../src/services/services';
 
@@ -12,6 +13,10 @@ export function buildPage(documentId: string, index: number) {
 
 export function buildMask(pageId: string, createdAt = 1) {
   return { id: randomUUID(), pageId, createdAt, x: 0.1, y: 0.2, w: 0.3, h: 0.05 };
+}
+
+export function buildLink(pageId: string, targetPage: Pick<Page, 'id' | 'documentId'> = buildPage('book', 0)): Link {
+  return { ...buildMask(pageId), targetDocId: targetPage.documentId, targetPageId: targetPage.id };
 }
 
 export function buildClip(pageId: string, fields: Partial<Clip> = {}): Clip {

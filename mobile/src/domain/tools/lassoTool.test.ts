@@ -1,4 +1,4 @@
-import { buildClip, buildMask } from '../../../test/fixtures';
+import { buildClip, buildLink, buildMask } from '../../../test/fixtures';
 import { buildCursivePoints, buildLinePoints, buildStroke } from '../../../test/strokeFixtures';
 import { buildMemo, NOTE_PAGE, performGesture } from '../../../test/toolFixtures';
 import { lassoTool } from './lassoTool';
@@ -17,14 +17,15 @@ function buildLoop(left: number, top: number, right: number, bottom: number) {
 
 const loopAroundWord = buildLoop(90, 85, 160, 115);
 
-test('selects strokes, memos, clips and masks', () => {
+test('selects strokes, memos, clips, masks and links', () => {
   const annotations = {
     strokes: [word],
     memos: [buildMemo(NOTE_PAGE.id)],
     clips: [clipUnderWord],
     masks: [buildMask(NOTE_PAGE.id)],
+    links: [buildLink(NOTE_PAGE.id)],
   };
-  expect(performGesture(lassoTool, buildLoop(0, 0, 590, 840), { annotations })).toHaveLength(4);
+  expect(performGesture(lassoTool, buildLoop(0, 0, 590, 840), { annotations })).toHaveLength(5);
 });
 
 test('leaves out the clip and the long line that the loop only crosses', () => {

@@ -1,4 +1,5 @@
 import type { Annotations } from '../documentContent';
+import type { Annotation } from '../entities/annotation';
 import type { Memo } from '../entities/memo';
 import type { Stroke } from '../entities/stroke';
 import {
@@ -22,10 +23,15 @@ const STROKE_SAMPLE_COUNT = 7;
 const BOX_SAMPLE_FRACTIONS = [0.15, 0.5, 0.85];
 
 /** The kinds of annotation that the lasso selects. */
-export type SelectedItems = Pick<Annotations, 'strokes' | 'memos' | 'clips' | 'masks'>;
+export type SelectedItems = Pick<Annotations, 'strokes' | 'memos' | 'clips' | 'masks' | 'links'>;
 
-export function getItemIds({ strokes, memos, clips, masks }: SelectedItems): string[] {
-  return [...strokes, ...memos, ...clips, ...masks].map((item) => item.id);
+/** Returns the items that are rectangles. */
+export function listBoxes({ memos, clips, masks, links }: SelectedItems): (Annotation & Rect)[] {
+  return [...memos, ...clips, ...masks, ...links];
+}
+
+export function getItemIds(items: SelectedItems): string[] {
+  return [...items.strokes, ...listBoxes(items)].map((item) => item.id);
 }
 
 /** Returns the memo when it is the only item. */
@@ -33,7 +39,10 @@ export function findOnlyMemo(items: SelectedItems): Memo | undefined {
   return getItemIds(items).length === 1 ? items.memos[0] : undefined;
 }
 
-export function filterItems({ strokes, memos, clips, masks }: SelectedItems, ids: readonly string[]): SelectedItems {
+export function filterItems(
+  { strokes, memos, clips, masks, links }: SelectedItems,
+  ids: readonly string[],
+): SelectedItems {
   const idSet = new Set(ids);
   const isSelected = (item: { id: string }): boolean => idSet.has(item.id);
   return {
@@ -41,14 +50,15 @@ export function filterItems({ strokes, memos, clips, masks }: SelectedItems, ids
     memos: memos.filter(isSelected),
     clips: clips.filter(isSelected),
     masks: masks.filter(isSelected),
+    links: links.filter(isSelected),
   };
 }
 
 /** Returns the bounds of `items`, which must not be empty, in page points. */
-export function getItemBounds({ strokes, memos, clips, masks }: SelectedItems, pageSize: Size): Rect {
+export function getItemBounds(items: SelectedItems, pageSize: Size): Rect {
   return getUnionRect([
-    ...strokes.map((stroke) => getStrokeBounds(stroke, pageSize)),
-    ...[...memos, ...clips, ...masks].map((box) => denormalizeRect(box, pageSize)),
+    ...items.strokes.map((stroke) => getStrokeBounds(stroke, pageSize)),
+    ...listBoxes(items).map((box) => denormalizeRect(box, pageSize)),
   ]);
 }
 
@@ -70,7 +80,7 @@ export function findItemIdAt(items: SelectedItems, point: Point, view: PageView)
   const item =
     findBoxAt([...items.memos, ...items.masks], point, view) ??
     items.strokes.findLast((stroke) => isStrokeNearPoint(stroke, view.page, point, TAP_TOLERANCE_DP / view.scale)) ??
-    findBoxAt(items.clips, point, view);
+    findBoxAt([...items.clips, ...items.links], point, view);
   return item?.id;
 }
 
@@ -107,5 +117,6 @@ export function findEnclosedItems(items: SelectedItems, lasso: readonly Point[],
     ),
     clips: items.clips.filter(isBoxEnclosed),
     masks: items.masks.filter(isBoxEnclosed),
+    links: items.links.filter(isBoxEnclosed),
   };
 }

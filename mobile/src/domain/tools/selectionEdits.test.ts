@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { buildLink } from '../../../test/fixtures';
 import { buildStroke } from '../../../test/strokeFixtures';
 import { buildMemo, NOTE_PAGE } from '../../../test/toolFixtures';
 import { NO_ANNOTATIONS } from '../documentContent';
 import type { Rect } from '../geometry';
+import { normalizeRect } from '../pageSpace';
 import { getItemBounds } from './selection';
 import { copyItems, recolorItems, resizeBounds, transformItems } from './selectionEdits';
 
@@ -21,6 +23,16 @@ describe('transformItems', () => {
 
   test('fills the target bounds', () => {
     expect(roundRect(getItemBounds(doubledItems, page))).toEqual(roundRect(doubledBounds));
+  });
+
+  test('changes the area of a link and keeps its target', () => {
+    const link = buildLink(page.id);
+    const linkItems = { ...NO_ANNOTATIONS, links: [link] };
+    const target = { page, bounds: doubledBounds };
+    const { links } = transformItems({ page, items: linkItems }, getItemBounds(linkItems, page), target);
+    expect(links).toMatchObject([
+      { id: link.id, targetPageId: link.targetPageId, h: expect.closeTo(normalizeRect(doubledBounds, page).h) },
+    ]);
   });
 
   test('scales stroke widths and font sizes', () => {

@@ -24,10 +24,10 @@ export interface PageBounds {
 
 export type ResizeMode = 'proportional' | 'free' | 'width';
 
-/** One memo rewraps at a new width, masks take any shape, and everything else keeps its proportions. */
+/** One memo rewraps at a new width, masks and links take any shape, and everything else keeps its proportions. */
 export function getResizeMode(items: SelectedItems): ResizeMode {
   if (findOnlyMemo(items)) return 'width';
-  return getItemIds(items).length === items.masks.length ? 'free' : 'proportional';
+  return getItemIds(items).length === items.masks.length + items.links.length ? 'free' : 'proportional';
 }
 
 /** Moves `rect` the shortest distance that brings it onto the page. */
@@ -87,6 +87,7 @@ export function transformItems({ page, items }: PageItems, source: Rect, target:
     memos: items.memos.map((memo) => ({ ...transformBox(memo), fontSize: memo.fontSize * scaleY })),
     clips: items.clips.map(transformBox),
     masks: items.masks.map(transformBox),
+    links: items.links.map(transformBox),
   };
 }
 
@@ -137,5 +138,6 @@ export function copyItems(source: PageItems, target: CopyTarget): SelectedItems 
     memos: items.memos.map(copyItem),
     clips: items.clips.map(copyItem),
     masks: items.masks.map(copyItem),
+    links: items.links.map(copyItem),
   };
 }

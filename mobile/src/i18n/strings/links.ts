@@ -13,6 +13,7 @@ export const links = defineStrings({
     target: '{{title}}, p. {{pageNumber}}',
     open: 'Open link',
     changeTarget: 'Change linked page',
+    editArea: 'Move or resize',
     delete: 'Delete link',
   },
   ko: {
@@ -27,6 +28,7 @@ export const links = defineStrings({
     target: '{{title}} {{pageNumber}}쪽',
     open: '링크 열기',
     changeTarget: '연결할 페이지 바꾸기',
+    editArea: '위치·크기 바꾸기',
     delete: '링크 삭제',
   },
 });

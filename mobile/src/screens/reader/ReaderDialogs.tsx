@@ -40,7 +40,7 @@ export function ReaderDialogs({ pane }: { pane: PaneController }): ReactNode {
     case 'linkTarget':
       return <LinkTargetFlow pane={pane} area={dialog.area} replacedLink={dialog.replacedLink} onClose={closeDialog} />;
     case 'linkMenu':
-      return <LinkMenu pane={pane} link={dialog.link} />;
+      return <LinkMenu pane={pane} link={dialog.link} onEditArea={dialog.onEditArea} />;
     case 'lectures':
       return <LectureListSheet documentId={documentStore.documentId} />;
     case 'lectureForm':

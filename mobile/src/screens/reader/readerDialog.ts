@@ -19,6 +19,6 @@ export type ReaderDialog =
   /** A null `paneId` splits the view. */
   | { kind: 'paneContent'; paneId: number | null }
   | { kind: 'linkTarget'; area: LinkArea; replacedLink?: Link }
-  | { kind: 'linkMenu'; link: Link }
+  | { kind: 'linkMenu'; link: Link; onEditArea(): void }
   | { kind: 'lectures' }
   | { kind: 'lectureForm'; lecture?: LectureLink };

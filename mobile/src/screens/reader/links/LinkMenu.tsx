@@ -9,7 +9,13 @@ import type { PaneController } from '../pane/paneController';
 import { useReaderStore } from '../ReaderContext';
 import { jumpToPosition } from './linkJumps';
 
-export function LinkMenu({ pane, link }: { pane: PaneController; link: Link }): ReactNode {
+interface LinkMenuProps {
+  pane: PaneController;
+  link: Link;
+  onEditArea(): void;
+}
+
+export function LinkMenu({ pane, link, onEditArea }: LinkMenuProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const readerStore = useReaderStore();
@@ -43,6 +49,7 @@ export function LinkMenu({ pane, link }: { pane: PaneController; link: Link }): 
       icon: 'pencil-outline',
       onPress: () => readerStore.openDialog({ kind: 'linkTarget', area: link, replacedLink: link }),
     },
+    { label: t('links.editArea'), icon: 'arrow-top-left-bottom-right', onPress: onEditArea },
     {
       label: t('links.delete'),
       icon: 'link-variant-off',

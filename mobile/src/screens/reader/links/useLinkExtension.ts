@@ -11,6 +11,7 @@ import type { PaneController } from '../pane/paneController';
 import type { PanePointerEvent } from '../pane/panePointer';
 import { useReaderStore } from '../ReaderContext';
 import { bindTool, type ToolExtension } from '../tools/toolExtension';
+import { clearFocus, selectItems, type ToolFocusStore } from '../tools/toolFocus';
 import { jumpToPosition } from './linkJumps';
 
 /** Adds the link tool to a pane, and follows the link, clip or internal PDF link under a tap in read mode. */
@@ -56,10 +57,17 @@ export function useLinkExtension(paneId: number, pane: PaneController): ToolExte
     }
   }
 
-  function handleToolResult(result: LinkResult): void {
-    if (!result) showToast({ message: t('links.hint') });
-    else if (result.kind === 'create') readerStore.openDialog({ kind: 'linkTarget', area: result.area });
-    else readerStore.openDialog({ kind: 'linkMenu', link: result.link });
+  function handleToolResult(result: LinkResult, { page }: PanePointerEvent, focusStore: ToolFocusStore): void {
+    const hadSelection = focusStore.getState().focus !== null;
+    clearFocus(focusStore);
+    if (result?.kind === 'create') {
+      readerStore.openDialog({ kind: 'linkTarget', area: result.area });
+    } else if (result?.kind === 'select') {
+      const { link } = result;
+      readerStore.openDialog({ kind: 'linkMenu', link, onEditArea: () => selectItems(focusStore, page, [link.id]) });
+    } else if (!hadSelection) {
+      showToast({ message: t('links.hint') });
+    }
   }
 
   return {

@@ -6,10 +6,10 @@ import { memoTool } from '../../../domain/tools/memoTool';
 import type { AnnotationChange } from '../../../domain/tools/tool';
 import type { PaneController } from '../pane/paneController';
 import { bindTool, type ToolBindings } from './toolExtension';
-import { clearFocus, openMemoEditor, selectItems, type ToolFocusStore } from './toolFocus';
+import { clearFocus, openMemoEditor, selectItems } from './toolFocus';
 
 /** Binds the tools that every pane has. */
-export function bindEditingTools({ documentStore }: PaneController, focusStore: ToolFocusStore): ToolBindings {
+export function bindEditingTools({ documentStore }: PaneController): ToolBindings {
   function applyChanges(changes: readonly AnnotationChange[]): void {
     for (const change of changes) documentStore.applyEdit(change);
   }
@@ -18,12 +18,12 @@ export function bindEditingTools({ documentStore }: PaneController, focusStore: 
     pen: bindTool(penTool, applyChanges),
     highlighter: bindTool(highlighterTool, applyChanges),
     eraser: bindTool(eraserTool, applyChanges),
-    lasso: bindTool(lassoTool, (itemIds, { page, pagePoint }) => {
+    lasso: bindTool(lassoTool, (itemIds, { page, pagePoint }, focusStore) => {
       if (itemIds.length > 0) selectItems(focusStore, page, itemIds);
       else if (focusStore.getState().focus?.kind === 'selection') clearFocus(focusStore);
       else focusStore.setState({ focus: { kind: 'pasteTarget', page, point: pagePoint } });
     }),
-    memo: bindTool(memoTool, (result, { page }) => {
+    memo: bindTool(memoTool, (result, { page }, focusStore) => {
       if (result.kind === 'move') {
         documentStore.applyEdit(result.change);
         selectItems(focusStore, page, [result.memoId]);
@@ -33,7 +33,7 @@ export function bindEditingTools({ documentStore }: PaneController, focusStore: 
         openMemoEditor(focusStore, page, result.memo);
       }
     }),
-    mask: bindTool(maskTool, (result, { page }) => {
+    mask: bindTool(maskTool, (result, { page }, focusStore) => {
       clearFocus(focusStore);
       if (result?.kind === 'create') documentStore.applyEdit(result.change);
       if (result?.kind === 'select') selectItems(focusStore, page, [result.maskId]);

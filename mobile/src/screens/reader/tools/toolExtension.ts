@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import type { Tool } from '../../../domain/tools/tool';
 import type { ToolId } from '../../../domain/tools/toolOptions';
 import type { PanePointerEvent } from '../pane/panePointer';
+import type { ToolFocusStore } from './toolFocus';
 
 /** A state machine, and the handler of its result. */
 export interface ToolBinding<Result = unknown> {
   tool: Tool<unknown, Result>;
   /** `event` is the pointer's up event. */
-  onFinish(result: Result, event: PanePointerEvent): void;
+  onFinish(result: Result, event: PanePointerEvent, focusStore: ToolFocusStore): void;
 }
 
 export type ToolBindings = Partial<Record<ToolId, ToolBinding>>;

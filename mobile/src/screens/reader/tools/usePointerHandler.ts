@@ -12,6 +12,7 @@ import type { PanePointerEvent, PanePointerHandler } from '../pane/panePointer';
 import type { LiveLayer } from './liveLayer';
 import { createTextLineQuery } from './TextLinePrefetcher';
 import type { ToolBinding } from './toolExtension';
+import type { ToolFocusStore } from './toolFocus';
 
 interface BoundGesture {
   gesture: ActiveGesture<unknown>;
@@ -28,6 +29,7 @@ function getInkPoint({ pagePoint, pressure }: PanePointerEvent): InkPoint {
 export function usePointerHandler(
   pane: PaneController,
   liveLayer: LiveLayer,
+  focusStore: ToolFocusStore,
   binding: ToolBinding | undefined,
 ): PanePointerHandler | null {
   const services = useServices();
@@ -89,7 +91,7 @@ export function usePointerHandler(
       // A lifted pen reports no pressure, but its position can still extend a fast stroke.
       if (x !== active.lastPoint.x || y !== active.lastPoint.y)
         active.gesture.movePointer({ ...active.lastPoint, x, y });
-      active.gesture.finishGesture((result) => active.binding.onFinish(result, event));
+      active.gesture.finishGesture((result) => active.binding.onFinish(result, event, focusStore));
     },
     onPointerCancel: cancelGesture,
   };

@@ -36,14 +36,14 @@ export function useToolHost(pane: PaneController, extensions: readonly ToolExten
   const [focusStore] = useState<ToolFocusStore>(() => createStore(() => ({ focus: null })));
   const bindings = extensions.reduce<ToolBindings>(
     (tools, extension) => ({ ...tools, ...extension.tools }),
-    bindEditingTools(pane, focusStore),
+    bindEditingTools(pane),
   );
-  const pointerHandler = usePointerHandler(pane, liveLayer, bindings[activeToolId]);
+  const pointerHandler = usePointerHandler(pane, liveLayer, focusStore, bindings[activeToolId]);
 
   useEffect(() => clearFocus(focusStore), [focusStore, pane, activeToolId]);
 
   function handleTap(event: PanePointerEvent): void {
-    if (activeToolId === 'lasso' || activeToolId === 'memo') {
+    if (activeToolId === 'lasso' || activeToolId === 'link' || activeToolId === 'memo') {
       // A finger that does not draw can still select an item or start typing.
       pointerHandler?.onPointerDown(event);
       pointerHandler?.onPointerUp(event);

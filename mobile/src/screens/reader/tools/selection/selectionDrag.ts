@@ -1,6 +1,6 @@
 import type { Point, Rect } from '../../../../domain/geometry';
 import { convertPageRectToPane, convertPaneRectToPage, getPageScale } from '../../../../domain/pageSpace';
-import { getItemBounds, type SelectedItems } from '../../../../domain/tools/selection';
+import { getItemBounds, listBoxes, type SelectedItems } from '../../../../domain/tools/selection';
 import {
   getResizeMode,
   moveOntoPage,
@@ -43,7 +43,7 @@ export function startSelectionDrag(options: SelectionDragOptions): SelectionDrag
   const { page, items } = selection;
   const scale = getPageScale(pageFrame, page);
   const bounds = getItemBounds(items, page);
-  const hasBoxes = items.memos.length + items.clips.length + items.masks.length > 0;
+  const hasBoxes = listBoxes(items).length > 0;
   const strokePicture = recordPicture(bounds, (canvas) => {
     for (const stroke of orderStrokes(items.strokes)) drawStroke(canvas, stroke, page);
   });
