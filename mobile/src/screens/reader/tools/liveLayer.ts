@@ -2,11 +2,14 @@ import { ClipOp, type SkCanvas, type SkPicture } from '@shopify/react-native-ski
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import type { ToolPreview } from '../../../domain/tools/tool';
 import { recordPicture } from '../../../rendering/recordPicture';
+import { scheduleDisposal } from '../../../rendering/scheduleDisposal';
 import { createToolPreviewRenderer } from '../../../rendering/toolPreviewRenderer';
 import type { PageLocation } from '../pane/panePointer';
 
 /** Larger than any pane, in dp. */
 const PICTURE_BOUNDS = { x: 0, y: 0, w: 10_000, h: 10_000 };
+/** Every pointer move replaces the picture, so one timer disposes of this many. */
+export const DISPOSAL_BATCH_SIZE = 32;
 
 type PagePlacement = Pick<PageLocation, 'pageFrame' | 'scale'>;
 
@@ -23,10 +26,16 @@ export function createLiveLayer(): LiveLayer {
   const emptyPicture = recordPicture(PICTURE_BOUNDS, () => undefined);
   const picture = makeMutable(emptyPicture);
   const renderer = createToolPreviewRenderer();
+  const recordedPictures: SkPicture[] = [];
 
-  /** The UI thread may still be drawing the replaced picture, which is small, so the garbage collector frees it. */
+  function displayPicture(nextPicture: SkPicture): void {
+    picture.set(nextPicture);
+    if (recordedPictures.length >= DISPOSAL_BATCH_SIZE) scheduleDisposal(...recordedPictures.splice(0));
+    recordedPictures.push(nextPicture);
+  }
+
   function drawOnPage({ pageFrame, scale }: PagePlacement, draw: (canvas: SkCanvas) => void): void {
-    picture.set(
+    displayPicture(
       recordPicture(PICTURE_BOUNDS, (canvas) => {
         canvas.translate(pageFrame.x, pageFrame.y);
         canvas.scale(scale, scale);

@@ -41,7 +41,13 @@ export function SelectionFrame({
   const displayedBounds = useSharedValue(bounds);
 
   useEffect(() => displayedBounds.set(bounds), [displayedBounds, bounds]);
-  useEffect(() => () => dragRef.current?.cancelDrag(), []);
+  useEffect(
+    () => () => {
+      dragRef.current?.cancelDrag();
+      dragRef.current = null;
+    },
+    [],
+  );
 
   const frame = useDerivedValue(() => {
     const { x, y, w, h } = readPaneRect(viewport, { id, width }, displayedBounds.get());

@@ -66,6 +66,7 @@ export function startSelectionDrag(options: SelectionDragOptions): SelectionDrag
   function clearPreview(): void {
     pane.documentStore.setDraft(null);
     liveLayer.clearPicture();
+    strokePicture.dispose();
   }
 
   return {
