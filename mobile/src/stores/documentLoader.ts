@@ -6,6 +6,7 @@ import { listPages } from '../db/repositories/pageRepository';
 import { type Annotations, type AnyAnnotation, buildAnnotations } from '../domain/documentContent';
 import type { DocumentEdit } from '../domain/documentEdit';
 import type { Document } from '../domain/entities/document';
+import { canDecodePoints } from '../domain/ink/strokeCodec';
 import { findMissingPageIds, omitOrphanedAnnotations } from '../domain/orphanedAnnotations';
 import { applyAnnotationEdit } from '../domain/pageAnnotations';
 import type { SaveQueue } from '../services/documents/saveQueue';
@@ -27,8 +28,7 @@ function getStatus(document: Document | null): DocumentState['status'] {
   return document?.deletedAt === null ? 'ready' : 'missing';
 }
 
-async function readAnnotationsByPage(transaction: Queryable, pageIds: string[]): Promise<Map<string, Annotations>> {
-  const annotations = await listAnnotations(transaction, pageIds);
+function groupByPage(annotations: Annotations, pageIds: string[]): Map<string, Annotations> {
   const selectPage = (pageId: string): Annotations =>
     buildAnnotations((kind) => annotations[kind].filter((record: AnyAnnotation) => record.pageId === pageId));
   return new Map(pageIds.map((pageId) => [pageId, selectPage(pageId)]));
@@ -50,6 +50,16 @@ export function createDocumentLoader(
       reportError(error);
       store.setState({ status: 'failed' });
     }
+  }
+
+  /** A damaged stroke stays in the database but is not displayed, so that the rest of its page is usable. */
+  async function readAnnotationsByPage(transaction: Queryable, pageIds: string[]): Promise<Map<string, Annotations>> {
+    const annotations = await listAnnotations(transaction, pageIds);
+    const strokes = annotations.strokes.filter((stroke) => canDecodePoints(stroke.points));
+    const skippedCount = annotations.strokes.length - strokes.length;
+    if (skippedCount > 0)
+      reportError(new Error(`failed to decode ${skippedCount} strokes of documentId ${documentId}`));
+    return groupByPage({ ...annotations, strokes }, pageIds);
   }
 
   /** An unsaved edit brings back a page that it annotates and that another device has deleted. */

@@ -1,5 +1,6 @@
 import { buildMask } from '../../test/fixtures';
 import { openTestDocument } from '../../test/openTestDocument';
+import { buildStroke } from '../../test/strokeFixtures';
 import { createSqlExecutor, createTestDatabase } from '../../test/testDatabase';
 import type { ExecuteSql } from '../db/database';
 import { listAnnotations } from '../db/repositories/annotationRepository';
@@ -90,6 +91,15 @@ describe('when backup replaces the document', () => {
     await store.flushEdits();
     expect(await readStoredStrokes()).toEqual([unsavedStroke]);
   });
+});
+
+test('displays the other ink of a page that has a damaged stroke', async () => {
+  const { store, page, addStroke, getDisplayedStrokes } = await openTestDocument();
+  const intactStroke = addStroke();
+  store.applyEdit({ before: {}, after: { strokes: [{ ...buildStroke(page.id), points: new Uint8Array(20) }] } });
+  await store.flushEdits();
+  await store.loadDocument();
+  expect(getDisplayedStrokes()).toEqual([intactStroke]);
 });
 
 test.each([

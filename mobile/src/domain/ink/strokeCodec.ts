@@ -96,6 +96,12 @@ export function encodePoints(points: readonly InkPoint[], pageSize: Size): Uint8
   return encodeVarints(values);
 }
 
+/** Returns whether `bytes` has a supported header and at least one point. */
+export function canDecodePoints(bytes: Uint8Array): boolean {
+  const values = decodeVarints(bytes, HEADER_VALUE_COUNT + 1);
+  return values[0] === FORMAT_VERSION && values.length > HEADER_VALUE_COUNT;
+}
+
 /** Decodes `Stroke.points` into page points. */
 export function decodePoints(bytes: Uint8Array, pageSize: Size): InkPoint[] {
   const values = decodeVarints(bytes, Infinity);
