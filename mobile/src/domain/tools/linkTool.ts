@@ -1,7 +1,7 @@
 import type { Link } from '../entities/link';
 import type { Rect } from '../geometry';
 import { normalizeRect } from '../pageSpace';
-import { type Drag, getDragRect, regionTool } from './regionTool';
+import { type Drag, dragTransitions, getDragRect } from './drag';
 import { findBoxAt } from './selection';
 import { createAnnotationFields, isTap, type Tool, type ToolContext } from './tool';
 
@@ -26,8 +26,7 @@ function getLinkRect(drag: Drag, { page, scale }: ToolContext): Rect | null {
 
 /** A drag marks the area of a new link, and a tap selects an existing link. */
 export const linkTool: Tool<Drag, LinkResult> = {
-  startGesture: regionTool.startGesture,
-  movePointer: regionTool.movePointer,
+  ...dragTransitions,
   getPreview: (drag, context) => ({ region: getLinkRect(drag, context) ?? undefined }),
   finishGesture(drag, context) {
     const rect = getLinkRect(drag, context);

@@ -1,7 +1,7 @@
 import { inflateRect, type Rect } from '../geometry';
 import { normalizeRect } from '../pageSpace';
 import { findNearestLine, findTextLines, fitSpanToLine, type LineOffsetRange } from '../textLines/textLines';
-import { type Drag, getDragRect, regionTool } from './regionTool';
+import { type Drag, dragTransitions, getDragRect } from './drag';
 import { findBoxAt } from './selection';
 import { type AnnotationChange, createAnnotationFields, isTap, type Tool, type ToolContext } from './tool';
 
@@ -28,8 +28,7 @@ function getMaskRect(drag: Drag, { page, scale, textLineSource }: ToolContext): 
 
 /** A swipe covers the words along it, a diagonal drag covers a region, and a tap selects a mask. */
 export const maskTool: Tool<Drag, MaskResult> = {
-  startGesture: regionTool.startGesture,
-  movePointer: regionTool.movePointer,
+  ...dragTransitions,
   getPreview: (drag, context) => ({ region: getMaskRect(drag, context) ?? undefined }),
   finishGesture(drag, context) {
     const rect = getMaskRect(drag, context);

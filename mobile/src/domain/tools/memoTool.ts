@@ -1,7 +1,7 @@
 import type { Memo } from '../entities/memo';
 import { clampValue, type Rect } from '../geometry';
 import { denormalizeRect, normalizeRect } from '../pageSpace';
-import { type Drag, getDragRect } from './regionTool';
+import { type Drag, getDragRect } from './drag';
 import { findBoxAt } from './selection';
 import { MIN_MEMO_WIDTH_PT, moveOntoPage } from './selectionEdits';
 import { type AnnotationChange, createAnnotationFields, isTap, type Tool, type ToolContext } from './tool';

@@ -24,7 +24,7 @@ export interface TappedLink extends Pick<ReadingPosition, 'offsetY'> {
 
 /** `records` are in stacking order, so the last match is on top. */
 export function findTopmostRecord<Item extends Rect>(records: readonly Item[], point: Point): Item | undefined {
-  return records.filter((record) => containsPoint(record, point)).at(-1);
+  return records.findLast((record) => containsPoint(record, point));
 }
 
 /** Returns the page that shows `sourcePageIndex` of the file of `page`, in its document or else in its merge source. */

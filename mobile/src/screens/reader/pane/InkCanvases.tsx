@@ -1,7 +1,6 @@
 import { Canvas, Group, Image, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { convertToSkiaRect } from '../../../rendering/paints';
 import { HighlightCanvas } from './HighlightCanvas';
 import { PageGroup } from './PageGroup';
@@ -39,12 +38,11 @@ const BaseCanvas = memo(function BaseCanvas({ pane, pagePictures }: BaseCanvasPr
   );
 });
 
-type InkCanvasesProps = Pick<ReaderPaneProps, 'pane' | 'liveLayer' | 'renderPageLayer' | 'reviewCounts'>;
+type InkCanvasesProps = Pick<ReaderPaneProps, 'pane' | 'liveLayer' | 'reviewCounts'>;
 
 /** A canvas redraws entirely on any change, so whatever changes while the pen moves has a canvas of its own. */
-export function InkCanvases({ pane, liveLayer, renderPageLayer, reviewCounts }: InkCanvasesProps): ReactNode {
+export function InkCanvases({ pane, liveLayer, reviewCounts }: InkCanvasesProps): ReactNode {
   const pagePictures = usePagePictures(pane, reviewCounts);
-  const mountedPages = useStore(pane.store, (state) => state.mountedPages);
   return (
     <>
       <HighlightCanvas pane={pane} pagePictures={pagePictures} />
@@ -55,12 +53,6 @@ export function InkCanvases({ pane, liveLayer, renderPageLayer, reviewCounts }: 
             <Picture picture={layers.recent} />
           </PageGroup>
         ))}
-        {renderPageLayer &&
-          mountedPages.map((page) => (
-            <PageGroup key={page.id} pane={pane} page={page}>
-              {renderPageLayer(page)}
-            </PageGroup>
-          ))}
         {liveLayer}
       </Canvas>
     </>

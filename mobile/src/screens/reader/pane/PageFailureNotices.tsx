@@ -9,6 +9,7 @@ import { UnlockPdfSheet } from '../../../components/UnlockPdfSheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { radius, spacing } from '../../../theme/tokens';
+import { useDocumentTitle } from '../useDocumentTitle';
 import { PageOverlay } from './PageOverlay';
 import type { PaneController } from './paneController';
 
@@ -33,7 +34,7 @@ export function PageFailureNotices({ pane }: { pane: PaneController }): ReactNod
   const { events } = useServices();
   const visiblePages = useStore(pane.store, (state) => state.visiblePages);
   const pageFailures = useStore(pane.store, (state) => state.pageFailures);
-  const title = useStore(pane.documentStore, (state) => state.document?.title ?? '');
+  const title = useDocumentTitle(pane.documentStore);
   const [lockedFilePath, setLockedFilePath] = useState<string | null>(null);
 
   useEffect(() => {

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
-import type { Page } from '../../../domain/entities/page';
 import type { PageLayout } from '../../../domain/settings';
 import { createThemedStyles } from '../../../theme/appTheme';
+import { useDocumentTitle } from '../useDocumentTitle';
 import { InkCanvases } from './InkCanvases';
 import { PageBackgrounds } from './PageBackgrounds';
 import { PageFailureNotices } from './PageFailureNotices';
@@ -33,8 +32,6 @@ export interface ReaderPaneProps {
   onActivate?(): void;
   /** Skia elements above the ink, in pane coordinates. Changing them does not redraw the committed ink. */
   liveLayer?: ReactNode;
-  /** Returns Skia elements above the ink of each mounted page, in page points. React context does not reach them. */
-  renderPageLayer?(page: Page): ReactNode;
   /** Fills the "Reviewed" marks of error-note pages. The key is the id of a question's first clip. */
   reviewCounts?: ReadonlyMap<string, number>;
   /** Displayed under the last page, such as a button that adds a page. */
@@ -49,7 +46,6 @@ export function ReaderPane({
   layout,
   label,
   liveLayer,
-  renderPageLayer,
   reviewCounts,
   footer,
   children,
@@ -58,7 +54,7 @@ export function ReaderPane({
   const { t } = useTranslation();
   const styles = useStyles();
   const { documentStore, captureRef } = pane;
-  const title = useStore(documentStore, (state) => state.document?.title ?? '');
+  const title = useDocumentTitle(documentStore);
   useReadingProgress(pane);
   const handleLayout = usePaneArrangement(pane, layout, footer ? FOOTER_HEIGHT_DP : 0);
   const gesture = usePaneGesture(pane, pointerListeners);
@@ -72,7 +68,7 @@ export function ReaderPane({
             <InkCanvases
               pane={pane}
               liveLayer={liveLayer}
-              renderPageLayer={renderPageLayer}
+
               reviewCounts={reviewCounts}
             />
           </View>

@@ -6,7 +6,7 @@ import type { Page } from '../../../domain/entities/page';
 import type { Rect, Size } from '../../../domain/geometry';
 import type { PageLayout } from '../../../domain/settings';
 import { arrangePages } from '../../../domain/viewport/pageArrangement';
-import { clampViewport, INITIAL_VIEWPORT, projectFrame, type Viewport } from '../../../domain/viewport/viewport';
+import { INITIAL_VIEWPORT, projectFrame, type Viewport } from '../../../domain/viewport/viewport';
 import {
   getAnchoredViewport,
   getCurrentRange,
@@ -29,10 +29,6 @@ const OVERSCAN_RATIO = 0.75;
 export interface PaneScroller {
   /** Jumps to a page, with the fraction `offsetY` of it above the viewport. It can be called before the pane loads. */
   scrollToPage(pageId: string, offsetY?: number): void;
-  /** Scrolls down by `distance` dp, also past the end, to lift something above the keyboard. */
-  scrollBy(distance: number): void;
-  /** Scrolls back from past the end. */
-  endOverscroll(): void;
   getReadingPosition(): ReadingPosition | null;
   /** Returns the current rectangle of a page in the pane, or null when the pane has no such page. */
   getPageFrame(pageId: string): Rect | null;
@@ -155,8 +151,6 @@ export function createPaneScroller(
       anchor = findAnchor(requestedPosition);
       jumpToViewport(getAnchoredViewport(arrangement, anchor, viewport.zoom));
     },
-    scrollBy: (distance) => jumpToViewport({ ...viewport, y: viewport.y + distance }),
-    endOverscroll: () => jumpToViewport(clampViewport(viewport, arrangement)),
     getPageFrame(pageId) {
       const hasId = (page: Page): boolean => page.id === pageId;
       const page = store.getState().mountedPages.find(hasId) ?? pages.find(hasId);

@@ -1,5 +1,5 @@
 import { clampValue, getBoundingRect, type Point, type Rect, type Size } from '../geometry';
-import { isTap, type Tool } from './tool';
+import type { Tool } from './tool';
 
 export interface Drag {
   start: Point;
@@ -11,10 +11,8 @@ export function getDragRect({ start, end }: Drag, { width, height }: Size): Rect
   return getBoundingRect([start, end].map(({ x, y }) => ({ x: clampValue(x, 0, width), y: clampValue(y, 0, height) })));
 }
 
-/** Drags out a rectangle. The result is in page points, and is null for a tap. */
-export const regionTool: Tool<Drag, Rect | null> = {
+/** The transitions of a tool that drags out a rectangle. */
+export const dragTransitions: Pick<Tool<Drag>, 'startGesture' | 'movePointer'> = {
   startGesture: (point) => ({ start: point, end: point }),
   movePointer: ({ start }, point) => ({ start, end: point }),
-  getPreview: (drag, { page }) => ({ region: getDragRect(drag, page) }),
-  finishGesture: (drag, { page, scale }) => (isTap([drag.start, drag.end], scale) ? null : getDragRect(drag, page)),
 };
