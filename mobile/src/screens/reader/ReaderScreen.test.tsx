@@ -1,6 +1,6 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { buildMask, createTestNote } from '../../../test/fixtures';
+import { buildLink, buildMask, createTestNote } from '../../../test/fixtures';
 import { renderWithRuntime } from '../../../test/renderWithRuntime';
 import { createTestServices } from '../../../test/testServices';
 import { ToastHost } from '../../components/ToastHost';
@@ -11,13 +11,23 @@ import { listAnnotations } from '../../db/repositories/annotationRepository';
 import { updateDocument } from '../../db/repositories/documentRepository';
 import { listPages } from '../../db/repositories/pageRepository';
 import { getItemAt } from '../../domain/collections';
+import type { Page } from '../../domain/entities/page';
 import { applyDocumentEdit } from '../../services/documents/applyDocumentEdit';
 import type { Services } from '../../services/services';
 import type { StackScreenProps } from '../routes';
 import { ReaderScreen } from './ReaderScreen';
 
-// Drawing has its own pixel tests.
-jest.mock('./pane/InkCanvases', () => ({ InkCanvases: () => null }));
+// Drawing has its own pixel tests. The hook remains, because it loads the annotations of the displayed pages.
+jest.mock('./pane/InkCanvases', () => ({
+  InkCanvases({ pane }: { pane: unknown }) {
+    jest.requireActual('./pane/usePagePictures').usePagePictures(pane);
+    return null;
+  },
+}));
+jest.mock('../../rendering/pageFonts', () => ({
+  ...jest.requireActual('../../rendering/pageFonts'),
+  loadPageFonts: async () => jest.requireActual('../../../test/skiaFixtures').loadTestFonts(),
+}));
 jest.mock('../../hooks/useThumbnail', () => ({ useThumbnail: () => ({}) }));
 
 const PANE_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 700, height: 900 } } };
@@ -56,7 +66,7 @@ async function openNote(pageCount = 3) {
   await renderReader(services, document.id);
   fireEvent(await screen.findByLabelText('Pages of Summary'), 'layout', PANE_LAYOUT);
   const listPageIds = async () => (await listPages(services.database, document.id)).map((page) => page.id);
-  return { services, textbook, documentId: document.id, pageIds: pages.map((page) => page.id), listPageIds };
+  return { services, textbook, documentId: document.id, pages, pageIds: pages.map((page) => page.id), listPageIds };
 }
 
 test('offers another document when the document is missing', async () => {
@@ -154,3 +164,52 @@ test.each([
     expect(screen.getByRole('button', { name: new RegExp(title), selected: true })).toBeOnTheScreen();
   },
 );
+
+describe('a link', () => {
+  /** Adds a link from the first page of the note to the textbook, as the note's only undo entry. */
+  async function openLinkedNote() {
+    const { services, documentId, pages, textbook } = await openNote();
+    const page = getItemAt(pages, 0);
+    const links = [buildLink(page.id, getItemAt(textbook.pages, 2))];
+    await act(() => applyDocumentEdit(services, { documentId, before: {}, after: { links } }));
+    return page;
+  }
+
+  function tapLink(page: Page) {
+    const event = { page, pagePoint: { x: 100, y: 190 }, pageFrame: { x: 0, y: 0, w: 595, h: 842 }, scale: 1 };
+    fireEvent(screen.getByLabelText('Pages of Summary'), 'tap', event);
+  }
+
+  test('keeps the undo history of the document that it leaves', async () => {
+    const page = await openLinkedNote();
+    await pressControl('radio', 'Read');
+    tapLink(page);
+
+    await pressControl('button', /^Back to Summary/);
+
+    await screen.findByLabelText('Pages of Summary');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
+  });
+
+  test('jumps once when it is tapped twice before its target is found', async () => {
+    const page = await openLinkedNote();
+    await pressControl('radio', 'Read');
+    tapLink(page);
+    tapLink(page);
+
+    await pressControl('button', /^Back to Summary/);
+
+    await screen.findByLabelText('Pages of Summary');
+    expect(screen.queryByText(/^Back to/)).toBeNull();
+  });
+
+  test('offers a handle that resizes its area', async () => {
+    const page = await openLinkedNote();
+    await pressControl('radio', 'Link');
+    tapLink(page);
+
+    await pressControl('menuitem', 'Move or resize');
+
+    expect(await screen.findByLabelText(/^Resize/)).toBeOnTheScreen();
+  });
+});

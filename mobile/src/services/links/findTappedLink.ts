@@ -23,7 +23,7 @@ export interface TappedLink extends Pick<ReadingPosition, 'offsetY'> {
 }
 
 /** `records` are in stacking order, so the last match is on top. */
-export function findTopmostRecord<Item extends Rect>(records: readonly Item[], point: Point): Item | undefined {
+function findTopmostRecord<Item extends Rect>(records: readonly Item[], point: Point): Item | undefined {
   return records.findLast((record) => containsPoint(record, point));
 }
 
