@@ -9,7 +9,7 @@ import { drawMemo } from './drawMemo';
 import { drawStroke, orderStrokes } from './drawStroke';
 import { drawTemplate } from './drawTemplate';
 import type { PageFonts } from './pageFonts';
-import { type BoxStyle, convertToSkiaRect, drawBox, drawWithPaint } from './paints';
+import { type BoxStyle, drawBox, drawWithPaint } from './paints';
 
 const LINK_STYLE: BoxStyle = { cornerRadius: 3, fillColor: '#1D4ED814', strokeColor: '#1D4ED899', strokeWidth: 0.75 };
 const MASK_STYLE: BoxStyle = { cornerRadius: 2, fillColor: '#FFB98A', strokeColor: null, strokeWidth: 0 };
@@ -33,17 +33,14 @@ export interface PageDrawing extends Omit<TemplateContent, 'clips'> {
 
 /** Draws the whole of `image` into `rect`. */
 export function drawImage(canvas: SkCanvas, image: SkImage, rect: Rect): void {
-  const sourceRect = { x: 0, y: 0, width: image.width(), height: image.height() };
+  // `drawImageRect` ignores mipmaps, which makes the print of a reduced clip break up.
+  canvas.save();
+  canvas.translate(rect.x, rect.y);
+  canvas.scale(rect.w / image.width(), rect.h / image.height());
   drawWithPaint({ color: 'black' }, (paint) =>
-    canvas.drawImageRectOptions(
-      image,
-      sourceRect,
-      convertToSkiaRect(rect),
-      FilterMode.Linear,
-      MipmapMode.Linear,
-      paint,
-    ),
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint),
   );
+  canvas.restore();
 }
 
 /** Draws the template and the clips. */
