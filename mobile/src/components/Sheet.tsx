@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputReveal } from '../hooks/useFocusedInputReveal';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { createThemedStyles } from '../theme/appTheme';
 import { radius, spacing, TRANSITION_DURATION_MS } from '../theme/tokens';
@@ -50,6 +51,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
   const isMotionReduced = useReducedMotion();
+  const revealProps = useFocusedInputReveal();
   const frameStyle = isCompact ? [styles.bottomSheet, { paddingBottom: insets.bottom }] : [styles.dialog, { maxWidth }];
 
   return (
@@ -78,6 +80,7 @@ export function Sheet({
             </View>
             {isScrollable ? (
               <ScrollView
+                {...revealProps}
                 keyboardShouldPersistTaps="handled"
                 style={styles.body}
                 contentContainerStyle={styles.content}
