@@ -26,3 +26,8 @@ test.each(['', 'enzymes', 'lecture 3.1', 'javascript:alert(1)', 'student@lecture
 test('names a site by its host without www', () => {
   expect(getSiteName('https://www.lectures.example/watch?v=1')).toBe('lectures.example');
 });
+
+test('keeps a typed address whose query holds another URL', () => {
+  const address = 'lectures.example/login?next=https://player.example/1';
+  expect(parseLectureUrl(address)).toEqual({ url: `https://${address}` });
+});

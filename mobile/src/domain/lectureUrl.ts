@@ -2,7 +2,8 @@ export type LectureUrlProblem = 'invalid' | 'insecure';
 
 export type ParsedLectureUrl = { url: string } | { problem: LectureUrlProblem };
 
-const URL_WITH_SCHEME_PATTERN = /[a-z][a-z\d+.-]*:\/\/\S+/i;
+/** A URL that follows `=` is a query parameter of the address, not the address itself. */
+const URL_WITH_SCHEME_PATTERN = /(?<![=a-z])[a-z][a-z\d+.-]*:\/\/\S+/i;
 const DOTTED_HOST_PATTERN = /[^.]\.[^.]/;
 
 export function isHttpsUrl(url: string): boolean {
