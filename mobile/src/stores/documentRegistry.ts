@@ -8,7 +8,8 @@ export interface DocumentRegistry {
   getStore(documentId: string): DocumentStore;
   /** Loads `store` and keeps it current until the returned function is called. */
   retainStore(store: DocumentStore): () => void;
-  flushAllEdits(): Promise<void>;
+  /** Resolves with the error of an edit that is still unsaved, or with null. */
+  flushAllEdits(): Promise<Error | null>;
 }
 
 export function createDocumentRegistry(services: DocumentServices): DocumentRegistry {
@@ -66,6 +67,7 @@ export function createDocumentRegistry(services: DocumentServices): DocumentRegi
     },
     async flushAllEdits() {
       await Promise.all([...openStores.keys()].map((store) => store.flushEdits()));
+      return [...openStores.keys()].find((store) => store.hasUnsavedEdits())?.getState().saveError ?? null;
     },
   };
 }

@@ -43,6 +43,11 @@ describe('when the disk is full', () => {
     expect(isStorageFullError(store.getState().saveError)).toBe(true);
   });
 
+  test('returns the cause to a caller that flushes every document', async () => {
+    const { registry } = await openWithFullDisk();
+    expect(isStorageFullError(await registry.flushAllEdits())).toBe(true);
+  });
+
   test('leaves the stored ink intact', async () => {
     const { savedStroke, readStoredStrokes } = await openWithFullDisk();
     expect(await readStoredStrokes()).toEqual([savedStroke]);

@@ -32,7 +32,9 @@ export function MergeFlow({ pane, page, onClose }: MergeFlowProps): ReactNode {
 
   const preparation = useMutation({
     async mutationFn(request: MergeRequest) {
-      await registry.flushAllEdits();
+      // A merge copies the stored rows, so it would leave out unsaved ink.
+      const saveError = await registry.flushAllEdits();
+      if (saveError) throw saveError;
       return prepareMerge(services, request);
     },
     onError: useErrorToast(),
