@@ -74,9 +74,9 @@ export function createDocumentStore(services: DocumentServices, documentId: stri
     const { before, after } = invertEdit(lastEdit);
     const inverseEdit = { documentId, before, after: omitOrphanedAnnotations(after, store.getState().pages) };
     const content = applyContentEdit(store.getState(), inverseEdit);
-    // After backup has replaced the document, the page that this entry removes can be the only one left.
-    if (content.pages.length === 0) return;
     sourceStack.pop();
+    // After backup has replaced the document, the page that this entry removes can be the only one left.
+    if (content.pages.length === 0) return store.setState(getHistoryState());
     targetStack.push(inverseEdit);
     store.setState({ ...content, ...getHistoryState() });
     saveQueue.enqueueEdit(inverseEdit);

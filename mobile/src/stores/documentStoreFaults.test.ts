@@ -1,4 +1,4 @@
-import { buildMask } from '../../test/fixtures';
+import { buildMask, buildPage } from '../../test/fixtures';
 import { openTestDocument } from '../../test/openTestDocument';
 import { buildStroke } from '../../test/strokeFixtures';
 import { createSqlExecutor, createTestDatabase } from '../../test/testDatabase';
@@ -87,6 +87,17 @@ describe('when backup replaces the document', () => {
       masks,
       strokes: [savedStroke, unsavedStroke],
     });
+  });
+
+  test('drops an undo entry that would delete the only remaining page', async () => {
+    const { services, store, pages } = await openTestDocument();
+    const { documentId } = store;
+    store.applyEdit({ before: {}, after: { pages: [buildPage(documentId, 0)] } });
+    await store.flushEdits();
+    await writeDocumentEdit(services.database, { documentId, before: { pages }, after: {} }, 1);
+    await store.loadDocument();
+    store.undoEdit();
+    expect(store.getState()).toMatchObject({ pages: [{ index: 0 }], canUndo: false });
   });
 
   test('brings back a deleted page that has unsaved ink', async () => {
