@@ -1,3 +1,5 @@
+import { hasHardwareWebGl, installSoftwareSurfaces } from './softwareSurfaces';
+
 /** A WebGL canvas is cleared once it has been displayed, unless it opts out. `captureBrowserView` reads it later. */
 function preserveDrawingBuffers(): void {
   const createSurface = CanvasKit.MakeWebGLCanvasSurface.bind(CanvasKit);
@@ -8,5 +10,6 @@ function preserveDrawingBuffers(): void {
 export async function loadCanvasKit(): Promise<void> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
-  preserveDrawingBuffers();
+  if (hasHardwareWebGl()) preserveDrawingBuffers();
+  else installSoftwareSurfaces();
 }
