@@ -27,12 +27,15 @@ export interface TextCoverage {
 const isTextOfPage = and(eq(pageTexts.filePath, pages.filePath), eq(pageTexts.sourcePageIndex, pages.sourcePageIndex));
 const isKeyOfText = eq(pageSearchKeys.pageTextId, pageTexts.id);
 
+/** Skips a page that already has text. */
 export async function insertPageTexts(transaction: Queryable, texts: readonly PageText[]): Promise<void> {
   if (texts.length === 0) return;
   const rows = await transaction
     .insert(pageTexts)
     .values([...texts])
+    .onConflictDoNothing()
     .returning({ id: pageTexts.id, text: pageTexts.text });
+  if (rows.length === 0) return;
   const keys = rows.map(({ id, text }) => ({ pageTextId: id, searchKey: createSearchKey(text) }));
   const filters = keys.map(({ pageTextId, searchKey }) => ({ pageTextId, bits: createSearchFilter(searchKey) }));
   await transaction.insert(pageSearchKeys).values(keys);

@@ -76,6 +76,20 @@ test('skips a page that crashed the worker for the rest of the launch', async ()
   expect(await countIndexedPages()).toBe(2);
 });
 
+test('stores a page that two indexers read at once without an error', async () => {
+  const { services, indexer } = await createIndexer(2);
+  await Promise.all([indexer.indexPages(), createTextIndexer(services).indexPages()]);
+  expect(services.reportError).not.toHaveBeenCalled();
+});
+
+test('continues with the other files when one cannot be read', async () => {
+  const { services, indexer, getText, countIndexedPages } = await createIndexer(2);
+  const unreadablePdf = await createTextPdf(services, ['substrate']);
+  getText.mockRejectedValueOnce(new Error('EIO'));
+  await indexer.indexPages(unreadablePdf.document.id);
+  expect(await countIndexedPages()).toBe(2);
+});
+
 test('indexes a locked file once it has a password', async () => {
   const { services, indexer, filePath, countIndexedPages } = await createIndexer(2, 'secret');
   await indexer.indexPages();

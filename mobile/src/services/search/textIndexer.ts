@@ -10,6 +10,7 @@ import { splitIntoBatches } from '../../domain/collections';
 import { isPdfError } from '../../domain/pdfError';
 import type { PdfPageReference } from '../../domain/pdfFile';
 import { joinTextRuns } from '../../domain/search/pageMatches';
+import { isStorageFullError } from '../../domain/storageErrors';
 import type { Services } from '../services';
 
 /** The most text that is held in memory, and the most work that a restart repeats. */
@@ -84,7 +85,7 @@ export function createTextIndexer(services: IndexerServices): TextIndexer {
     if (clock.getTime() - announcedAt >= ANNOUNCEMENT_INTERVAL_MS) announceTexts();
   }
 
-  /** Leaves a missing or locked file for a later pass. */
+  /** Leaves a missing, locked or unreadable file for a later pass. */
   async function indexFile(filePath: string): Promise<void> {
     if ((await fileStorage.getSize(filePath)) === null) return;
     try {
@@ -93,7 +94,8 @@ export function createTextIndexer(services: IndexerServices): TextIndexer {
         if (isPassRequested) return;
       }
     } catch (error) {
-      if (!isPdfError(error, 'passwordRequired')) throw error;
+      if (isStorageFullError(error)) throw error;
+      if (!isPdfError(error, 'passwordRequired')) reportError(error);
     }
   }
 
