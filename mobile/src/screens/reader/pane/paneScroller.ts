@@ -6,7 +6,7 @@ import type { Page } from '../../../domain/entities/page';
 import type { Rect, Size } from '../../../domain/geometry';
 import type { PageLayout } from '../../../domain/settings';
 import { arrangePages } from '../../../domain/viewport/pageArrangement';
-import { INITIAL_VIEWPORT, projectFrame, type Viewport } from '../../../domain/viewport/viewport';
+import { clampViewport, INITIAL_VIEWPORT, projectFrame, type Viewport } from '../../../domain/viewport/viewport';
 import {
   getAnchoredViewport,
   getCurrentRange,
@@ -29,6 +29,8 @@ const OVERSCAN_RATIO = 0.75;
 export interface PaneScroller {
   /** Jumps to a page, with the fraction `offsetY` of it above the viewport. It can be called before the pane loads. */
   scrollToPage(pageId: string, offsetY?: number): void;
+  /** Scrolls right by `distance` dp, as far as the content reaches. */
+  scrollHorizontallyBy(distance: number): void;
   getReadingPosition(): ReadingPosition | null;
   /** Returns the current rectangle of a page in the pane, or null when the pane has no such page. */
   getPageFrame(pageId: string): Rect | null;
@@ -151,6 +153,8 @@ export function createPaneScroller(
       anchor = findAnchor(requestedPosition);
       jumpToViewport(getAnchoredViewport(arrangement, anchor, viewport.zoom));
     },
+    scrollHorizontallyBy: (distance) =>
+      jumpToViewport(clampViewport({ ...viewport, x: viewport.x + distance }, arrangement)),
     getPageFrame(pageId) {
       const hasId = (page: Page): boolean => page.id === pageId;
       const page = store.getState().mountedPages.find(hasId) ?? pages.find(hasId);
