@@ -59,3 +59,10 @@ export function buildFolderTree(
 export function isInSubtree(node: FolderNode, folderIds: readonly string[]): boolean {
   return [node.id, ...node.ancestorIds].some((id) => folderIds.includes(id));
 }
+
+/** Returns `folderIds` and the ids of the folders that the Library displays inside them. */
+export function listSubtreeIds(folders: readonly Folder[], folderIds: readonly string[]): string[] {
+  return buildFolderTree(folders, new Map())
+    .filter((node) => isInSubtree(node, folderIds))
+    .map((node) => node.id);
+}

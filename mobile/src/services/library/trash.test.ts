@@ -3,7 +3,7 @@ import { createTestNote } from '../../../test/fixtures';
 import { buildItemIds } from '../../../test/libraryFixtures';
 import { createTestServices } from '../../../test/testServices';
 import { findDocument } from '../../db/repositories/documentRepository';
-import { listFolders } from '../../db/repositories/folderRepository';
+import { listFolders, saveFolders } from '../../db/repositories/folderRepository';
 import { getVersion } from '../../db/repositories/recordVersionRepository';
 import { createFolder } from './createFolder';
 import { deletePermanently, purgeExpiredTrash } from './deletePermanently';
@@ -19,13 +19,20 @@ async function createLibrary() {
   await createTestNote(services, { title: 'Week 2', folderId: child.id });
   const parentItems = buildItemIds({ folders: [parent] });
   const documentItems = buildItemIds({ documents: [document] });
-  return { services, database: services.database, document, parentItems, documentItems };
+  return { services, database: services.database, parent, child, document, parentItems, documentItems };
 }
 
 test('deleting a folder removes its contents from the library', async () => {
   const { services, parentItems } = await createLibrary();
   await moveToTrash(services, parentItems);
   expect(await loadLibraryOverview(services)).toMatchObject({ folderTree: [], documentCount: 0 });
+});
+
+test('deleting one folder of a cycle keeps the other, which the Library displays beside it', async () => {
+  const { services, database, parent, child, parentItems } = await createLibrary();
+  await saveFolders(database, [{ ...parent, parentId: child.id }]);
+  await moveToTrash(services, parentItems);
+  expect(await loadLibraryOverview(services)).toMatchObject({ folderTree: [{ id: child.id }], documentCount: 2 });
 });
 
 test('lists a deleted folder and its contents as one entry', async () => {

@@ -5,7 +5,7 @@ import {
   listDocumentsByIds,
   listTrashedDocuments,
 } from '../../db/repositories/libraryRepository';
-import { getFolderChain, indexFoldersById } from '../../domain/library/folderTree';
+import { getFolderChain, indexFoldersById, listSubtreeIds } from '../../domain/library/folderTree';
 import type { ItemIds } from '../../domain/library/libraryItems';
 import { buildTrashEntries, type TrashEntry } from '../../domain/library/trashEntries';
 import { type LibraryServices, runLibraryChange } from './libraryChange';
@@ -17,12 +17,9 @@ export async function listTrashEntries(database: Queryable): Promise<TrashEntry[
 /** Moves the items and the contents of the folders to Trash, and returns the ids of everything that it moved. */
 export function moveToTrash(services: LibraryServices, items: ItemIds): Promise<ItemIds> {
   return runLibraryChange(services, async ({ transaction, timestamp, writeFolders, writeDocuments }) => {
-    const liveFolders = (await listFolders(transaction)).filter((folder) => folder.deletedAt === null);
-    const foldersById = indexFoldersById(liveFolders);
-    const trashedFolders = liveFolders.filter((folder) =>
-      getFolderChain(foldersById, folder.id).some(({ id }) => items.folderIds.includes(id)),
-    );
-    const folderIds = trashedFolders.map((folder) => folder.id);
+    const folders = await listFolders(transaction);
+    const folderIds = listSubtreeIds(folders, items.folderIds);
+    const trashedFolders = folders.filter((folder) => folderIds.includes(folder.id));
     const documentIds = [
       ...new Set([...items.documentIds, ...(await listDocumentIdsInFolders(transaction, folderIds))]),
     ];
