@@ -4,12 +4,14 @@ import { SampleLibraryLoader } from '../sampleLibrary/load/SampleLibraryLoader';
 import { createBrowserPlatform } from './createBrowserPlatform';
 import { exposeDatabaseQuery } from './exposeDatabaseQuery';
 import { exposeDatabaseSeeding } from './exposeDatabaseSeeding';
+import { prefetchPageFonts } from './prefetchPageFonts';
 import { translateWheelEvents } from './translateWheelEvents';
 
 // Benchmarks time the launch from here, because a device downloads neither the bundle nor CanvasKit.
 performance.mark('bundle-loaded');
 
 const platform = createBrowserPlatform();
+prefetchPageFonts();
 translateWheelEvents();
 exposeDatabaseQuery();
 exposeDatabaseSeeding();
