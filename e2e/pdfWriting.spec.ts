@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
-import { degrees, type PDFDocument, PDFName } from 'pdf-lib';
+import { degrees, type PDFDocument, PDFHexString, PDFName } from 'pdf-lib';
 import { encodeBase64 } from '../mobile/src/domain/base64';
 import { PAPER_DIMENSIONS } from '../mobile/src/domain/entities/page';
 import type { InkShape, TextLine } from '../mobile/src/domain/export/pageGraphics';
@@ -25,6 +25,12 @@ function buildTextLine(text: string): TextLine {
 
 function selectPages(filePath: string, indexes: number[]) {
   return indexes.map((sourcePageIndex) => ({ filePath, sourcePageIndex }));
+}
+
+async function buildPdfWithContent(operators: string) {
+  return buildPdf({
+    drawPage: ({ node }) => node.set(PDFName.Contents, node.context.register(node.context.stream(operators))),
+  });
 }
 
 /** Registers an image that does not compress. */
@@ -148,6 +154,50 @@ test('draws on only one of two copies of a page', async ({ pdfTools }) => {
 
   expect(getBrightness(await pdfTools.renderPage(outputPath, 0), { x: 80, y: 300 })).toBe(0);
   expect(getBrightness(await pdfTools.renderPage(outputPath, 1), { x: 80, y: 300 })).toBe(255);
+});
+
+test('places ink on a page whose content never restores its graphics state', async ({ pdfTools }) => {
+  const sourcePath = await pdfTools.addFile(await (await buildPdfWithContent('0.5 0 0 0.5 0 0 cm q q')).save());
+  const ink = buildInk(
+    [
+      { x: 60, y: 300 },
+      { x: 100, y: 300 },
+    ],
+    A4,
+  );
+
+  const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0]), [{ pageSize: A4, inkShapes: [ink] }]);
+
+  expect(getBrightness(await pdfTools.renderPage(outputPath), { x: 80, y: 300 })).toBe(0);
+});
+
+test('keeps the visibility of each layer', async ({ pdfTools }) => {
+  const pdf = await buildPdfWithContent('/OC /Shown BDC 0 0 100 842 re f EMC /OC /Hidden BDC 200 0 100 842 re f EMC');
+  const { context } = pdf;
+  const registerLayer = (name: string) =>
+    context.register(context.obj({ Type: 'OCG', Name: PDFHexString.fromText(name) }));
+  const layers = { Shown: registerLayer('문제'), Hidden: registerLayer('정답') };
+  pdf.getPage(0).node.set(PDFName.Resources, context.obj({ Properties: layers }));
+  pdf.catalog.set(
+    PDFName.of('OCProperties'),
+    context.obj({ OCGs: Object.values(layers), D: { OFF: [layers.Hidden] } }),
+  );
+
+  const outputPath = await pdfTools.writeFile(selectPages(await pdfTools.addFile(await pdf.save()), [0]));
+
+  const raster = await pdfTools.renderPage(outputPath);
+  expect([50, 250].map((x) => getBrightness(raster, { x, y: 300 }))).toEqual([0, 255]);
+});
+
+test('reports progress while it copies pages', async ({ pdfTools }) => {
+  const pdf = await buildPdf({ pageCount: 4 });
+  for (const page of pdf.getPages()) page.node.setXObject(PDFName.of('Figure'), registerNoiseImage(pdf, 100_000));
+  const pages = selectPages(await pdfTools.addFile(await pdf.save()), pdf.getPageIndices());
+  const fractions: number[] = [];
+
+  await pdfTools.client.writePdf(pages, 'temporary/output', { onProgress: (fraction) => fractions.push(fraction) });
+
+  expect(fractions[0]).toBeLessThan(0.25);
 });
 
 test('keeps one copy of an image that 50 pages share', async ({ pdfTools }) => {

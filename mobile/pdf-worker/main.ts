@@ -26,6 +26,7 @@ const parserThread = new Worker(URL.createObjectURL(new Blob([PARSER_THREAD_SOUR
 const workerFunctions = createWorkerFunctions({
   parser: PDFWorker.create({ port: parserThread, verbosity: VerbosityLevel.ERRORS }),
   readFile: (filePath, offset, length) => app.readFile(filePath, offset, length),
+  reportCopyProgress: (copiedPageCount) => app.reportCopyProgress(copiedPageCount),
   loadGraphics: (pageIndex) => app.loadGraphics(pageIndex),
   writeOutput: (offset, chunk, totalByteCount) => app.writeOutput(offset, chunk, totalByteCount),
 });

@@ -5,6 +5,7 @@ import { isCopiedPage, type OutputPage } from '../../src/domain/pdfFile';
 import type { SourceFile } from '../../src/pdf/protocol';
 import type { DocumentEnvironment } from '../rangeDocument';
 import { type Matrix, openPageExtractor, type PageSelection } from './extractPages';
+import { type Layer, restoreHiddenLayers } from './layers';
 import { assertWithinOutputLimit } from './outputLimit';
 
 /** pdf-lib otherwise pauses with timers, which a hidden WebView throttles. */
@@ -59,6 +60,7 @@ export async function assemblePages(
   environment: DocumentEnvironment,
   files: readonly SourceFile[],
   requestedPages: readonly OutputPage[],
+  onRead: (pageCount: number) => void,
 ): Promise<AssembledPdf> {
   // pdf.js keeps the encryption of a result that has a single source, so a temporary blank page adds a second one.
   const pages = [...requestedPages, { width: 1, height: 1 }];
@@ -68,9 +70,11 @@ export async function assemblePages(
 
   let bytes = await createBlankPdf(blankPages);
   const extracts: PageSelection[] = [{ document: bytes, pageIndices: blankPages.map((page) => page.outputIndex) }];
+  const sourceLayers: Layer[] = [];
   for (const file of files) {
     assertWithinOutputLimit(extracts.reduce((sum, extract) => sum + (extract.document?.length ?? 0), 0));
-    const extractor = await openPageExtractor(environment, file);
+    const extractor = await openPageExtractor(environment, file, onRead);
+    sourceLayers.push(...(await extractor.listLayers()));
     const groups = groupByOccurrence(listPageCopies(pages, file));
     for (const copy of groups.flat())
       pageMatrices[copy.outputIndex] = await extractor.getPageMatrix(copy.sourcePageIndex);
@@ -98,6 +102,7 @@ export async function assemblePages(
   assertWithinOutputLimit(bytes.length);
   const pdf = await PDFDocument.load(bytes, LOAD_OPTIONS);
   separateContentLists(pdf);
+  restoreHiddenLayers(pdf, sourceLayers);
   pdf.removePage(requestedPages.length);
   return { pdf, byteCount: bytes.length, pageMatrices };
 }

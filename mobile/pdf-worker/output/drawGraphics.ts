@@ -5,6 +5,9 @@ import type { Matrix } from './extractPages';
 import type { PageResources } from './pageResources';
 import { formatTextLine } from './textOperators';
 
+/** The number of q operators without a matching Q that a source page can have. Viewers limit nesting to 28. */
+const MAX_UNMATCHED_SAVE_COUNT = 4;
+
 async function formatGraphics(graphics: PageGraphics, resources: PageResources): Promise<string[]> {
   const { pageSize, backgroundColor } = graphics;
 
@@ -34,8 +37,11 @@ export async function drawGraphics(
   if (operators.length === 0) return 0;
   const { context } = page.doc;
   const transform = `${pageMatrix.map((value) => value.toFixed(6)).join(' ')} cm`;
-  const stream = context.flateStream(['q', transform, ...operators, 'Q'].join('\n'));
-  // pdf-lib wraps the existing content in q and Q, so the graphics state that it leaves behind has no effect here.
+  // pdf-lib wraps the existing content in one q and Q, which restores the initial state only when it is balanced.
+  const saves = 'q '.repeat(MAX_UNMATCHED_SAVE_COUNT);
+  const restores = 'Q '.repeat(MAX_UNMATCHED_SAVE_COUNT);
+  const stream = context.flateStream([restores, 'q', transform, ...operators, 'Q'].join('\n'));
   page.node.addContentStream(context.register(stream));
+  page.node.normalizedEntries().Contents?.insert(0, context.register(context.stream(saves)));
   return stream.getContentsSize();
 }

@@ -3,6 +3,7 @@ import { MAX_OUTPUT_BYTE_COUNT } from '../../src/domain/pdfFile';
 import type { SourceFile } from '../../src/pdf/protocol';
 import { getPageViewport } from '../pageViewport';
 import { type DocumentEnvironment, openRangeDocument } from '../rangeDocument';
+import type { Layer } from './layers';
 import { createOutputLimitError } from './outputLimit';
 
 export type Matrix = [number, number, number, number, number, number];
@@ -14,16 +15,26 @@ export interface PageExtractor {
   extractPages(selections: PageSelection[]): Promise<Uint8Array>;
   /** Returns the matrix from page points (cropped, rotated, origin at the top left) to PDF user space. */
   getPageMatrix(pageIndex: number): Promise<Matrix>;
+  listLayers(): Promise<Layer[]>;
   closeFile(): Promise<void>;
 }
 
-/** Copies pages with pdf.js, which, unlike pdf-lib, decrypts and reads only the objects that the pages use. */
-export async function openPageExtractor(environment: DocumentEnvironment, file: SourceFile): Promise<PageExtractor> {
+/**
+ * Copies pages with pdf.js, which, unlike pdf-lib, decrypts and reads only the objects that the pages use. `onRead`
+ * receives the size of each read as a multiple of the file's average page size.
+ */
+export async function openPageExtractor(
+  environment: DocumentEnvironment,
+  file: SourceFile,
+  onRead: (pageCount: number) => void,
+): Promise<PageExtractor> {
   const limitExceeded = Promise.withResolvers<never>();
   let readByteCount = 0;
   let isOpen = false;
   const pdf = await openRangeDocument(environment, file, (byteCount) => {
-    if (isOpen) readByteCount += byteCount;
+    if (!isOpen) return;
+    readByteCount += byteCount;
+    onRead((byteCount * pdf.numPages) / file.byteCount);
     if (readByteCount > MAX_OUTPUT_BYTE_COUNT) limitExceeded.reject(createOutputLimitError(readByteCount));
   });
   isOpen = true;
@@ -43,6 +54,7 @@ export async function openPageExtractor(environment: DocumentEnvironment, file: 
       const { transform } = getPageViewport(await pdf.getPage(pageIndex + 1));
       return Util.inverseTransform(transform) as Matrix;
     },
+    listLayers: async () => Array.from(await pdf.getOptionalContentConfig(), ([, layer]) => layer),
     closeFile: () => pdf.loadingTask.destroy(),
   };
 }

@@ -1,14 +1,24 @@
 import { encodeBase64 } from '../../src/domain/base64';
 import { getItemAt } from '../../src/domain/collections';
 import type { OutputPage } from '../../src/domain/pdfFile';
-import { type AppFunctions, MAX_TRANSFER_BYTE_COUNT, type SourceFile } from '../../src/pdf/protocol';
+import { MAX_TRANSFER_BYTE_COUNT, type OutputFunctions, type SourceFile } from '../../src/pdf/protocol';
 import type { DocumentEnvironment } from '../rangeDocument';
 import { assemblePages, SAVE_OPTIONS } from './assemblePages';
 import { drawGraphics } from './drawGraphics';
 import { assertWithinOutputLimit } from './outputLimit';
 import { createDocumentResources } from './pageResources';
 
-export type OutputEnvironment = DocumentEnvironment & Pick<AppFunctions, 'loadGraphics' | 'writeOutput'>;
+export type OutputEnvironment = DocumentEnvironment & OutputFunctions;
+
+/** Returns a function that adds to the number of copied pages, and reports each new whole number up to `pageCount`. */
+function createCopyCounter(environment: OutputEnvironment, pageCount: number): (addedPageCount: number) => void {
+  let copiedPageCount = 0;
+  return (addedPageCount) => {
+    const reportedPageCount = Math.floor(copiedPageCount);
+    copiedPageCount = Math.min(copiedPageCount + addedPageCount, pageCount);
+    if (Math.floor(copiedPageCount) > reportedPageCount) environment.reportCopyProgress(Math.floor(copiedPageCount));
+  };
+}
 
 /** Builds the file and sends it to the app in chunks. Returns its size in bytes. */
 export async function writePdf(
@@ -16,7 +26,8 @@ export async function writePdf(
   files: readonly SourceFile[],
   pages: readonly OutputPage[],
 ): Promise<number> {
-  const { pdf, pageMatrices, byteCount } = await assemblePages(environment, files, pages);
+  const countCopiedPages = createCopyCounter(environment, pages.length);
+  const { pdf, pageMatrices, byteCount } = await assemblePages(environment, files, pages, countCopiedPages);
   const resources = createDocumentResources(pdf, environment.readFile);
   let contentByteCount = byteCount;
   for (const pageIndex of pages.keys()) {

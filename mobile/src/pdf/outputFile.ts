@@ -16,6 +16,7 @@ export function createOutputFunctions(
   { signal, loadGraphics, onProgress }: PdfWriteOptions,
 ): OutputFunctions {
   return {
+    reportCopyProgress: (copiedPageCount) => onProgress?.((ASSEMBLED_FRACTION * copiedPageCount) / pageCount),
     async loadGraphics(pageIndex) {
       throwIfCancelled(signal);
       onProgress?.(ASSEMBLED_FRACTION + ((DRAWN_FRACTION - ASSEMBLED_FRACTION) * pageIndex) / pageCount);

@@ -29,6 +29,8 @@ export interface WorkerFunctions {
 
 /** What the worker calls during `writePdf`. */
 export interface OutputFunctions {
+  /** `copiedPageCount` is estimated from the bytes that have been read. */
+  reportCopyProgress(copiedPageCount: number): void;
   loadGraphics(pageIndex: number): Promise<PageGraphics | null>;
   writeOutput(offset: number, chunk: Base64, totalByteCount: number): Promise<void>;
 }

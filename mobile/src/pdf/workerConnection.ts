@@ -55,6 +55,7 @@ export function openWorkerConnection(host: PdfWorkerHost, fileStorage: FileStora
       if (!readablePaths.has(filePath)) throw new Error(`filePath ${filePath} is not part of any request`);
       return encodeBase64(await fileStorage.readBytes(filePath, { offset, length }));
     },
+    reportCopyProgress: (copiedPageCount) => activeCall?.output?.reportCopyProgress(copiedPageCount),
     async loadGraphics(pageIndex) {
       const graphics = (await activeCall?.output?.loadGraphics(pageIndex)) ?? null;
       for (const { imagePath } of graphics?.images ?? []) readablePaths.add(imagePath);

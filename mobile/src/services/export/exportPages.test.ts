@@ -74,6 +74,21 @@ test('splits a part that exceeds the output limit into numbered parts', async ()
   ]);
 });
 
+test('does not move progress back when a part is split', async () => {
+  const { pages } = await createTestNote(services, { pageCount: 2 });
+  limitOutputPageCount(1);
+  const { writePdf } = services.pdfClient;
+  services.pdfClient.writePdf = (outputPages, outputPath, options) => {
+    options?.onProgress?.(0.5);
+    return writePdf(outputPages, outputPath, options);
+  };
+  const onProgress = jest.fn();
+
+  await exportParts([pages], { onProgress });
+
+  expect(onProgress.mock.calls).toEqual([[0.5], [0.75]]);
+});
+
 test('fails when a single page exceeds the output limit', async () => {
   const { pages } = await createTestNote(services, { pageCount: 2 });
   limitOutputPageCount(0);

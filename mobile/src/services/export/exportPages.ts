@@ -22,7 +22,7 @@ export interface ExportOptions {
   includesAnnotations: boolean;
   describePage(page: Page, annotations: Annotations): PageGraphics;
   signal?: AbortSignal;
-  /** Receives a fraction from 0 to 1. */
+  /** Receives a fraction from 0 to 1 at each new whole percent. */
   onProgress?(fraction: number): void;
 }
 
@@ -75,6 +75,15 @@ export async function exportPages(
   const totalPageCount = plan.parts.flat().length;
   const files: Omit<ExportedFile, 'fileName'>[] = [];
   let writtenPageCount = 0;
+  let reportedPercent = 0;
+
+  /** A part that is split or replayed starts again from 0, which must not move the progress back. */
+  function reportProgress(pageCount: number): void {
+    const percent = Math.floor((100 * pageCount) / totalPageCount);
+    if (percent <= reportedPercent) return;
+    reportedPercent = percent;
+    options.onProgress?.(percent / 100);
+  }
 
   async function writePart(pages: Page[]): Promise<void> {
     const path = createTemporaryPath(services);
@@ -82,7 +91,7 @@ export async function exportPages(
       const byteCount = await services.pdfClient.writePdf(pages.map(getOutputPage), path, {
         signal: options.signal,
         loadGraphics: (pageIndex) => loadPageGraphics(services, getItemAt(pages, pageIndex), options),
-        onProgress: (fraction) => options.onProgress?.((writtenPageCount + fraction * pages.length) / totalPageCount),
+        onProgress: (fraction) => reportProgress(writtenPageCount + fraction * pages.length),
       });
       files.push({ path, byteCount, pageCount: pages.length });
       writtenPageCount += pages.length;
