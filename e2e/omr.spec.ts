@@ -47,7 +47,7 @@ async function startTimedSheet(page: Page, minutes: number) {
 /** Starts a sheet for an imported paper that has four questions. */
 async function startOwnPaper(page: Page, questionCount: number) {
   await openApp(page);
-  await openSetup(page, await importPdf(page, await createPaperFile(1)));
+  await openSetup(page, await importPdf(page, await createPaperFile('Biology.pdf', 1)));
   await fillField(page, 'Questions', String(questionCount));
   await pressButton(page, 'Start');
 }
