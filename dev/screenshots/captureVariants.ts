@@ -6,23 +6,34 @@ import type { Variant } from './variants';
 
 const STABLE_FRAME_COUNT = 12;
 
+/** Ink is recorded on timers that leave shorter gaps than this. */
+const MIN_IDLE_PERIOD_MS = 8;
+
 /** For a state that a resize closes or misplaces, such as a popover. Both steps run once for each display. */
 export interface CaptureSteps {
   setUp?(): Promise<unknown>;
   tearDown?(): Promise<unknown>;
 }
 
-/** Waits until every PDF page and image has been rendered, and the DOM has stopped changing. */
+/** Waits until every PDF page, stroke and image has been rendered, and the DOM has stopped changing. */
 export async function waitUntilStable(page: Page): Promise<void> {
   await page.locator('[data-sharp="false"]').first().waitFor({ state: 'detached' });
-  await page.evaluate(async (frameCount) => {
-    let remainingCount = frameCount;
-    const observer = new MutationObserver(() => (remainingCount = frameCount));
-    observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['data-sharp', 'src'] });
-    while (remainingCount-- > 0) await new Promise(requestAnimationFrame);
-    observer.disconnect();
-    await Promise.allSettled([...document.images].map((image) => image.decode()));
-  }, STABLE_FRAME_COUNT);
+  await page.evaluate(
+    async ({ frameCount, idlePeriodMs }) => {
+      let remainingCount = frameCount;
+      const observer = new MutationObserver(() => (remainingCount = frameCount));
+      observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['data-sharp', 'src'] });
+      while (remainingCount-- > 0) await new Promise(requestAnimationFrame);
+      observer.disconnect();
+      let deadline: IdleDeadline;
+      do {
+        deadline = await new Promise<IdleDeadline>((resolve) => requestIdleCallback(resolve));
+      } while (deadline.timeRemaining() < idlePeriodMs);
+      await new Promise(requestAnimationFrame);
+      await Promise.allSettled([...document.images].map((image) => image.decode()));
+    },
+    { frameCount: STABLE_FRAME_COUNT, idlePeriodMs: MIN_IDLE_PERIOD_MS },
+  );
 }
 
 /** Emulates the system's font scale, which a browser lacks. As on a device, icons and drawings keep their size. */

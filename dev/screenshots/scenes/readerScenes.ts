@@ -138,6 +138,7 @@ async function captureTools(context: SceneContext): Promise<void> {
   ]);
   await captureState('link-document');
   await pressControl(page, 'Cell Biology');
+  await waitForImage(getControl(page, t('reader.pages.page', { pageNumber: 6 })));
   await captureState('link-page');
   await pressControl(page, t('reader.pages.page', { pageNumber: 2 }));
   await selectTool(t('tools.names.read'));
