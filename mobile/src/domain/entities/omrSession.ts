@@ -41,6 +41,8 @@ export const omrSessionSchema = omrSetupSchema.extend({
   manualGrades: z.array(z.boolean().nullable()),
   /** The section that the student took, in a paper that repeats question numbers. */
   sectionKey: z.string().nullable(),
+  /** The pages that hold the sheet's questions in that section. Empty without a `sectionKey`. */
+  sectionPageIds: z.array(idSchema),
   startedAt: timestampSchema,
   submittedAt: timestampSchema.nullable(),
   /** In a backup conflict, a sheet that the user submitted beats any other. */

@@ -15,7 +15,7 @@ export type SessionChange =
   | { kind: 'gradeManually'; indexes: readonly number[]; isCorrect: boolean | null }
   | {
       kind: 'setReferences';
-      fields: Partial<Pick<OmrSession, 'sectionKey' | 'errorNoteId' | 'explanationDocumentId'>>;
+      fields: Partial<Pick<OmrSession, 'sectionKey' | 'sectionPageIds' | 'errorNoteId' | 'explanationDocumentId'>>;
     };
 
 export function createSession(setup: OmrSetup, id: string, startedAt: number): OmrSession {
@@ -29,6 +29,7 @@ export function createSession(setup: OmrSetup, id: string, startedAt: number): O
     flaggedIndexes: [],
     manualGrades: nullValues,
     sectionKey: null,
+    sectionPageIds: [],
     startedAt,
     submittedAt: null,
     submittedBy: null,

@@ -1,5 +1,6 @@
 import type { OmrSession } from '../entities/omrSession';
 import type { Page } from '../entities/page';
+import { getPaperKey } from './attempts';
 import { includesQuestion } from './sheetFormat';
 import { selectSheetPages } from './sheetPages';
 
@@ -8,36 +9,33 @@ export interface QuestionReference {
   questionNumber: number;
 }
 
-/** Returns the page on which the chosen section of `session` starts. A section's key begins with that page's id. */
-function findSectionPage({ sectionKey }: OmrSession, pages: readonly Page[]): Page | undefined {
-  return sectionKey === null ? undefined : pages.find((page) => sectionKey.startsWith(`${page.id}:`));
+function hasSameKey(first: OmrSession, second: OmrSession): boolean {
+  return first.answerKey !== null && JSON.stringify(first.answerKey) === JSON.stringify(second.answerKey);
 }
 
 /**
- * Returns those of a document's `sessions` that have the question on their sheet. Where numbers restart by chapter,
- * the question belongs to the last of the sessions' sections that starts on or before its page.
+ * A section choice in any attempt shows that the question numbers repeat. An attempt without a choice then has the
+ * section of an attempt with the same answer key, or none.
  */
+function isInSection(session: OmrSession, sessions: readonly OmrSession[], pageId: string): boolean {
+  if (session.sectionKey !== null) return session.sectionPageIds.includes(pageId);
+  const attemptsWithSection = sessions.filter(
+    (attempt) => attempt.sectionKey !== null && getPaperKey(attempt) === getPaperKey(session),
+  );
+  if (attemptsWithSection.length === 0) return true;
+  return attemptsWithSection.some((attempt) => hasSameKey(attempt, session) && attempt.sectionPageIds.includes(pageId));
+}
+
+/** Returns those of a document's `sessions` that have the question on their sheet. */
 export function filterSessionsByQuestion(
   sessions: readonly OmrSession[],
   pages: readonly Page[],
   { pageId, questionNumber }: QuestionReference,
 ): OmrSession[] {
-  const page = pages.find(({ id }) => id === pageId);
-  if (!page) return [];
-  const startIndexes = new Map(sessions.map((session) => [session, findSectionPage(session, pages)?.index]));
-  const earlierIndexes = [...startIndexes.values()]
-    .filter((index) => index !== undefined)
-    .filter((index) => index <= page.index);
-
-  function isOtherSection(session: OmrSession): boolean {
-    const startIndex = startIndexes.get(session);
-    return startIndex !== undefined && earlierIndexes.length > 0 && startIndex !== Math.max(...earlierIndexes);
-  }
-
   return sessions.filter(
     (session) =>
       includesQuestion(session, questionNumber) &&
-      selectSheetPages(pages, session.pageRanges).includes(page) &&
-      !isOtherSection(session),
+      selectSheetPages(pages, session.pageRanges).some((page) => page.id === pageId) &&
+      isInSection(session, sessions, pageId),
   );
 }

@@ -4,7 +4,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import type { OmrSession } from '../../domain/entities/omrSession';
 import { isPdfPage, type PdfPage } from '../../domain/entities/page';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { findSheetQuestions, listSheetPages, type SheetQuestions } from '../../services/omr/findSheetQuestions';
+import { findSheetQuestions, type SheetQuestions } from '../../services/omr/findSheetQuestions';
+import { listSheetPages } from '../../services/omr/sheetPaper';
 import type { DocumentQuestion, PageRegion } from '../../services/questions/questionFinder';
 
 /** A longer range, such as a whole workbook, is analysed only when the student asks for clips. */

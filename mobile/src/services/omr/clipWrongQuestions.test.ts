@@ -6,7 +6,8 @@ import { listDocumentClips } from '../../db/repositories/clipRepository';
 import { listDocumentSummaries } from '../../db/repositories/libraryRepository';
 import { createPageRanges } from '../../domain/omr/sheetPages';
 import { clipWrongQuestions, type NoteTarget } from './clipWrongQuestions';
-import { findSheetQuestions, listSheetPages } from './findSheetQuestions';
+import { findSheetQuestions } from './findSheetQuestions';
+import { listSheetPages } from './sheetPaper';
 
 /** Creates a paper with the given question numbers on each page, and a sheet whose questions 2 and 4 are wrong. */
 async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {

@@ -11,7 +11,8 @@ import { type CaptureOptions, captureQuestions, type QuestionToCapture } from '.
 import { createErrorNote } from '../documents/createDocument';
 import type { Services } from '../services';
 import { changeOmrSession } from './changeOmrSession';
-import { listSheetPages, type SheetQuestions } from './findSheetQuestions';
+import type { SheetQuestions } from './findSheetQuestions';
+import { listSheetPages } from './sheetPaper';
 
 export type NoteTarget = { noteId: string } | { newNoteTitle: string };
 

@@ -4,7 +4,7 @@ import { findPastPaper } from '../../db/repositories/pastPaperRepository';
 import type { OmrSetup } from '../../domain/entities/omrSession';
 import type { PastPaper } from '../../domain/entities/pastPaper';
 import { findRemoteFile, getPaperFileId } from '../../domain/papers/paperFile';
-import { findLiveDocument } from './findSheetQuestions';
+import { findLiveDocument } from './sheetPaper';
 
 export interface ExplanationSources {
   /** The document that the student picked or, failing that, the downloaded explanations. */

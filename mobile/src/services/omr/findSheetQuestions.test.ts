@@ -1,5 +1,5 @@
 import type { QuestionSection } from '../questions/questionFinder';
-import { findSheetQuestions, getSectionKey } from './findSheetQuestions';
+import { describeSectionChoice, findSheetQuestions, getSectionKey } from './findSheetQuestions';
 
 const SHEET = { firstQuestionNumber: 1, questionCount: 4, sectionKey: null };
 
@@ -67,4 +67,13 @@ test('numbers the questions of a scan from the first question number', () => {
 
 test('uses no question of a scan whose count differs from the sheet’s', () => {
   expect(findSheetQuestions([buildSection('scan', [1, 2, 3, 4, 5], true)], SHEET).questionsByNumber.size).toBe(0);
+});
+
+test('a section choice lists the pages of the common questions and the chosen elective', () => {
+  const sections = [
+    buildSection('common', [1, 2, 3, 4]),
+    buildSection('calculus', [3, 4]),
+    buildSection('geometry', [3, 4]),
+  ];
+  expect(describeSectionChoice(sections, sections[2]!, SHEET).sectionPageIds).toEqual(['common', 'geometry']);
 });

@@ -1,12 +1,6 @@
-import type { Queryable } from '../../db/database';
-import { findDocument } from '../../db/repositories/documentRepository';
-import { listPages } from '../../db/repositories/pageRepository';
 import { getItemAt } from '../../domain/collections';
-import type { Document } from '../../domain/entities/document';
-import type { OmrSession, OmrSetup } from '../../domain/entities/omrSession';
-import type { Page } from '../../domain/entities/page';
+import type { OmrSession } from '../../domain/entities/omrSession';
 import { includesQuestion, type QuestionRange } from '../../domain/omr/sheetFormat';
-import { selectSheetPages } from '../../domain/omr/sheetPages';
 import type { DocumentQuestion, QuestionSection } from '../questions/questionFinder';
 
 export interface SheetQuestions {
@@ -17,21 +11,6 @@ export interface SheetQuestions {
   /** The sections that the student may have taken. Empty unless a question number repeats. */
   sectionChoices: QuestionSection[];
   needsSectionChoice: boolean;
-}
-
-/** Returns null when the document is in Trash or permanently deleted. */
-export async function findLiveDocument(database: Queryable, documentId: string | null): Promise<Document | null> {
-  const document = documentId === null ? null : await findDocument(database, documentId);
-  return document?.deletedAt === null ? document : null;
-}
-
-/** Returns the pages that a sheet covers; none when it has no paper, or the paper has been deleted. */
-export async function listSheetPages(
-  database: Queryable,
-  { documentId, pageRanges }: Pick<OmrSetup, 'documentId' | 'pageRanges'>,
-): Promise<readonly Page[]> {
-  const document = await findLiveDocument(database, documentId);
-  return document ? selectSheetPages(await listPages(database, document.id), pageRanges) : [];
 }
 
 /** Identifies a section by where it starts, since its index changes when pages are inserted or deleted. */
@@ -96,4 +75,16 @@ export function findSheetQuestions(
     sectionChoices,
     needsSectionChoice: !chosenSection,
   };
+}
+
+/** Returns the session fields that record `chosenSection` as the one of `sections` that the student took. */
+export function describeSectionChoice(
+  sections: readonly QuestionSection[],
+  chosenSection: QuestionSection,
+  sheet: QuestionRange,
+): Pick<OmrSession, 'sectionKey' | 'sectionPageIds'> {
+  const sectionKey = getSectionKey(chosenSection);
+  const { questionsByNumber } = findSheetQuestions(sections, { ...sheet, sectionKey });
+  const regions = [...questionsByNumber.values()].flatMap((question) => question.regions);
+  return { sectionKey, sectionPageIds: [...new Set(regions.map((region) => region.pageId))] };
 }

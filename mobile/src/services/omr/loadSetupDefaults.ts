@@ -7,7 +7,7 @@ import { isPdfPage, type Page } from '../../domain/entities/page';
 import type { PastPaper } from '../../domain/entities/pastPaper';
 import type { SetupDefaults } from '../../domain/omr/setupForm';
 import { createPageRanges } from '../../domain/omr/sheetPages';
-import { findLiveDocument } from './findSheetQuestions';
+import { findLiveDocument } from './sheetPaper';
 
 export interface SetupSource {
   documentId?: string;

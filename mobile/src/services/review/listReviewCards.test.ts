@@ -99,14 +99,14 @@ describe('an OMR sheet after a review', () => {
       ...getFields(paper.pages.map((page) => page.id)),
     });
     await insertOmrSession(services.database, session);
-    return { services, session, card };
+    return { services };
   }
 
   test.each([
     ['wrong', () => ({})],
     ['blank', () => ({ answers: [1, null] })],
     ['marked wrong by the student', () => ({ answerKey: null, questionCount: 2, manualGrades: [true, false] })],
-    ['common to the chosen elective', ([, pageId]) => ({ sectionKey: `${pageId}:0.10:0.10` })],
+    ['in the chosen section', ([pageId]) => ({ sectionKey: 'first', sectionPageIds: [pageId] })],
   ])('makes the card due when its question is %s', async (_description, getFields) => {
     const { services } = await submitSheet(getFields);
     expect(await isCardDue(services)).toBe(true);
@@ -117,16 +117,10 @@ describe('an OMR sheet after a review', () => {
     ['is in progress', () => ({ state: 'inProgress', submittedAt: null })],
     ['is for another paper', () => ({ documentId: 'other-paper' })],
     ['covers other pages', ([, pageId]) => ({ pageRanges: [{ firstPageId: pageId, lastPageId: pageId }] })],
+    ['covers another section', ([, pageId]) => ({ sectionKey: 'second', sectionPageIds: [pageId] })],
     ['covers other numbers', () => ({ firstQuestionNumber: 21 })],
   ])('does not make the card due when it %s', async (_description, getFields) => {
     const { services } = await submitSheet(getFields);
-    expect(await isCardDue(services)).toBe(false);
-  });
-
-  test('does not make the card due when it is for a later chapter with the same numbers', async () => {
-    const { services, session, card } = await submitSheet(([, pageId]) => ({ sectionKey: `${pageId}:0.10:0.10` }));
-    const firstChapterFields = { id: 'first-chapter', submittedAt: 0, sectionKey: `${card.fromPageId}:0.10:0.10` };
-    await insertOmrSession(services.database, { ...session, ...firstChapterFields });
     expect(await isCardDue(services)).toBe(false);
   });
 

@@ -6,10 +6,10 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { formatNumberList } from '../../../domain/omr/numberLists';
-import { getSectionKey } from '../../../services/omr/findSheetQuestions';
+import { describeSectionChoice, getSectionKey } from '../../../services/omr/findSheetQuestions';
 import type { QuestionSection } from '../../../services/questions/questionFinder';
 import { QuestionPreview } from '../QuestionPreview';
-import { useSessionChange, useSessionValue } from '../SessionContext';
+import { useSession, useSessionChange } from '../SessionContext';
 import type { PaperQuestions } from '../usePaperQuestions';
 
 interface SectionSheetProps {
@@ -22,7 +22,8 @@ interface SectionSheetProps {
 export function SectionSheet({ paper, onChosen, onClose }: SectionSheetProps): ReactNode {
   const { t } = useTranslation();
   const applyChange = useSessionChange();
-  const chosenKey = useSessionValue((session) => session.sectionKey);
+  const session = useSession();
+  const sections = paper.sheetQuestions?.sectionChoices ?? [];
 
   function renderSection(section: QuestionSection, index: number): ReactNode {
     const sectionKey = getSectionKey(section);
@@ -33,8 +34,8 @@ export function SectionSheet({ paper, onChosen, onClose }: SectionSheetProps): R
       <ListRow
         key={sectionKey}
         role="radio"
-        aria-checked={sectionKey === chosenKey}
-        icon={sectionKey === chosenKey ? 'radiobox-marked' : 'radiobox-blank'}
+        aria-checked={sectionKey === session.sectionKey}
+        icon={sectionKey === session.sectionKey ? 'radiobox-marked' : 'radiobox-blank'}
         label={section.title ?? t('omrResult.clip.section', { position: index + 1 })}
         description={t('omrResult.clip.sectionDetails', { numbers, pageNumber: location.page.index + 1 })}
         accessory={
@@ -43,7 +44,7 @@ export function SectionSheet({ paper, onChosen, onClose }: SectionSheetProps): R
           </View>
         }
         onPress={() => {
-          applyChange({ kind: 'setReferences', fields: { sectionKey } });
+          applyChange({ kind: 'setReferences', fields: describeSectionChoice(sections, section, session) });
           onChosen?.();
         }}
       />
@@ -53,7 +54,7 @@ export function SectionSheet({ paper, onChosen, onClose }: SectionSheetProps): R
   return (
     <Sheet title={t('omrResult.clip.sectionTitle')} maxWidth={600} onClose={onClose}>
       <AppText color="secondaryLabel">{t('omrResult.clip.sectionNotice')}</AppText>
-      <RowGroup>{paper.sheetQuestions?.sectionChoices.map(renderSection)}</RowGroup>
+      <RowGroup>{sections.map(renderSection)}</RowGroup>
     </Sheet>
   );
 }
