@@ -22,8 +22,8 @@ const COLUMN_ORDERS: readonly (readonly KeyColumn[])[] = [
 ];
 
 const COLUMN_TOKEN_KINDS: Record<KeyColumn, readonly KeyToken['kind'][]> = {
-  number: ['plain', 'label'],
-  answer: ['plain', 'circled', 'voided'],
+  number: ['plain', 'label', 'ordinal'],
+  answer: ['plain', 'circled', 'ordinal', 'voided'],
   points: ['plain', 'points'],
 };
 
@@ -50,7 +50,7 @@ function readEntry(row: TokenRow, columns: readonly KeyColumn[], format: SheetFo
   return hasValidAnswers || !includesQuestion(format, questionNumber) ? { questionNumber, answers, points } : null;
 }
 
-/** Bare digits are a table only when their question numbers count without a gap or a repetition. */
+/** Tokens of one kind are a table only when their question numbers count without a gap or a repetition. */
 function areNumbersConsecutive(entries: readonly KeyEntry[], format: SheetFormat): boolean {
   const numbers = entries.map((entry) => entry.questionNumber).sort((first, second) => first - second);
   const hasEnoughRows = numbers.length >= Math.min(MIN_PLAIN_ROW_COUNT, format.questionCount);
@@ -60,8 +60,8 @@ function areNumbersConsecutive(entries: readonly KeyEntry[], format: SheetFormat
 function readTables(rows: readonly TokenRow[], columns: readonly KeyColumn[], format: SheetFormat): KeyTable[] {
   const entries = rows.map((row) => readEntry(row, columns, format));
   if (entries.length === 0 || !entries.every((entry) => entry !== null)) return [];
-  const hasOnlyBareDigits = rows.every((row) => row.every((token) => token.kind === 'plain'));
-  if (hasOnlyBareDigits && (columns[0] !== 'number' || !areNumbersConsecutive(entries, format))) return [];
+  const hasOneTokenKind = new Set(rows.flat().map((token) => token.kind)).size === 1;
+  if (hasOneTokenKind && (columns[0] !== 'number' || !areNumbersConsecutive(entries, format))) return [];
   return listKeyVariants(entries).map((variant) => ({ ...variant, columns }));
 }
 

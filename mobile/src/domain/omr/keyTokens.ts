@@ -1,6 +1,9 @@
-/** `label` is a question number ("3." or "3번"), and `voided` stands for a question that accepts every choice. */
+/**
+ * `label` is a question number ("3."), `ordinal` is a question number or a choice ("3번"), and `voided` stands for a
+ * question that accepts every choice.
+ */
 export interface KeyToken {
-  kind: 'plain' | 'circled' | 'label' | 'points' | 'voided';
+  kind: 'plain' | 'circled' | 'label' | 'ordinal' | 'points' | 'voided';
   /** More than one after `mergeJoinedTokens`. */
   values: string[];
   /** Whether a comma, slash or "or" links this token to the previous one. */
@@ -13,7 +16,9 @@ const CIRCLED_DIGITS = '①②③④⑤';
 const CIRCLED_VARIANTS = `${CIRCLED_DIGITS}➀➁➂➃➄❶❷❸❹❺➊➋➌➍➎⓵⓶⓷⓸⓹`;
 /** Years, exam rounds and part names, such as "2024학년도", "제61회", "'24" and "B-1". */
 const TITLE_NUMBER_PATTERN = /\d+(?:회|학년도|학년|년|월|교시|급|차)|['’]\d\d\b|\b[A-Z]-\d\b/g;
-const ANSWER_BLOCK_PATTERN = /(\d+) *[~∼–-] *(\d+)[ \t:.)\]번]+(\d+|[①-⑤](?: *[①-⑤])*)/g;
+/** A range of question numbers, then the answers up to the next range or label. */
+const ANSWER_BLOCK_PATTERN =
+  /(\d+)번? *[~∼–-] *(\d+)[ \t:.)\]번]+([\d①-⑤](?:[ \t,]*[\d①-⑤])*)(?!\d|번? *[~∼–-] *\d|[.:번] *[\d①-⑤]+(?![\d~∼–-]))/g;
 const TABLE_WORD_PATTERN =
   /문항|번호|정답|배점|없음|모두|전항|또는|[번점답]|\b(?:questions?|answers?|points?|pts?|no|or|all|q)\b/gi;
 const JOINER_PATTERN = /^ *(?:[,/·]|or|또는) *$/;
@@ -27,7 +32,7 @@ function normalizeCharacter(character: string): string {
 
 /** Rewrites "6~8 214" as "6: 2 7: 1 8: 4". */
 function expandAnswerBlock(block: string, firstNumber: string, lastNumber: string, answerText: string): string {
-  const answers = [...answerText.replaceAll(' ', '')];
+  const answers = [...answerText.replace(/[\s,]/g, '')];
   if (answers.length < 2 || answers.length !== Number(lastNumber) - Number(firstNumber) + 1) return block;
   return answers.map((answer, index) => `${Number(firstNumber) + index}: ${answer}`).join(' ');
 }
@@ -48,7 +53,7 @@ export function hasUnknownAnswer(line: string): boolean {
 
 /** Separates the lines that hold answers from titles and footnotes. `skippedLines` are those that contain a number. */
 export function splitKeyLines(text: string): { dataLines: string[]; skippedLines: string[] } {
-  const lines = [...text.normalize('NFC')]
+  const lines = [...text.normalize('NFC').trimEnd().replace(/\.$/, '')]
     .map(normalizeCharacter)
     .join('')
     .split(/[\r\n]+|(?=※)/);
@@ -79,7 +84,7 @@ export function tokenizeLine(line: string, readsDecimals: boolean): KeyToken[] {
     previousEnd = match.index + tokenText.length;
     if (circledDigit) return { kind: 'circled', values: [circledDigit.normalize('NFKC')], isJoined };
     if (!digits) return { kind: 'voided', values: [], isJoined };
-    if (labelSuffix) return { kind: 'label', values: [digits], isJoined };
+    if (labelSuffix) return { kind: labelSuffix === '번' ? 'ordinal' : 'label', values: [digits], isJoined };
     return { kind: pointsSuffix ? 'points' : 'plain', values: [digits], isJoined };
   });
 }

@@ -28,6 +28,13 @@ test.each([
   '1번 3\r\n2번 5\r\n3번 1',
   '03 ① 01 ③ 02 ⑤',
   '1~3 351',
+  '1~3: 3 5 1',
+  '1번~3번 ③, ⑤, ①',
+  '3, 5, 1.',
+  '3번 5번 1번',
+  '1. 3번 2. 5번 3. 1번',
+  '1번 3번, 2번 5번, 3번 1번',
+  '1~2 35 3. 1',
   '문항\t1\t2\t3\n정답\t3\t5\t1',
   '2027학년도 9월 모의평가\n국어 351',
   "Chemistry June '24 1 3 MC 1 1\nChemistry June '24 2 5 MC 1 1\nChemistry June '24 3 1 MC 1 1\nScoring key 1 of 2",
@@ -47,6 +54,15 @@ test.each([
 
 test.each(['3 120 0', '③ 120 0', '1 ③ 2 2 120 4 3 0 4', '1.③ 2.120 3.0'])('reads the numeric answers in %j', (text) => {
   expect(parseUnambiguousText(text, { numericQuestionNumbers: [2, 3] }).acceptedAnswers).toEqual([[3], [120], [0]]);
+});
+
+test.each(['9~10 3 5 11~12 1 2', '9-10 35, 11-12 12', '9~10 35. 11~12 12.'])('reads each range of %j', (text) => {
+  const { acceptedAnswers } = parseUnambiguousText(text, { firstQuestionNumber: 9, questionCount: 4 });
+  expect(acceptedAnswers).toEqual([[3], [5], [1], [2]]);
+});
+
+test('does not take a hyphenated number and answer for a range', () => {
+  expect(parseUnambiguousText('1-2 11-4\n2-5 12-3\n3-1 13-3').acceptedAnswers).toEqual([[2], [5], [1]]);
 });
 
 test('reads alternative answers to one question', () => {

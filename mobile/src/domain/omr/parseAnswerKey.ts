@@ -29,13 +29,15 @@ export interface ParsedKey {
 /** Reads answers that are listed in order without question numbers. */
 function readAnswerList(tokens: readonly KeyToken[], format: SheetFormat): KeyTable | KeyError {
   const hasCircledAnswers = tokens.some((token) => token.kind === 'circled');
+  const hasOnlyOrdinals = tokens.every((token) => token.kind === 'ordinal');
   const entries: KeyEntry[] = [];
   const getNextNumber = (): number => format.firstQuestionNumber + entries.length;
 
   for (const { kind, values } of tokens) {
     const isNumeric = isNumericQuestion(format, getNextNumber());
     const isStrayNumber = kind === 'plain' && hasCircledAnswers && !isNumeric;
-    if (kind === 'label' || kind === 'points' || isStrayNumber) return { code: 'irregularTable' };
+    const isQuestionNumber = kind === 'label' || (kind === 'ordinal' && !hasOnlyOrdinals);
+    if (isQuestionNumber || kind === 'points' || isStrayNumber) return { code: 'irregularTable' };
     if (isNumeric && kind !== 'plain') return { code: 'irregularTable' };
     if (kind === 'voided') {
       entries.push({ questionNumber: getNextNumber(), answers: listChoices(format.choiceCount), points: null });
