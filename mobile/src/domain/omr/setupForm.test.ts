@@ -1,7 +1,7 @@
 import { buildPage } from '../../../test/fixtures';
 import { buildOmrSetup, createAnswerKey } from '../../../test/omrFixtures';
 import { EXAM_PRESETS } from './examPresets';
-import { createSetupForm, getPresetFields, parseSetupForm, type SetupForm } from './setupForm';
+import { createSetupForm, getEditableKey, getPresetFields, parseSetupForm, type SetupForm } from './setupForm';
 import { selectSheetPages } from './sheetPages';
 
 const pages = Array.from({ length: 6 }, (_, index) => buildPage('paper', index));
@@ -46,4 +46,9 @@ test.each([{ questionCountText: '4' }, { firstNumberText: '4' }, { pagesText: '3
 test('a page range keeps its pages when a page is inserted before it', () => {
   const { pageRanges } = parseFields({ pagesText: '2-3, 6' }).setup!;
   expect(selectSheetPages([buildPage('inserted', 0), ...pages], pageRanges)).toEqual([pages[1], pages[2], pages[5]]);
+});
+
+test('the key editor keeps each answer with its question number when the first number changes', () => {
+  const { key } = createSetupForm({ setup: buildOmrSetup({ answerKey: createAnswerKey([1, 5, 2]) }), pages });
+  expect(getEditableKey(key, { firstQuestionNumber: 3, questionCount: 3 }).answerKey).toEqual([[2], [], []]);
 });

@@ -100,6 +100,16 @@ function parsePageRanges(text: string, pages: readonly Page[]): OmrSetup['pageRa
   return indexes && createPageRanges(pages.filter((page) => indexes.has(page.index)));
 }
 
+/** Returns the key that the editor starts from. Answers to other question numbers are not carried over. */
+export function getEditableKey(key: FormKey, { firstQuestionNumber, questionCount }: QuestionRange): GradingKey {
+  const offset = firstQuestionNumber - key.firstQuestionNumber;
+  const { answerKey, questionPoints } = key;
+  return {
+    answerKey: answerKey && Array.from({ length: questionCount }, (_, index) => answerKey[index + offset] ?? []),
+    questionPoints: offset >= 0 ? (questionPoints?.slice(offset) ?? null) : null,
+  };
+}
+
 /** A key that was made for other questions or pages would grade another chapter without any sign of it. */
 function isKeyApplicable({ key, pagesText }: SetupForm, format: SheetFormat): boolean {
   const { answerKey, firstQuestionNumber } = key;

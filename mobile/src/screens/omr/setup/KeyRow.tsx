@@ -5,7 +5,7 @@ import { FieldError } from '../../../components/FieldError';
 import { ListRow } from '../../../components/ListRow';
 import type { AnswerKey } from '../../../domain/entities/omrSession';
 import { formatNumberList } from '../../../domain/omr/numberLists';
-import type { FormKey } from '../../../domain/omr/setupForm';
+import { type FormKey, getEditableKey } from '../../../domain/omr/setupForm';
 import { listQuestionNumbers, type SheetFormat } from '../../../domain/omr/sheetFormat';
 import { spacing } from '../../../theme/tokens';
 import { KeyEditorSheet } from '../key/KeyEditorSheet';
@@ -45,7 +45,7 @@ export function KeyRow({ formKey, format, errorMessage, onChange, onInvalidForma
       {isEditorOpen && format && (
         <KeyEditorSheet
           format={format}
-          initialKey={formKey}
+          initialKey={getEditableKey(formKey, format)}
           onSave={(key) => onChange({ ...key, firstQuestionNumber: format.firstQuestionNumber, pagesText: null })}
           onClose={() => setIsEditorOpen(false)}
         />
