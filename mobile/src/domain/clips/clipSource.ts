@@ -1,5 +1,6 @@
 import type { Page } from '../entities/page';
 import type { PastPaper } from '../entities/pastPaper';
+import { isPaperPage } from '../papers/paperPages';
 
 /** The values that a clip's source label shows. */
 export interface ClipSource {
@@ -9,12 +10,6 @@ export interface ClipSource {
 }
 
 export type SourceLabelFormatter = (source: ClipSource) => string;
-
-function isPaperPage({ pageRanges }: PastPaper, { sourceDocId, sourcePageIndex }: Page): boolean {
-  if (sourceDocId !== null || sourcePageIndex === null) return false;
-  if (!pageRanges?.length) return true;
-  return pageRanges.some(({ firstPage, lastPage }) => sourcePageIndex >= firstPage - 1 && sourcePageIndex < lastPage);
-}
 
 /**
  * Returns the answer that the key of `paper` gives for a question on `page`. A merged page, or a page of another

@@ -5,8 +5,7 @@ import type { DetectedQuestion, QuestionRegion } from './detectedQuestion';
 const SAMPLE_SPACING = 0.005;
 
 export type SwipeTarget =
-  | { kind: 'question'; question: DetectedQuestion }
-  | { kind: 'passage'; regions: QuestionRegion[]; questions: DetectedQuestion[] };
+  { kind: 'question'; question: DetectedQuestion } | { kind: 'passage'; regions: QuestionRegion[] };
 
 /** Returns evenly spaced points along the path, so that the speed of the pen does not affect the result. */
 function samplePath(points: readonly Point[]): Point[] {
@@ -41,10 +40,7 @@ export function findSwipeTarget(
       const sampleCount = countSamples(regions);
       if (sampleCount <= highestCount) continue;
       highestCount = sampleCount;
-      target =
-        regions === question.regions
-          ? { kind: 'question', question }
-          : { kind: 'passage', regions, questions: questions.filter((other) => other.passageRegions === regions) };
+      target = regions === question.regions ? { kind: 'question', question } : { kind: 'passage', regions };
     }
   }
   return target;

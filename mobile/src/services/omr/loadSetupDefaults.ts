@@ -3,10 +3,11 @@ import { findOmrSession, listOmrSessions } from '../../db/repositories/omrSessio
 import { listPages } from '../../db/repositories/pageRepository';
 import { findPastPaper } from '../../db/repositories/pastPaperRepository';
 import { type OmrSetup, omrSetupSchema } from '../../domain/entities/omrSession';
-import { isPdfPage, type Page } from '../../domain/entities/page';
+import type { Page } from '../../domain/entities/page';
 import type { PastPaper } from '../../domain/entities/pastPaper';
 import type { SetupDefaults } from '../../domain/omr/setupForm';
 import { createPageRanges } from '../../domain/omr/sheetPages';
+import { isPaperPage } from '../../domain/papers/paperPages';
 import { findLiveDocument } from './sheetPaper';
 
 export interface SetupSource {
@@ -30,18 +31,11 @@ const DEFAULT_SETUP: OmrSetup = {
   errorNoteId: null,
 };
 
-/** The catalogue numbers the pages of the file, which the student may since have reordered or added to. */
-function isInPaperRanges(page: Page, { pageRanges = [] }: PastPaper): boolean {
-  if (!isPdfPage(page) || page.sourceDocId !== null) return false;
-  const pageNumber = page.sourcePageIndex + 1;
-  return pageRanges.some(({ firstPage, lastPage }) => pageNumber >= firstPage && pageNumber <= lastPage);
-}
-
 function applyPastPaper(setup: OmrSetup, paper: PastPaper, pages: readonly Page[]): OmrSetup {
   const alternatives = new Map(paper.acceptedAnswers?.map((entry) => [entry.questionNumber, entry.answers]));
   return {
     ...setup,
-    pageRanges: createPageRanges(pages.filter((page) => isInPaperRanges(page, paper))),
+    pageRanges: paper.pageRanges?.length ? createPageRanges(pages.filter((page) => isPaperPage(paper, page))) : [],
     questionCount: paper.questionCount,
     choiceCount: paper.choiceCount,
     firstQuestionNumber: 1,

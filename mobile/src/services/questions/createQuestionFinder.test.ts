@@ -62,11 +62,11 @@ describe('findSwipeSelection', () => {
     expect(await finder.findSwipeSelection([buildPage('note', 0)], 0, createSwipe(0))).toBeNull();
   });
 
-  test('offers a swiped passage with its questions', async () => {
+  test('selects a swiped passage', async () => {
     const { finder, pages } = await createFixture([passagePage]);
     expect(await finder.findSwipeSelection(pages, 0, createSwipe(1))).toMatchObject({
       kind: 'passage',
-      questions: [{ questionNumber: 1 }, { questionNumber: 2 }],
+      regions: [{ pageId: pages[0].id }],
     });
   });
 

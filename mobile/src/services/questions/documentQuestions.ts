@@ -23,11 +23,7 @@ function toQuestionSelection(question: DetectedQuestion, pages: readonly Page[])
 
 export function toSwipeSelection(target: SwipeTarget, pages: readonly Page[]): SwipeSelection {
   if (target.kind === 'question') return toQuestionSelection(target.question, pages);
-  return {
-    kind: 'passage',
-    regions: toPageRegions(target.regions, pages),
-    questions: target.questions.map((question) => toQuestionSelection(question, pages)),
-  };
+  return { kind: 'passage', regions: toPageRegions(target.regions, pages) };
 }
 
 /** Returns the sections of `pages`, whose layouts are `layouts`, numbered from `firstSectionIndex`. */

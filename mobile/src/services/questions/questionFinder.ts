@@ -29,8 +29,6 @@ export interface QuestionSelection {
 export interface PassageSelection {
   kind: 'passage';
   regions: PageRegion[];
-  /** The questions that share the passage. */
-  questions: QuestionSelection[];
 }
 
 export type SwipeSelection = QuestionSelection | PassageSelection;
