@@ -16,9 +16,14 @@ const CIRCLED_DIGITS = '①②③④⑤';
 const CIRCLED_VARIANTS = `${CIRCLED_DIGITS}➀➁➂➃➄❶❷❸❹❺➊➋➌➍➎⓵⓶⓷⓸⓹`;
 /** Years, exam rounds and part names, such as "2024학년도", "제61회", "'24" and "B-1". */
 const TITLE_NUMBER_PATTERN = /\d+(?:회|학년도|학년|년|월|교시|급|차)|['’]\d\d\b|\b[A-Z]-\d\b/g;
-/** A range of question numbers, then the answers up to the next range or label. */
-const ANSWER_BLOCK_PATTERN =
-  /(\d+)번? *[~∼–-] *(\d+)[ \t:.)\]번]+([\d①-⑤](?:[ \t,]*[\d①-⑤])*)(?!\d|번? *[~∼–-] *\d|[.:번] *[\d①-⑤]+(?![\d~∼–-]))/g;
+const NUMBER_RANGE_SOURCE = String.raw`(\d+)번? *[~∼–-] *(\d+)[ \t:.)\]번]+`;
+const ANSWER_RUN_SOURCE = String.raw`([\d①-⑤](?:[ \t,]*[\d①-⑤])*)`;
+/** What follows a number that starts the next range or label, and so is not an answer. */
+const NUMBER_SUFFIX_SOURCE = String.raw`번? *[~∼–-] *\d|[.:)번] *[\d①-⑤]+(?![\d~∼–-])`;
+const ANSWER_BLOCK_PATTERN = new RegExp(
+  String.raw`${NUMBER_RANGE_SOURCE}${ANSWER_RUN_SOURCE}(?!\d|${NUMBER_SUFFIX_SOURCE})\.?`,
+  'g',
+);
 const TABLE_WORD_PATTERN =
   /문항|번호|정답|배점|없음|모두|전항|또는|[번점답]|\b(?:questions?|answers?|points?|pts?|no|or|all|q)\b/gi;
 const JOINER_PATTERN = /^ *(?:[,/·]|or|또는) *$/;
@@ -30,10 +35,12 @@ function normalizeCharacter(character: string): string {
   return variantIndex < 0 ? character.normalize('NFKC') : CIRCLED_DIGITS.charAt(variantIndex % CIRCLED_DIGITS.length);
 }
 
-/** Rewrites "6~8 214" as "6: 2 7: 1 8: 4". */
+/** Rewrites "6~8 214" and "6~8 2, 1, 4" as "6: 2 7: 1 8: 4". */
 function expandAnswerBlock(block: string, firstNumber: string, lastNumber: string, answerText: string): string {
-  const answers = [...answerText.replace(/[\s,]/g, '')];
-  if (answers.length < 2 || answers.length !== Number(lastNumber) - Number(firstNumber) + 1) return block;
+  const questionCount = Number(lastNumber) - Number(firstNumber) + 1;
+  const separatedAnswers = answerText.split(/[\s,]+/);
+  const answers = separatedAnswers.length === questionCount ? separatedAnswers : [...separatedAnswers.join('')];
+  if (questionCount < 2 || answers.length !== questionCount) return block;
   return answers.map((answer, index) => `${Number(firstNumber) + index}: ${answer}`).join(' ');
 }
 

@@ -52,9 +52,12 @@ test.each([
   expect(parseUnambiguousText(text)).toMatchObject({ acceptedAnswers: [[3], [5], [1]], questionPoints: [2, 4, 2.5] });
 });
 
-test.each(['3 120 0', '③ 120 0', '1 ③ 2 2 120 4 3 0 4', '1.③ 2.120 3.0'])('reads the numeric answers in %j', (text) => {
-  expect(parseUnambiguousText(text, { numericQuestionNumbers: [2, 3] }).acceptedAnswers).toEqual([[3], [120], [0]]);
-});
+test.each(['3 120 0', '③ 120 0', '1 ③ 2 2 120 4 3 0 4', '1.③ 2.120 3.0', '1. ③ 2~3 120, 0'])(
+  'reads the numeric answers in %j',
+  (text) => {
+    expect(parseUnambiguousText(text, { numericQuestionNumbers: [2, 3] }).acceptedAnswers).toEqual([[3], [120], [0]]);
+  },
+);
 
 test.each(['9~10 3 5 11~12 1 2', '9-10 35, 11-12 12', '9~10 35. 11~12 12.'])('reads each range of %j', (text) => {
   const { acceptedAnswers } = parseUnambiguousText(text, { firstQuestionNumber: 9, questionCount: 4 });
