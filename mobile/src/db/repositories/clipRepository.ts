@@ -13,6 +13,19 @@ export async function listDocumentClips(database: Queryable, documentId: string)
     .orderBy(pages.index, clips.createdAt);
 }
 
+/** Returns the clips that were taken from `fromDocId`, each with the id of the document that displays it. */
+export async function listClipsFromSource(
+  database: Queryable,
+  fromDocId: string,
+): Promise<{ clip: Clip; noteId: string }[]> {
+  const rows = await database
+    .select({ ...getTableColumns(clips), noteId: pages.documentId })
+    .from(clips)
+    .innerJoin(pages, eq(pages.id, clips.pageId))
+    .where(eq(clips.fromDocId, fromDocId));
+  return rows.map(({ noteId, ...clip }) => ({ clip, noteId }));
+}
+
 export async function findClip(database: Queryable, id: string): Promise<Clip | null> {
   const [clip] = await database.select().from(clips).where(eq(clips.id, id));
   return clip ?? null;

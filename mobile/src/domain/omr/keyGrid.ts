@@ -1,4 +1,4 @@
-import type { GradingKey } from '../entities/omrSession';
+import type { GradingKey, OmrSetup } from '../entities/omrSession';
 import { isNumericQuestion, isValidAnswer, listQuestionNumbers, type SheetFormat } from './sheetFormat';
 
 /** The editable text of one question's key. */
@@ -10,6 +10,14 @@ export interface KeyCell {
 
 export function formatAnswers(answers: readonly number[]): string {
   return answers.join(', ');
+}
+
+export function formatKeyAnswer(
+  { answerKey, firstQuestionNumber }: Pick<OmrSetup, 'answerKey' | 'firstQuestionNumber'>,
+  questionNumber: number,
+): string | null {
+  const answers = answerKey?.[questionNumber - firstQuestionNumber];
+  return answers ? formatAnswers(answers) : null;
 }
 
 export function createKeyCells({ answerKey, questionPoints }: GradingKey, format: SheetFormat): KeyCell[] {

@@ -5,6 +5,7 @@ import { findPastPaper } from '../../db/repositories/pastPaperRepository';
 import { findPaperAnswer } from '../../domain/clips/clipSource';
 import type { Document } from '../../domain/entities/document';
 import type { Page } from '../../domain/entities/page';
+import { formatKeyAnswer } from '../../domain/omr/keyGrid';
 import { filterSessionsByQuestion } from '../../domain/omr/sheetCoverage';
 import type { Services } from '../services';
 
@@ -15,7 +16,7 @@ async function findSheetAnswer(database: Queryable, page: Page, questionNumber: 
   const sheet = filterSessionsByQuestion(sessions, pages, { pageId: page.id, questionNumber }).find(
     (session) => session.answerKey !== null,
   );
-  return sheet?.answerKey?.[questionNumber - sheet.firstQuestionNumber]?.join(', ') ?? null;
+  return sheet ? formatKeyAnswer(sheet, questionNumber) : null;
 }
 
 /** Returns the answer to a question on `page` from its newest OMR sheet with a key, or else from its past paper. */

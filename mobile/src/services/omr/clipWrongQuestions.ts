@@ -5,7 +5,7 @@ import type { Clip } from '../../domain/entities/clip';
 import type { OmrSession } from '../../domain/entities/omrSession';
 import type { Page } from '../../domain/entities/page';
 import { listWrongQuestionNumbers } from '../../domain/omr/grading';
-import { formatAnswers } from '../../domain/omr/keyGrid';
+import { formatKeyAnswer } from '../../domain/omr/keyGrid';
 import { addClipsToNote } from '../clips/addClipsToNote';
 import { type CaptureOptions, captureQuestions, type QuestionToCapture } from '../clips/captureQuestions';
 import { createErrorNote } from '../documents/createDocument';
@@ -41,11 +41,6 @@ export interface MissingQuestion {
 export interface ClipResult extends AddedClips {
   /** The wrong questions that were not found in the paper, and that the note lacks. */
   missingQuestions: MissingQuestion[];
-}
-
-function formatKeyAnswer({ answerKey, firstQuestionNumber }: OmrSession, questionNumber: number): string | null {
-  const answers = answerKey?.[questionNumber - firstQuestionNumber];
-  return answers ? formatAnswers(answers) : null;
 }
 
 /** Returns the numbers of the sheet's questions that `clips` show, such as those that the student selected by hand. */

@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type MenuItem, MenuSheet } from '../../../components/MenuSheet';
+import { useServices } from '../../../contexts/ServicesContext';
+import type { GradingKey } from '../../../domain/entities/omrSession';
+import { correctClipAnswers } from '../../../services/omr/correctClipAnswers';
 import { ClipFlow } from '../clipping/ClipFlow';
 import { SectionSheet } from '../clipping/SectionSheet';
 import { DeleteSessionSheet } from '../DeleteSessionSheet';
@@ -21,6 +24,7 @@ interface ResultDialogsProps {
 export function ResultDialogs({ dialog, paper, onChange }: ResultDialogsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const services = useServices();
   const session = useSession();
   const { applyChange } = useSessionStore();
   const closeDialog = (): void => onChange(null);
@@ -58,18 +62,17 @@ export function ResultDialogs({ dialog, paper, onChange }: ResultDialogsProps): 
     return items.filter((item) => item !== false);
   }
 
+  async function saveKey(key: GradingKey): Promise<void> {
+    // The clips go first, so that a retry after a failure still has the previous key to compare them with.
+    await correctClipAnswers(services, session, key.answerKey);
+    await applyChange({ kind: 'setKey', key });
+  }
+
   switch (dialog) {
     case 'menu':
       return <MenuSheet title={session.title} items={listMenuItems()} onClose={closeDialog} />;
     case 'key':
-      return (
-        <KeyEditorSheet
-          format={session}
-          initialKey={session}
-          onSave={(key) => applyChange({ kind: 'setKey', key })}
-          onClose={closeDialog}
-        />
-      );
+      return <KeyEditorSheet format={session} initialKey={session} onSave={saveKey} onClose={closeDialog} />;
     case 'section':
       return <SectionSheet paper={paper} onChosen={closeDialog} onClose={closeDialog} />;
     case 'clip':
