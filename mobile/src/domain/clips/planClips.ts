@@ -62,9 +62,13 @@ export function planClips(
   }
 
   for (const draft of drafts) {
-    const passageClipId = draft.passage && findOrAddPassage(draft.passage);
     const { questionNumber, answer, isPassage } = draft;
-    addContent(draft, isPassage ? 'passage' : 'question', { questionNumber, answer, passageClipId });
+    if (isPassage && fillsSlots) {
+      findOrAddPassage(draft);
+      continue;
+    }
+    const passageClipId = draft.passage && findOrAddPassage(draft.passage);
+    addContent(draft, 'question', { questionNumber, answer, passageClipId });
   }
   return plannedClips;
 }

@@ -66,6 +66,13 @@ test('a shared passage is added once', async () => {
   expect(laterClips).toMatchObject([{ role: 'question', passageClipId: passageClip.id }]);
 });
 
+test('a swiped passage that came with an earlier question is not added again', async () => {
+  const { addClips } = await setUpNote();
+  const passage = { sourceLabel: 'Passage', parts: [buildPart(240, 300, 'passage')] };
+  await addClips([buildDraft([buildPart()], passage)]);
+  expect(await addClips([{ ...buildDraft(passage.parts), isPassage: true }])).toEqual([]);
+});
+
 test('skips a slot in which the student typed a question', async () => {
   const { services, documentId, firstPage, addClips } = await setUpNote();
   const memo = {

@@ -80,6 +80,7 @@ export async function addClipsToNote(
 
   const existingClips = await listDocumentClips(database, documentId);
   const clips = planClips(drafts, { layout, fillsSlots, existingClips, createId, createdAt: clock.getTime() });
+  if (clips.length === 0) return [];
   const changedPages = layout.listChangedPages();
   const changedPageIds = new Set(changedPages.map((page) => page.id));
   await applyDocumentEdit(services, {

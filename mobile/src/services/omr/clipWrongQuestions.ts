@@ -83,7 +83,7 @@ export async function clipSheetQuestions(
       : (await createErrorNote(services, { title: target.newNoteTitle, folderId: null })).id;
   const existingClips = await listDocumentClips(services.database, noteId);
   const drafts = capturedDrafts.filter((draft) => !findExistingClip(existingClips, draft));
-  const clips = drafts.length > 0 ? await addClipsToNote(services, { documentId: noteId, drafts }) : [];
+  const clips = await addClipsToNote(services, { documentId: noteId, drafts });
   await changeOmrSession(services, session.id, { kind: 'setReferences', fields: { errorNoteId: noteId } });
   return { documentId, noteId, addedCount: drafts.length, firstPageId: clips[0]?.pageId };
 }

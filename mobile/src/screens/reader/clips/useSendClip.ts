@@ -6,9 +6,10 @@ import { showToast } from '../../../components/ToastHost';
 import { useDocumentRegistry } from '../../../contexts/DocumentRegistryProvider';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSettingsStore } from '../../../contexts/SettingsContext';
+import { listDocumentClips } from '../../../db/repositories/clipRepository';
 import type { ClipDraft } from '../../../domain/clips/clipDraft';
 import { getClipPosition } from '../../../domain/clips/clipPosition';
-import { getItemAt } from '../../../domain/collections';
+import { findExistingClip } from '../../../domain/clips/planClips';
 import type { Clip } from '../../../domain/entities/clip';
 import type { Document } from '../../../domain/entities/document';
 import { useIsCompact } from '../../../hooks/useIsCompact';
@@ -30,6 +31,8 @@ export interface ClipDestination {
 interface AddedClip {
   note: Document;
   clip: Clip;
+  /** False for a passage that the note already held. */
+  isNew: boolean;
 }
 
 function isClipVisible(pane: PaneController, clip: Clip): boolean {
@@ -65,7 +68,10 @@ export function useSendClip(
     await flushAllEdits();
     const clips = await addClipsToNote(services, { documentId: note.id, drafts: [draft], drop: destination.drop });
     // Any passage comes before the draft's own parts.
-    return { note, clip: getItemAt(clips, clips.length - draft.parts.length) };
+    const newClip = clips.at(-draft.parts.length);
+    const clip = newClip ?? findExistingClip(await listDocumentClips(services.database, note.id), draft);
+    if (!clip) throw new Error(`note ${note.id} has no clip of ${draft.sourceLabel}`);
+    return { note, clip, isNew: newClip !== undefined };
   }
 
   /** Returns whether the other pane displays the note. */
@@ -97,7 +103,8 @@ export function useSendClip(
     playHapticTick();
     const openAction = { label: t('clips.open'), onPress: () => openNote(addedClip) };
     const action = showInOtherPane(addedClip) ? undefined : openAction;
-    showToast({ tone: 'success', message: t('clips.added', { title }), action });
+    const message = t(addedClip.isNew ? 'clips.added' : 'clips.passageExists', { title });
+    showToast({ tone: 'success', message, action });
   }
 
   return useMutation({
