@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { splitIntoBatches } from '../collections';
 import { parseAnswerKey } from './parseAnswerKey';
 import type { SheetFormat } from './sheetFormat';
 
@@ -132,5 +134,34 @@ test('refuses a run of digits that continues into a numeric question', () => {
   expect(parseText('3512', { numericQuestionNumbers: [3] }).error).toMatchObject({
     code: 'unseparatedNumber',
     questionNumber: 3,
+  });
+});
+
+describe('a full-length key', () => {
+  function formatRanges(answers: number[], answerSeparator: string, rangeSeparator: string) {
+    return splitIntoBatches(answers, 5)
+      .map((batch, index) => `${5 * index + 1}-${5 * index + 5} ${batch.join(answerSeparator)}`)
+      .join(rangeSeparator);
+  }
+
+  function formatPairs(answers: number[], numberSuffix: string, answerSuffix: string) {
+    return answers.map((answer, index) => `${index + 1}${numberSuffix}${answer}${answerSuffix}`).join('');
+  }
+
+  test.each<[string, (answers: number[]) => string]>([
+    ['spaced answers', (answers) => answers.join(' ')],
+    ['ranges on one line', (answers) => formatRanges(answers, '', ' ')],
+    ['ranges with spaced answers', (answers) => formatRanges(answers, ' ', ' ')],
+    ['ranges with commas', (answers) => formatRanges(answers, ', ', '\n')],
+    ['hyphenated pairs', (answers) => formatPairs(answers, '-', ' ')],
+    ['hyphenated pairs with commas', (answers) => formatPairs(answers, ' - ', ', ')],
+    ['pairs without a space', (answers) => formatPairs(answers, '.', ' ')],
+    ['pairs of ordinals', (answers) => formatPairs(answers, '번 ', '번, ')],
+  ])('is read back from %s', (_description, formatKey) => {
+    const answersArbitrary = fc.array(fc.integer({ min: 1, max: 5 }), { minLength: 45, maxLength: 45 });
+    const property = fc.property(answersArbitrary, (answers) => {
+      expect(parseUnambiguousText(formatKey(answers), { questionCount: 45 }).acceptedAnswers.flat()).toEqual(answers);
+    });
+    fc.assert(property, { seed: 1, numRuns: 30 });
   });
 });
