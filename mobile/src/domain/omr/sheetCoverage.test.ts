@@ -32,3 +32,8 @@ test('an attempt with another key covers no chapter until its section is chosen'
   const newAttempt = buildOmrSession({ answerKey: createAnswerKey([5, 4, 3]) });
   expect(filterSessions([newAttempt, buildChapterSession(0)], 0)).not.toContain(newAttempt);
 });
+
+test('a sheet whose last page was deleted does not cover another chapter', () => {
+  const pageRanges = [{ firstPageId: pages[1]!.id, lastPageId: 'deleted-page' }];
+  expect(filterSessions([buildOmrSession({ answerKey, pageRanges })], 0)).toEqual([]);
+});

@@ -2,7 +2,7 @@ import type { OmrSession } from '../entities/omrSession';
 import type { Page } from '../entities/page';
 import { getPaperKey } from './attempts';
 import { includesQuestion } from './sheetFormat';
-import { selectSheetPages } from './sheetPages';
+import { findRangePages } from './sheetPages';
 
 export interface QuestionReference {
   pageId: string;
@@ -35,7 +35,7 @@ export function filterSessionsByQuestion(
   return sessions.filter(
     (session) =>
       includesQuestion(session, questionNumber) &&
-      selectSheetPages(pages, session.pageRanges).some((page) => page.id === pageId) &&
+      findRangePages(pages, session.pageRanges)?.some((page) => page.id === pageId) &&
       isInSection(session, sessions, pageId),
   );
 }
