@@ -47,21 +47,23 @@ export const QuestionRow = memo(function QuestionRow({ index }: { index: number 
   const hasRule = index % GROUP_SIZE === 0 || isNumeric || followsNumeric;
   const Answer = isNumeric ? DigitColumns : ChoiceBubbles;
   return (
-    <View style={[styles.row, isShaded && styles.shadedRow, hasRule && styles.ruledRow]}>
+    <View style={[styles.row, isShaded && styles.shadedRow]}>
       <View style={styles.numberCell}>
         <Text maxFontSizeMultiplier={1.2} style={[textStyles.bodyStrong, styles.number]}>
           {questionNumber}
         </Text>
       </View>
       <Answer index={index} questionNumber={questionNumber} isReadOnly={isReadOnly} />
+      {hasRule && <View style={styles.rule} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', borderColor: omrCardColors.print, backgroundColor: omrCardColors.paper },
+  row: { flexDirection: 'row', backgroundColor: omrCardColors.paper },
   shadedRow: { backgroundColor: omrCardColors.shadedPaper },
-  ruledRow: { borderTopWidth: 1 },
+  // A border would make row heights differ by 1 dp, which leaves gaps between the list's rows.
+  rule: { position: 'absolute', left: 0, right: 0, top: 0, height: 1, backgroundColor: omrCardColors.print },
   numberCell: {
     width: MIN_TOUCH_TARGET_DP,
     alignItems: 'center',
