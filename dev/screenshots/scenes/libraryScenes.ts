@@ -38,7 +38,7 @@ async function captureImport({ page, t, captureState }: SceneContext): Promise<v
 
 async function captureLibrary(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
-  await waitForImage(getControl(page, 'Calculus Drills'));
+  await waitForImage(getControl(page, 'Calculus Drills,'));
   await captureState('all-documents');
   await pressControl(page, t('library.sort.button', { order: t('library.sort.lastOpened') }));
   await captureState('sort-menu');
