@@ -8,6 +8,8 @@ const STABLE_FRAME_COUNT = 12;
 
 /** Ink is recorded on timers that leave shorter gaps than this. */
 const MIN_IDLE_PERIOD_MS = 8;
+/** A browser does not guarantee an idle period. */
+const IDLE_TIMEOUT_MS = 5000;
 
 /** For a state that a resize closes or misplaces, such as a popover. Both steps run once for each display. */
 export interface CaptureSteps {
@@ -19,20 +21,21 @@ export interface CaptureSteps {
 export async function waitUntilStable(page: Page): Promise<void> {
   await page.locator('[data-sharp="false"]').first().waitFor({ state: 'detached' });
   await page.evaluate(
-    async ({ frameCount, idlePeriodMs }) => {
+    async ({ frameCount, idlePeriodMs, timeout }) => {
       let remainingCount = frameCount;
       const observer = new MutationObserver(() => (remainingCount = frameCount));
       observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['data-sharp', 'src'] });
       while (remainingCount-- > 0) await new Promise(requestAnimationFrame);
       observer.disconnect();
+      const endTime = performance.now() + timeout;
       let deadline: IdleDeadline;
       do {
-        deadline = await new Promise<IdleDeadline>((resolve) => requestIdleCallback(resolve));
-      } while (deadline.timeRemaining() < idlePeriodMs);
+        deadline = await new Promise<IdleDeadline>((resolve) => requestIdleCallback(resolve, { timeout }));
+      } while (deadline.timeRemaining() < idlePeriodMs && performance.now() < endTime);
       await new Promise(requestAnimationFrame);
       await Promise.allSettled([...document.images].map((image) => image.decode()));
     },
-    { frameCount: STABLE_FRAME_COUNT, idlePeriodMs: MIN_IDLE_PERIOD_MS },
+    { frameCount: STABLE_FRAME_COUNT, idlePeriodMs: MIN_IDLE_PERIOD_MS, timeout: IDLE_TIMEOUT_MS },
   );
 }
 
