@@ -7,7 +7,7 @@ const WORKER_COMMAND = 'celery --app config --quiet worker --pool solo --without
 /** Daphne on every interface, reloading on changes, with Celery and its scheduler. */
 export function getDevelopmentCommands(config: BackendConfig, env: NodeJS.ProcessEnv): ConcurrentlyCommandInput[] {
   return createCommands(config, env, {
-    api: `django-admin runserver 0.0.0.0:${config.apiPort}`,
+    api: `django runserver 0.0.0.0:${config.apiPort}`,
     worker: `${WORKER_COMMAND} --beat`,
   });
 }
@@ -30,7 +30,8 @@ function createCommands(
   return Object.entries({ ...commands, mail }).map(([name, command]) => ({
     name,
     // Without exec, a signal ends the shell and its exit is reported before the process has stopped.
-    command: `exec ${command}`,
+    // Console scripts would not run from this directory: Poetry can give them a relative interpreter path.
+    command: `exec python -m ${command}`,
     env,
     cwd: config.dataDirectory,
   }));

@@ -21,7 +21,7 @@ async function runSchemathesis({ apiUrl, config, env }: TestBackend, operationFi
   const args = ['--config-file', CONFIG_PATH, 'run', SCHEMA_PATH, '--url', apiUrl, operationFilter];
   args.push('--header', `Authorization: Token ${token}`);
   const [exitCode] = await once(
-    spawn('schemathesis', args, { env, cwd: config.dataDirectory, stdio: 'inherit' }),
+    spawn('python', ['-m', 'schemathesis.cli', ...args], { env, cwd: config.dataDirectory, stdio: 'inherit' }),
     'exit',
   );
   return exitCode === 0;

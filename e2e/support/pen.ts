@@ -46,8 +46,6 @@ export async function drawWithPen(page: Page, points: readonly ScreenPoint[]) {
   await liftPen(page, points.at(-1)!);
 }
 
-export const tapWithPen = (page: Page, point: ScreenPoint) => drawWithPen(page, [point]);
-
 /** `fingers` lists every finger that is down after the event, so it is empty for `touchEnd`. */
 export async function sendTouchEvent(
   page: Page,

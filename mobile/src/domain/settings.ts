@@ -5,7 +5,6 @@ export const LANGUAGES = ['ko', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
 
 export const PAGE_LAYOUTS = [1, 2, 4] as const;
 export type PageLayout = (typeof PAGE_LAYOUTS)[number];

@@ -3,7 +3,6 @@ import { annotationSchema } from './annotation';
 import { colorSchema, idSchema } from './fields';
 
 export const STROKE_TOOLS = ['pen', 'highlighter', 'underline'] as const;
-export type StrokeTool = (typeof STROKE_TOOLS)[number];
 
 export const strokeSchema = annotationSchema.extend({
   tool: z.enum(STROKE_TOOLS),
