@@ -1,5 +1,6 @@
 import { SIDEBAR_TABS, type SidebarTab } from '@galpi/mobile/src/screens/reader/sidebar/sidebarTab';
 import { drawOnPage } from '../../../e2e/support/pen';
+import { pressButton } from '../../../e2e/support/reader';
 import {
   closeSheet,
   getControl,
@@ -15,7 +16,7 @@ import {
 const LECTURE_URL = 'https://lectures.example/enzymes';
 
 async function chooseMoreAction({ page, t }: SceneContext, name: string): Promise<void> {
-  await pressControl(page, t('reader.more'));
+  await pressButton(page, t('reader.more'));
   await pressControl(page, name, 'menuitem');
 }
 
@@ -65,7 +66,7 @@ async function captureReading(context: SceneContext): Promise<void> {
 async function captureReaderSheets(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
   await openDocument(context, 'Cell Biology');
-  await pressControl(page, t('reader.more'));
+  await pressButton(page, t('reader.more'));
   await captureState('more');
   await closeSheet(context);
 
