@@ -6,5 +6,6 @@ import { createServerEnvironment } from './serverEnvironment';
 // Runs a Django management command against the development data.
 runScript(async () => {
   const env = createServerEnvironment(getDevelopmentConfig());
-  process.exitCode = spawnSync('django-admin', process.argv.slice(2), { env, stdio: 'inherit' }).status ?? 1;
+  process.exitCode =
+    spawnSync('python', ['-m', 'django', ...process.argv.slice(2)], { env, stdio: 'inherit' }).status ?? 1;
 });
