@@ -27,6 +27,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   use: {

@@ -1,4 +1,7 @@
+import { getItemAt } from '@galpi/mobile/src/domain/collections';
+import type { Route } from '@playwright/test';
 import { createWrongCode } from '../../../e2e/support/account';
+import { saveVersion } from '../../fakeBackend/backupRecords';
 import { publishPaper } from '../../fakeBackend/paperRoutes';
 import { lifeScience } from '../../samplePapers/content/lifeScience';
 import { generateSamplePapers } from '../../samplePapers/generateSamplePapers';
@@ -42,14 +45,19 @@ async function capturePapers(context: SceneContext): Promise<void> {
   await captureState('offline');
 }
 
-async function captureAccount(context: SceneContext): Promise<void> {
-  const { page, t, backend, captureState } = context;
+async function enableBackup(context: SceneContext): Promise<void> {
+  const { page, t } = context;
   await pressControl(page, t('common.tabs.settings'), 'tab');
   await pressControl(page, t('account.signIn'));
   await submitEmail(context);
   await submitCode(context);
   await pressControl(page, t('backup.title'), 'switch');
   await page.getByText(t('backup.syncedJustNow')).waitFor();
+}
+
+async function captureAccount(context: SceneContext): Promise<void> {
+  const { page, t, backend, captureState } = context;
+  await enableBackup(context);
   await captureState('backup-on');
   await pressControl(page, EMAIL);
   await captureState('menu');
@@ -65,7 +73,39 @@ async function captureAccount(context: SceneContext): Promise<void> {
   await captureState('catalogue-failed');
 }
 
+/** Stores a conflict copy of the first document, as a commit from another device would. */
+function addConflictCopy({ backend }: SceneContext): void {
+  const backup = getItemAt([...backend.state.backupsByAccountId.values()], 0);
+  const record = getItemAt(
+    [...backup.recordsByKey.values()].filter(({ kind }) => kind === 'document'),
+    0,
+  );
+  const metadata = {
+    ...record.metadata,
+    title: `${record.metadata?.title} (conflict copy)`,
+    conflictSourceId: record.id,
+    deletedAt: null,
+  };
+  saveVersion(backup, { ...record, id: 'conflict-copy', metadata });
+}
+
+async function captureConflict(context: SceneContext): Promise<void> {
+  const { page, t, captureState } = context;
+  await enableBackup(context);
+  addConflictCopy(context);
+  const pausedRoutes: Route[] = [];
+  await page.route('**/backup/chunks/*', (route) => void pausedRoutes.push(route), { times: 1 });
+  await pressControl(page, t('backup.syncNow'));
+  await pressControl(page, t('common.tabs.library'), 'tab');
+  await page.getByText(t('backup.arriving.title', { count: 1 })).waitFor();
+  await captureState('arriving');
+  for (const route of pausedRoutes) await route.fallback();
+  await getControl(page, t('backup.conflict.open')).waitFor();
+  await captureState('conflict-copy');
+}
+
 export const accountScenes: Scene[] = [
   { name: 'past-papers', library: 'empty', runSteps: capturePapers },
   { name: 'account', library: 'sample', runSteps: captureAccount },
+  { name: 'backup-conflict', library: 'sample', runSteps: captureConflict },
 ];
