@@ -9,10 +9,11 @@ import { accountScenes } from './scenes/accountScenes';
 import { libraryScenes } from './scenes/libraryScenes';
 import { practiceScenes } from './scenes/practiceScenes';
 import { readerScenes } from './scenes/readerScenes';
+import { transientScenes } from './scenes/transientScenes';
 import { VARIANTS } from './variants';
 
 const EXPORT_DIRECTORY = resolve(__dirname, '../.data/screenshots/preview');
-const SCENES = [...libraryScenes, ...readerScenes, ...practiceScenes, ...accountScenes];
+const SCENES = [...libraryScenes, ...readerScenes, ...practiceScenes, ...accountScenes, ...transientScenes];
 
 const { values: options } = parseArgs({
   options: {
