@@ -24,9 +24,11 @@ async function captureProgress({ page, t, captureState }: SceneContext): Promise
 }
 
 async function captureSkeletons({ page, t, captureState }: SceneContext): Promise<void> {
+  const folderRow = page.getByRole('navigation').getByText('Life Science');
+  await folderRow.waitFor();
   // SQLite's worker receives no further message, so every query stays pending.
   await page.evaluate('Worker.prototype.postMessage = () => {}');
-  await page.getByRole('navigation').getByText('Life Science').click();
+  await folderRow.click();
   await captureState('library');
   await pressControl(page, t('common.tabs.omr'), 'tab');
   await captureState('omr');
