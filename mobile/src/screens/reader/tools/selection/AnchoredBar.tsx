@@ -11,6 +11,8 @@ import { readPaneRect } from './readPaneRect';
 /** Clears the selection's frame above the anchor, and its handle below. */
 const GAP_ABOVE_DP = spacing.xl;
 const GAP_BELOW_DP = spacing.xxxl;
+/** Off screen, because a merely transparent bar would cover its anchor and take its touches. */
+const UNMEASURED_X_DP = -10_000;
 
 interface AnchoredBarProps {
   pane: PaneController;
@@ -31,7 +33,7 @@ export function AnchoredBar({ pane: { viewport }, anchor, label, children }: Anc
     const yAbove = rect.y - GAP_ABOVE_DP - height;
     const y = yAbove >= 0 ? yAbove : Math.min(rect.y + rect.h + GAP_BELOW_DP, paneSize.height - height);
     const x = clampValue(rect.x + (rect.w - width) / 2, spacing.xs, paneSize.width - width - spacing.xs);
-    return { opacity: width > 0 ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
+    return { transform: [{ translateX: width > 0 ? x : UNMEASURED_X_DP }, { translateY: y }] };
   });
   return (
     <Animated.View
