@@ -42,7 +42,7 @@ export const backup = defineStrings({
   ko: {
     title: '백업',
     syncNow: '지금 동기화',
-    storageUsed: '사용 중인 용량',
+    storageUsed: '백업 사용량',
     storageUsage: '{{used}} / {{quota}}',
     signedOut: '로그인하면 서재를 백업할 수 있어요',
     off: '서재가 이 기기에만 저장돼요',
@@ -50,14 +50,14 @@ export const backup = defineStrings({
     syncedJustNow: '방금 동기화했어요',
     lastSynced: '{{timeAgo}}에 동기화했어요',
     checking: '바뀐 내용을 확인하는 중…',
-    progress: { upload: '백업하는 중… {{percentage}}%', download: '내려받는 중… {{percentage}}%' },
+    progress: { upload: '백업하는 중… {{percentage}}%', download: '문서를 받는 중… {{percentage}}%' },
     failures: {
       unreachable: '인터넷에 연결되면 다시 동기화할게요.',
-      serverFailed: '서버가 응답하지 않아요. 잠시 뒤에 다시 시도할게요.',
+      serverFailed: '서버가 응답하지 않아요. 잠시 후 다시 시도할게요.',
       quotaExceeded: '백업 공간이 가득 찼어요. 문서를 삭제하고 휴지통을 비우면 이틀 안에 공간이 생겨요.',
-      storageFull: '기기 저장 공간이 부족해 일부 문서를 내려받지 못했어요.',
+      storageFull: '기기 저장 공간이 부족해 일부 문서를 받지 못했어요.',
       updateRequired: '최신 버전에서 저장한 문서가 있어요. 앱을 업데이트하면 동기화돼요.',
-      unexpected: '일부 문서를 동기화하지 못했어요. 다음 편집 뒤에 다시 시도할게요.',
+      unexpected: '일부 문서를 동기화하지 못했어요. 다음에 수정할 때 다시 시도할게요.',
     },
     switchAccount: {
       title: '이 계정에 백업할까요?',
@@ -71,8 +71,8 @@ export const backup = defineStrings({
       emptyMessage: '다 받은 문서부터 차례로 보여 드릴게요.',
     },
     conflict: {
-      toast: '두 기기에서 편집했어요. 이전 버전도 남겨 두었어요: ‘{{title}}’',
-      banner_other: '두 기기에서 편집한 문서의 이전 버전 {{count}}개를 사본(conflict copy)으로 남겨 두었어요.',
+      toast: '두 기기에서 수정해서 이전 버전은 ‘{{title}}’ 문서로 남겨 두었어요.',
+      banner_other: '두 기기에서 수정한 문서의 이전 버전 {{count}}개를 사본(conflict copy)으로 남겨 두었어요.',
       open: '사본 열기',
     },
   },

@@ -112,17 +112,17 @@ export const library = defineStrings({
       finish: '선택 끝내기',
     },
     move: {
-      action: '이동',
-      title: '이동할 위치',
-      root: '서재 (폴더 없음)',
+      action: '옮기기',
+      title: '옮길 위치',
+      root: '서재(폴더 밖)',
       current: '현재 위치',
       noFolders: '아직 폴더가 없어요. 서재에서 새 폴더를 만들어 보세요.',
       success: '‘{{name}}’에 옮겼어요',
     },
     delete: {
       folderTitle: '‘{{name}}’ 폴더를 삭제할까요?',
-      folderMessage: '폴더와 안에 든 항목이 모두 휴지통으로 이동해요. {{dayCount}}일 동안 설정에서 복원할 수 있어요.',
-      confirm: '휴지통으로 이동',
+      folderMessage: '폴더와 안에 든 항목을 모두 휴지통으로 옮겨요. {{dayCount}}일 동안 설정에서 복원할 수 있어요.',
+      confirm: '휴지통으로 옮기기',
       success: '휴지통으로 옮겼어요',
     },
     empty: {
@@ -135,7 +135,7 @@ export const library = defineStrings({
     },
     picker: {
       search: '제목 검색',
-      empty: '아직 고를 수 있는 문서가 없어요.',
+      empty: '아직 선택할 수 있는 문서가 없어요.',
       noMatches: '일치하는 제목이 없어요. 다른 단어로 찾아보세요.',
     },
     templatePicker: {

@@ -23,7 +23,7 @@ export const links = defineStrings({
     hint: '링크를 걸 영역을 드래그해 주세요.',
     chooseDocument: '연결할 문서',
     choosePage: '페이지를 누르거나 쪽 번호 입력',
-    otherDocument: '다른 문서 고르기',
+    otherDocument: '다른 문서 선택',
     saved: '{{title}} {{pageNumber}}쪽에 연결했어요. 읽기 도구로 누르면 열려요.',
     target: '{{title}} {{pageNumber}}쪽',
     open: '링크 열기',

@@ -61,7 +61,7 @@ export const omr = defineStrings({
     deletion: {
       action: '답안지 삭제',
       title: '답안지를 삭제할까요?',
-      message: '답안과 채점 결과, 풀면서 한 필기가 완전히 지워져요. 오답노트는 남아요.',
+      message: '답안과 채점 결과, 풀면서 한 필기가 영구 삭제돼요. 오답노트는 남아요.',
     },
     list: {
       subtitle: '실전처럼 마킹하고 채점해요.',
@@ -79,7 +79,7 @@ export const omr = defineStrings({
       digit: '{{questionNumber}}번 문제, {{column}}의 자리 {{digit}}',
       columns: { hundreds: '백', tens: '십', ones: '일' },
       flag: '{{questionNumber}}번 다시 볼 문제로 표시',
-      blank: '미응답',
+      blank: '미표기',
       timeLeft: '남은 시간 {{time}}',
       timeWarning_other: '시험 종료 {{count}}분 전이에요',
       submit: '제출',

@@ -77,12 +77,12 @@ export const omrSetup = defineStrings({
     summary: '{{numbers}}번',
     fixErrors: '표시된 항목을 확인해 주세요.',
     errors: {
-      pages: '1–4, 9처럼 1쪽부터 {{pageCount}}쪽 사이로 입력해 주세요.',
+      pages: '1쪽부터 {{pageCount}}쪽까지 입력할 수 있어요. 예: 1–4, 9',
       questionCount: '1부터 {{maxQuestionCount}}까지 입력해 주세요.',
       firstNumber: '1부터 {{maxFirstNumber}}까지 입력해 주세요.',
       numericNumbers: '답안지에 있는 번호를 입력해 주세요.',
       minutes: '1분부터 {{maxMinutes}}분까지 입력해 주세요.',
-      key: '다른 문항이나 쪽 범위의 정답이에요. 열어서 확인하거나 지워 주세요.',
+      key: '다른 문항이나 쪽 범위의 정답표예요. 열어서 확인하거나 삭제해 주세요.',
     },
   },
 });

@@ -79,7 +79,7 @@ export const papers = defineStrings({
     year: '{{year}}년',
     questionCount_other: '{{count}}문항',
     duration: '{{minutes}}분',
-    answerKey: '정답',
+    answerKey: '정답표',
     explanations: '해설',
     actions: {
       download: '받기',
@@ -103,7 +103,7 @@ export const papers = defineStrings({
     },
     notices: {
       signedOut: '로그인하면 기출문제를 더 받을 수 있어요.',
-      offline: '오프라인이에요. 받아 둔 기출문제만 보여요.',
+      offline: '오프라인 상태예요. 받아 둔 기출문제만 보여요.',
       unreachable: '서버에 연결할 수 없어요. 받아 둔 기출문제만 보여요.',
       failed: '목록을 새로 고치지 못했어요. 새 기출문제가 빠져 있을 수 있어요.',
     },

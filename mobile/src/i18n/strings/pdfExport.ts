@@ -31,16 +31,17 @@ export const pdfExport = defineStrings({
   ko: {
     action: 'PDF 내보내기',
     pages: '페이지',
-    scopes: { all: '전체', annotated: '필기한 쪽만', range: '범위 지정' },
+    scopes: { all: '전체', annotated: '필기한 페이지', range: '범위 지정' },
     rangeLabel: '쪽 번호',
     rangePlaceholder: '1-3, 8',
     rangeError: '1~{{pageCount}}쪽 안에서 입력해 주세요.',
-    noAnnotatedPages: '필기나 메모, 오려 붙인 내용이 있는 쪽이 아직 없어요.',
+    noAnnotatedPages: '필기나 메모, 오려 붙인 내용이 있는 페이지가 아직 없어요.',
     includeAnnotations: '필기 포함',
     annotationKinds: '펜, 형광펜, 메모, 오려 붙인 내용',
-    start_other: '{{count}}쪽 내보내기',
+    start_other: '총 {{count}}쪽 내보내기',
     encryptedTitle: '비밀번호 없이 내보낼까요?',
-    encryptedMessage: '보호된 PDF의 페이지가 들어 있어요. 내보낸 파일에는 비밀번호가 없어서 누구나 열 수 있어요.',
+    encryptedMessage:
+      '비밀번호가 걸린 PDF의 페이지가 들어 있어요. 내보낸 파일에는 비밀번호가 없어서 누구나 열 수 있어요.',
     encryptedConfirm: '그대로 내보내기',
     progress: 'PDF 만드는 중',
     readyTitle: '공유할 준비가 됐어요',
@@ -48,9 +49,9 @@ export const pdfExport = defineStrings({
     share: '{{fileName}} 공유',
     failures: {
       passwordRequired: '잠긴 페이지가 있어요. 문서를 열어 비밀번호를 먼저 입력해 주세요.',
-      outputTooLarge: '50MB가 넘는 쪽이 있어요. 그 쪽을 빼고 범위를 지정해 주세요.',
+      outputTooLarge: '50MB가 넘는 페이지가 있어요. 그 페이지를 빼고 범위를 지정해 주세요.',
       damaged: '일부 페이지를 복사하지 못했어요. 범위를 바꿔 보세요.',
-      workerFailed: '내보내기가 중간에 멈췄어요. 쪽 수를 줄여 보세요.',
+      workerFailed: '내보내기가 중간에 멈췄어요. 페이지 수를 줄여 보세요.',
     },
   },
 });

@@ -47,7 +47,7 @@ export const pdfImport = defineStrings({
       notPdf: 'PDF 파일만 가져올 수 있어요',
       tooLarge: '500MB까지 가져올 수 있어요. 파일을 나누거나 압축해 주세요.',
       tooManyPages: '5,000쪽까지 가져올 수 있어요. 파일을 나눠 주세요.',
-      damaged: '손상된 파일이에요. 다시 내려받거나 복사해 주세요.',
+      damaged: '손상된 파일이에요. 다시 받거나 복사해 주세요.',
       wrongPassword: '비밀번호를 세 번 틀려서 가져오기를 취소했어요.',
       storageFull: '기기 저장 공간이 부족해요. 공간을 비운 뒤 다시 가져와 주세요.',
       unexpected: '파일을 읽지 못했어요. 다시 가져와 주세요.',

@@ -45,7 +45,7 @@ export const review = defineStrings({
     title: '복습',
     position: '복습 {{cardNumber}} / {{cardCount}}',
     dueToday_other: '오늘 복습할 문제 {{count}}개',
-    noteCount_other: '오답노트 {{count}}권에서',
+    noteCount_other: '오답노트 {{count}}권에서 모았어요',
     nothingDue: '오늘은 복습할 문제가 없어요',
     nextTomorrow_other: '다음 복습: 내일 {{count}}문제',
     nextOnDay_other: '다음 복습: {{day}} {{count}}문제',
