@@ -1,5 +1,6 @@
 import { type Annotations, type AnyAnnotation, buildAnnotations } from './documentContent';
 import type { DocumentEdit } from './documentEdit';
+import { canDecodePoints } from './ink/strokeCodec';
 
 /** The order in which the database lists annotations. */
 function compareStackingOrder(first: AnyAnnotation, second: AnyAnnotation): number {
@@ -32,6 +33,11 @@ export function applyAnnotationEdit(
     for (const record of savedRecords) insertInStackingOrder(editedRecords, record);
     return editedRecords;
   });
+}
+
+/** A damaged stroke stays in the database but is never drawn or measured, so that the rest of its page is usable. */
+export function omitDamagedStrokes(annotations: Annotations): Annotations {
+  return { ...annotations, strokes: annotations.strokes.filter((stroke) => canDecodePoints(stroke.points)) };
 }
 
 /** Keeps the document's own ink and the ink of attempt `omrSessionId`, and drops the ink of other attempts. */

@@ -41,6 +41,15 @@ test('omits the ink of an OMR attempt', async () => {
   expect(isCenterDark(await renderPage(services, page))).toBe(false);
 });
 
+test('draws the other ink of a page that has a damaged stroke', async () => {
+  const services = await createTestServices();
+  const page = getItemAt((await createTestNote(services)).pages, 0);
+  const damagedStroke = { ...buildStroke(page.id), points: new Uint8Array(20) };
+  await applyDocumentEdit(services, { documentId: page.documentId, before: {}, after: { strokes: [damagedStroke] } });
+  await drawAcrossCenter(services, page);
+  expect(isCenterDark(await renderPage(services, page))).toBe(true);
+});
+
 test('stops when its signal is aborted', async () => {
   const services = await createTestServices();
   const controller = new AbortController();

@@ -1,10 +1,9 @@
 import { ImageFormat, type SkCanvas, Skia } from '@shopify/react-native-skia';
-import { listAnnotations } from '../db/repositories/annotationRepository';
+import { listDisplayedAnnotations } from '../db/repositories/annotationRepository';
 import { splitIntoBatches } from '../domain/collections';
 import { flattenAnnotations } from '../domain/documentContent';
 import { isPdfPage, type Page } from '../domain/entities/page';
 import type { Size } from '../domain/geometry';
-import { filterByOmrSession } from '../domain/pageAnnotations';
 import { describeTemplate } from '../domain/templates/describeTemplate';
 import type { TemplateLabels } from '../domain/templates/templateShapes';
 import { thickenLines } from '../domain/templates/thickenLines';
@@ -59,7 +58,7 @@ export async function renderThumbnail(
     ? await services.pdfClient.renderImage(page, { ...size, format: 'jpg' }, { signal })
     : null;
   await yieldToInput(services, signal);
-  const annotations = filterByOmrSession(await listAnnotations(services.database, [page.id]), null);
+  const annotations = await listDisplayedAnnotations(services.database, page.id);
   if (pdfImageBytes && flattenAnnotations(annotations).length === 0) return pdfImageBytes;
 
   const template = describeTemplate(page, { labels, clips: annotations.clips });

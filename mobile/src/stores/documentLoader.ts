@@ -6,9 +6,8 @@ import { listPages } from '../db/repositories/pageRepository';
 import { type Annotations, type AnyAnnotation, buildAnnotations } from '../domain/documentContent';
 import type { DocumentEdit } from '../domain/documentEdit';
 import type { Document } from '../domain/entities/document';
-import { canDecodePoints } from '../domain/ink/strokeCodec';
 import { findMissingPageIds, omitOrphanedAnnotations } from '../domain/orphanedAnnotations';
-import { applyAnnotationEdit } from '../domain/pageAnnotations';
+import { applyAnnotationEdit, omitDamagedStrokes } from '../domain/pageAnnotations';
 import type { SaveQueue } from '../services/documents/saveQueue';
 import type { Services } from '../services/services';
 import { applyContentEdit, type DocumentState, type LoadedContent } from './documentState';
@@ -52,14 +51,13 @@ export function createDocumentLoader(
     }
   }
 
-  /** A damaged stroke stays in the database but is not displayed, so that the rest of its page is usable. */
   async function readAnnotationsByPage(transaction: Queryable, pageIds: string[]): Promise<Map<string, Annotations>> {
-    const annotations = await listAnnotations(transaction, pageIds);
-    const strokes = annotations.strokes.filter((stroke) => canDecodePoints(stroke.points));
-    const skippedCount = annotations.strokes.length - strokes.length;
+    const storedAnnotations = await listAnnotations(transaction, pageIds);
+    const annotations = omitDamagedStrokes(storedAnnotations);
+    const skippedCount = storedAnnotations.strokes.length - annotations.strokes.length;
     if (skippedCount > 0)
       reportError(new Error(`failed to decode ${skippedCount} strokes of documentId ${documentId}`));
-    return groupByPage({ ...annotations, strokes }, pageIds);
+    return groupByPage(annotations, pageIds);
   }
 
   /** An unsaved edit brings back a page that it annotates and that another device has deleted. */

@@ -8,6 +8,7 @@ import {
   buildAnnotations,
 } from '../../domain/documentContent';
 import { type DocumentEdit, getRemovedIds } from '../../domain/documentEdit';
+import { filterByOmrSession, omitDamagedStrokes } from '../../domain/pageAnnotations';
 import { deleteRows, ROWS_PER_STATEMENT, selectInBatches, selectTableRows, upsertRows } from '../batchStatements';
 import type { Queryable } from '../database';
 import { annotationTables } from '../schema/annotations';
@@ -38,6 +39,11 @@ export async function listAnnotations(database: Queryable, pageIds: readonly str
     recordsByKind.set(kind, records);
   }
   return buildAnnotations((kind) => recordsByKind.get(kind) ?? []);
+}
+
+/** Returns what the reader displays on the page: its annotations without damaged strokes or the ink of OMR attempts. */
+export async function listDisplayedAnnotations(database: Queryable, pageId: string): Promise<Annotations> {
+  return omitDamagedStrokes(filterByOmrSession(await listAnnotations(database, [pageId]), null));
 }
 
 export async function writeAnnotationEdit(transaction: Queryable, { before, after }: DocumentEdit): Promise<void> {

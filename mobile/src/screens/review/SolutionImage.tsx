@@ -5,7 +5,7 @@ import { Image } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { LoadingBlock } from '../../components/LoadingBlock';
 import { useServices } from '../../contexts/ServicesContext';
-import { listAnnotations } from '../../db/repositories/annotationRepository';
+import { listDisplayedAnnotations } from '../../db/repositories/annotationRepository';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { loadClipImages } from '../../rendering/clipImages';
 import { renderPageArea } from '../../rendering/renderPageArea';
@@ -27,7 +27,7 @@ export function SolutionImage({ solution: { page, area } }: { solution: Solution
   async function renderSolution(): Promise<string> {
     const fonts = await queryClient.fetchQuery(pageFontsQuery);
     // A mask in an image could not be tapped away.
-    const annotations = { ...(await listAnnotations(database, [page.id])), masks: [] };
+    const annotations = { ...(await listDisplayedAnnotations(database, page.id)), masks: [] };
     const imagePaths = annotations.clips.map((clip) => clip.imagePath);
     const clipImages = await loadClipImages(fileStorage, imagePaths);
     try {

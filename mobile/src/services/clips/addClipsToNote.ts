@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/database';
-import { listAnnotations } from '../../db/repositories/annotationRepository';
+import { listDisplayedAnnotations } from '../../db/repositories/annotationRepository';
 import { listDocumentClips } from '../../db/repositories/clipRepository';
 import { listPages } from '../../db/repositories/pageRepository';
 import type { ClipDraft } from '../../domain/clips/clipDraft';
@@ -34,7 +34,7 @@ type Destination = { freeSlots: FreeSlot[] } | { flowStart: FlowStart };
 async function listTrailingSlots(database: Queryable, pages: readonly Page[]): Promise<FreeSlot[]> {
   const trailingSlots: FreeSlot[] = [];
   for (const page of pages.filter(isErrorNotePage).reverse()) {
-    const freeSlots = listFreeSlots(page, await listAnnotations(database, [page.id]));
+    const freeSlots = listFreeSlots(page, await listDisplayedAnnotations(database, page.id));
     trailingSlots.unshift(...freeSlots);
     if (freeSlots.length < getSlotFrames(page).length) break;
   }
@@ -43,7 +43,7 @@ async function listTrailingSlots(database: Queryable, pages: readonly Page[]): P
 
 async function findEndDestination(database: Queryable, pages: readonly Page[], lastPage: Page): Promise<Destination> {
   if (pages.some(isErrorNotePage)) return { freeSlots: await listTrailingSlots(database, pages) };
-  const contentBottom = getContentBottom(lastPage, await listAnnotations(database, [lastPage.id]));
+  const contentBottom = getContentBottom(lastPage, await listDisplayedAnnotations(database, lastPage.id));
   return { flowStart: { page: lastPage, contentBottom } };
 }
 
@@ -53,7 +53,7 @@ async function findDropDestination(
   page: Page,
   dropPoint: Point,
 ): Promise<Destination> {
-  const target = findDropTarget(page, await listAnnotations(database, [page.id]), dropPoint);
+  const target = findDropTarget(page, await listDisplayedAnnotations(database, page.id), dropPoint);
   if ('area' in target) return { flowStart: { page, dropPoint, area: target.area } };
   return { freeSlots: [...target.freeSlots, ...(await listTrailingSlots(database, pages.slice(page.index + 1)))] };
 }

@@ -54,6 +54,17 @@ test("draws the document's own ink and not that of OMR attempts", async () => {
   expect(describePage.mock.calls.flatMap(([, annotations]) => annotations.strokes)).toEqual([ownStroke]);
 });
 
+test('draws the other ink of a page that has a damaged stroke', async () => {
+  const { document, pages, ownStroke } = await createAnnotatedNote();
+  const damagedStroke = { ...buildStroke(ownStroke.pageId), points: new Uint8Array(20) };
+  await applyDocumentEdit(services, { documentId: document.id, before: {}, after: { strokes: [damagedStroke] } });
+  const describePage = jest.fn();
+
+  await exportParts([pages], { describePage });
+
+  expect(describePage.mock.calls.flatMap(([, annotations]) => annotations.strokes)).toEqual([ownStroke]);
+});
+
 test('draws no ink when annotations are excluded', async () => {
   const { pages } = await createAnnotatedNote();
   const describePage = jest.fn();

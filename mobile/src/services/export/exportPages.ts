@@ -1,10 +1,9 @@
-import { listAnnotations } from '../../db/repositories/annotationRepository';
+import { listDisplayedAnnotations } from '../../db/repositories/annotationRepository';
 import { getItemAt, splitIntoBatches } from '../../domain/collections';
 import { type Annotations, NO_ANNOTATIONS } from '../../domain/documentContent';
 import { isPdfPage, type Page } from '../../domain/entities/page';
 import { getExportFileName, splitIntoParts } from '../../domain/export/exportParts';
 import type { PageGraphics } from '../../domain/export/pageGraphics';
-import { filterByOmrSession } from '../../domain/pageAnnotations';
 import { isPdfError } from '../../domain/pdfError';
 import type { OutputPage } from '../../domain/pdfFile';
 import type { Services } from '../services';
@@ -55,8 +54,8 @@ function getOutputPage(page: Page): OutputPage {
 }
 
 async function loadPageGraphics({ database }: Services, page: Page, options: ExportOptions): Promise<PageGraphics> {
-  const annotations = options.includesAnnotations ? await listAnnotations(database, [page.id]) : NO_ANNOTATIONS;
-  return options.describePage(page, filterByOmrSession(annotations, null));
+  const annotations = options.includesAnnotations ? await listDisplayedAnnotations(database, page.id) : NO_ANNOTATIONS;
+  return options.describePage(page, annotations);
 }
 
 export async function deleteExportedFiles(

@@ -1,4 +1,4 @@
-import { listAnnotations } from '../../db/repositories/annotationRepository';
+import { listDisplayedAnnotations } from '../../db/repositories/annotationRepository';
 import { findClip } from '../../db/repositories/clipRepository';
 import { findDocument } from '../../db/repositories/documentRepository';
 import { findPage } from '../../db/repositories/pageRepository';
@@ -40,7 +40,7 @@ async function listSolutions({ database }: ReadServices, parts: readonly Clip[])
   const solutions: Solution[] = [];
   for (const [pageId, part] of new Map(parts.map((clip) => [clip.pageId, clip]))) {
     const page = await findPage(database, pageId);
-    const annotations = await listAnnotations(database, [pageId]);
+    const annotations = await listDisplayedAnnotations(database, pageId);
     const area = page && findWrittenSolution(page, annotations, part);
     if (area) solutions.push({ page, area });
   }
