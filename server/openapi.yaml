@@ -849,6 +849,11 @@ components:
         mutationId:
           type: string
           format: uuid
+        supersededMutationId:
+          type: string
+          format: uuid
+          description: The losing commit that this version was edited from. Its conflict
+            copy is deleted, unless edited.
         baseRevision:
           type: integer
           maximum: 9007199254740991

@@ -10,7 +10,14 @@ from backup.errors import MissingChunksError, SyncEpochMismatchError
 from backup.models import Backup, Mutation, Record, RecordKind
 from backup.notifications import notify_devices
 from backup.storage_usage import change_used_bytes, lock_backup
-from backup.versions import RecordVersion, build_conflict_copy, list_chunk_hashes, needs_conflict_copy, rank_version
+from backup.versions import (
+    RecordVersion,
+    build_conflict_copy,
+    build_tombstone,
+    list_chunk_hashes,
+    needs_conflict_copy,
+    rank_version,
+)
 
 
 @dataclass(frozen=True)
@@ -19,6 +26,7 @@ class Commit:
     mutation_id: uuid.UUID
     base_revision: int
     version: RecordVersion
+    superseded_mutation_id: uuid.UUID | None
 
 
 @transaction.atomic
@@ -29,6 +37,8 @@ def commit_record(user: User, kind: RecordKind, record_id: str, commit: Commit) 
     if known_mutation := backup.mutations.filter(mutation_id=commit.mutation_id).first():
         return known_mutation
     _require_chunks(backup, list_chunk_hashes(commit.version.manifest))
+    if commit.superseded_mutation_id:
+        _delete_superseded_copy(backup, kind, record_id, commit.superseded_mutation_id)
 
     server_time_ms = int(timezone.now().timestamp() * 1000)
     version = replace(commit.version, updated_at=min(commit.version.updated_at, server_time_ms))
@@ -37,7 +47,7 @@ def commit_record(user: User, kind: RecordKind, record_id: str, commit: Commit) 
         record = Record(backup=backup, kind=kind, record_id=record_id)
         is_applied = _create_record(backup, record, version)
     else:
-        is_applied = _update_record(backup, record, version, commit.base_revision)
+        is_applied = _update_record(backup, record, replace(commit, version=version))
 
     transaction.on_commit(lambda: notify_devices(backup), robust=True)
     return backup.mutations.create(mutation_id=commit.mutation_id, is_applied=is_applied, revision=record.revision)
@@ -61,6 +71,13 @@ def _require_chunks(backup: Backup, hashes: set[str]) -> None:
         raise MissingChunksError(f"{missing_count} of the manifest's {len(hashes)} chunks have not been uploaded.")
 
 
+def _delete_superseded_copy(backup: Backup, kind: RecordKind, record_id: str, mutation_id: uuid.UUID) -> None:
+    """Deletes the conflict copy of the losing commit `mutation_id`. An edited copy has no conflictMutationId."""
+    marker = {"conflictSourceId": record_id, "conflictMutationId": str(mutation_id)}
+    if copy_record := backup.records.filter(kind=kind, metadata__contains=marker).first():
+        _save_version(backup, copy_record, build_tombstone(copy_record.updated_at))
+
+
 def _create_record(backup: Backup, record: Record, version: RecordVersion) -> bool:
     """Returns whether the record now holds `version` unchanged."""
     is_cyclic = _creates_folder_cycle(backup, record, version)
@@ -68,8 +85,9 @@ def _create_record(backup: Backup, record: Record, version: RecordVersion) -> bo
     return not is_cyclic
 
 
-def _update_record(backup: Backup, record: Record, version: RecordVersion, base_revision: int) -> bool:
-    """Returns whether the record now holds `version`."""
+def _update_record(backup: Backup, record: Record, commit: Commit) -> bool:
+    """Returns whether the record now holds the version of `commit`."""
+    version = commit.version
     stored_version = RecordVersion(record.updated_at, record.metadata, record.manifest)
     if version.has_same_content(stored_version):
         return True
@@ -78,12 +96,14 @@ def _update_record(backup: Backup, record: Record, version: RecordVersion, base_
         _save_version(backup, record, stored_version)
         return False
 
-    is_concurrent = base_revision != record.revision
+    is_concurrent = commit.base_revision != record.revision
     is_winner = not is_concurrent or rank_version(version) >= rank_version(stored_version)
     winner, loser = (version, stored_version) if is_winner else (stored_version, version)
     if is_concurrent and needs_conflict_copy(record.kind, winner, loser):
-        copy_record = Record(backup=backup, kind=record.kind, record_id=str(uuid.uuid4()))
-        _save_version(backup, copy_record, build_conflict_copy(record.record_id, loser))
+        copy_version = build_conflict_copy(record.record_id, loser)
+        if not is_winner:
+            copy_version = copy_version.replace_fields(conflictMutationId=str(commit.mutation_id))
+        _save_version(backup, Record(backup=backup, kind=record.kind, record_id=str(uuid.uuid4())), copy_version)
     if is_winner:
         # Another device may still be downloading the replaced version.
         released_hashes = list_chunk_hashes(stored_version.manifest) - list_chunk_hashes(version.manifest)

@@ -42,6 +42,10 @@ class ManifestSerializer(serializers.Serializer[Manifest]):
 class BackupCommitSerializer(serializers.Serializer[Commit]):
     syncEpoch = serializers.UUIDField()
     mutationId = serializers.UUIDField()
+    supersededMutationId = serializers.UUIDField(
+        required=False,
+        help_text="The losing commit that this version was edited from. Its conflict copy is deleted, unless edited.",
+    )
     baseRevision = serializers.IntegerField(
         min_value=0, max_value=MAX_SAFE_INTEGER, help_text="The revision that was edited, or 0 for a new record."
     )
@@ -68,6 +72,7 @@ class BackupCommitSerializer(serializers.Serializer[Commit]):
             mutation_id=validated_data["mutationId"],
             base_revision=validated_data["baseRevision"],
             version=RecordVersion(validated_data["updatedAt"], validated_data["metadata"], validated_data["manifest"]),
+            superseded_mutation_id=validated_data.get("supersededMutationId"),
         )
 
 

@@ -7,6 +7,14 @@ from backup.serializers import MAX_MANIFEST_CHUNKS
 from backup.tests.helpers import build_manifest, get_changes, get_manifests_by_title, put_document, put_record
 
 
+def put_losing_document(client):
+    """Commits a winner and then a loser, whose conflict copy has revision 2. Returns the loser's mutation id."""
+    mutation_id = str(uuid.uuid4())
+    put_document(client, b"winner", updatedAt=2000)
+    put_document(client, b"loser", mutationId=mutation_id)
+    return mutation_id
+
+
 def test_a_matching_base_revision_applies_whatever_the_clock_says(api_client):
     put_document(api_client, b"first", updatedAt=2000)
     put_document(api_client, b"second", updatedAt=1000, baseRevision=1)
@@ -26,6 +34,29 @@ def test_the_older_concurrent_version_becomes_a_conflict_copy(api_client, commit
         "Note": build_manifest(b"newer"),
         "Note (conflict copy)": build_manifest(b"older"),
     }
+
+
+def test_deletes_the_conflict_copy_of_a_superseded_commit(api_client):
+    mutation_id = put_losing_document(api_client)
+    put_document(api_client, b"loser, continued", supersededMutationId=mutation_id)
+    manifests = [record["manifest"] for record in get_changes(api_client)["records"] if record["metadata"]]
+    assert manifests == [build_manifest(b"winner"), build_manifest(b"loser, continued")]
+
+
+def test_keeps_a_superseded_copy_that_has_been_edited(api_client):
+    mutation_id = put_losing_document(api_client)
+    copy_id = get_changes(api_client, since=1)["records"][0]["id"]
+    put_record(api_client, f"documents/{copy_id}", {"title": "Edited", "conflictSourceId": "note"}, baseRevision=2)
+    put_document(api_client, b"loser, continued", supersededMutationId=mutation_id)
+    assert "Edited" in get_manifests_by_title(api_client)
+
+
+def test_superseding_a_winning_commit_keeps_the_copy_of_the_other_version(api_client):
+    mutation_id = str(uuid.uuid4())
+    put_document(api_client, b"loser")
+    put_document(api_client, b"winner", updatedAt=2000, mutationId=mutation_id)
+    put_document(api_client, b"winner, continued", baseRevision=3, supersededMutationId=mutation_id)
+    assert get_manifests_by_title(api_client)["Note (conflict copy)"] == build_manifest(b"loser")
 
 
 def test_a_future_timestamp_is_clamped_to_server_time(api_client):
