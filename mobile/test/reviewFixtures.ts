@@ -11,10 +11,10 @@ function buildPart(page: Page, y: number) {
   return { ...source, imagePath: `files/${'0'.repeat(64)}.png`, width: 240, height: 80 };
 }
 
-/** Stores a two-page paper, and an error note with question 2 of its first page: a passage, then two parts. */
+/** Stores a paper, and an error note with its question 2: a passage, then two parts. */
 export async function createTestCard() {
   const services = await createTestServices();
-  const paper = await createTestPdfDocument(services, { pages: [{}, {}] });
+  const paper = await createTestPdfDocument(services, { pages: [{}] });
   const sourcePage = paper.pages[0]!;
   const draft: ClipDraft = {
     parts: [buildPart(sourcePage, 0.3), buildPart(sourcePage, 0.5)],
@@ -26,5 +26,8 @@ export async function createTestCard() {
   const note = await createErrorNote(services, { title: 'Errors', folderId: null });
   const clips = await addClipsToNote(services, { documentId: note.id, drafts: [draft] });
   const [card] = await listReviewCards(services);
-  return { services, paper, note, clips, card: card! };
+  const location = { questionNumber: 2, pageId: sourcePage.id, ...card!.sourceRect };
+  /** The fields of an OMR session that covers the card's question. */
+  const sheetFields = { documentId: paper.document.id, questionLocations: [location] };
+  return { services, note, clips, card: card!, sheetFields };
 }

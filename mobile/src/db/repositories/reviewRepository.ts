@@ -12,9 +12,19 @@ import { reviewRatings } from '../schema/reviewRatings';
 
 /** Returns the first clip of each question in the documents that are not in Trash, originals before copies. */
 export async function listCardClips(database: Queryable): Promise<CardClip[]> {
-  const { id, createdAt, imagePath, fromDocId, fromPageId, questionNumber, sourceLabel } = clips;
+  const { id, createdAt, imagePath, fromDocId, fromPageId, sourceRect, questionNumber, sourceLabel } = clips;
   return database
-    .select({ id, createdAt, imagePath, fromDocId, fromPageId, questionNumber, sourceLabel, noteId: pages.documentId })
+    .select({
+      id,
+      createdAt,
+      imagePath,
+      fromDocId,
+      fromPageId,
+      sourceRect,
+      questionNumber,
+      sourceLabel,
+      noteId: pages.documentId,
+    })
     .from(clips)
     .innerJoin(pages, eq(pages.id, clips.pageId))
     .innerJoin(documents, eq(documents.id, pages.documentId))

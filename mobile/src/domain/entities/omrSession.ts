@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fields';
+import { idSchema, rectSchema, timestampSchema } from './fields';
 
 export const OMR_STATES = ['inProgress', 'submitted'] as const;
 export const OMR_SUBMITTERS = ['user', 'timer'] as const;
@@ -28,6 +28,9 @@ export const omrSetupSchema = z.object({
   errorNoteId: idSchema.nullable(),
 });
 
+/** Where a question starts in its paper. */
+const questionLocationSchema = rectSchema.extend({ pageId: idSchema, questionNumber: z.int() });
+
 export const omrSessionSchema = omrSetupSchema.extend({
   id: idSchema,
   /** The 1-based choice of each question, or its value for a numeric question. */
@@ -41,20 +44,21 @@ export const omrSessionSchema = omrSetupSchema.extend({
   manualGrades: z.array(z.boolean().nullable()),
   /** The section that the student took, in a paper that repeats question numbers. */
   sectionKey: z.string().nullable(),
-  /** The pages that hold the sheet's questions in that section. Empty without a `sectionKey`. */
-  sectionPageIds: z.array(idSchema),
+  /** The questions of the paper that the sheet is known to answer. A number alone can recur in every chapter. */
+  questionLocations: z.array(questionLocationSchema).default([]),
   startedAt: timestampSchema,
   submittedAt: timestampSchema.nullable(),
   /** In a backup conflict, a sheet that the user submitted beats any other. */
   submittedBy: z.enum(OMR_SUBMITTERS).nullable(),
   score: z.int().nullable(),
   state: z.enum(OMR_STATES),
-  /** The time of the user's last change. The timer leaves it alone, so that it never outranks later answers. */
+  /** The time of the user's last change. An automatic change keeps it, and so never outranks later answers. */
   updatedAt: timestampSchema,
 });
 
 export type OmrSetup = z.infer<typeof omrSetupSchema>;
 export type OmrSession = z.infer<typeof omrSessionSchema>;
+export type QuestionLocation = z.infer<typeof questionLocationSchema>;
 
 export type AnswerKey = NonNullable<OmrSetup['answerKey']>;
 export type GradingKey = Pick<OmrSetup, 'answerKey' | 'questionPoints'>;

@@ -12,6 +12,10 @@ function toggleDigit(columnIndex: number, digit: number): SessionChange {
   return { kind: 'toggleDigit', index: 0, columnIndex, digit };
 }
 
+function locateQuestion(questionNumber: number, pageId: string): SessionChange {
+  return { kind: 'locateQuestions', locations: [{ questionNumber, pageId, x: 0, y: 0, w: 1, h: 1 }] };
+}
+
 /** Applies `changes` at intervals of one second. */
 function applyChanges(changes: SessionChange[], fields: Partial<OmrSession> = {}) {
   return changes.reduce(
@@ -64,6 +68,15 @@ test('expiry keeps updatedAt', () => {
     state: 'submitted',
     updatedAt: 1000,
   });
+});
+
+test('locating questions keeps updatedAt', () => {
+  expect(applyChanges([SUBMIT, locateQuestion(1, 'first-page')]).updatedAt).toBe(1000);
+});
+
+test('a new location replaces only that of its question', () => {
+  const changes = [locateQuestion(1, 'first-page'), locateQuestion(2, 'first-page'), locateQuestion(2, 'second-page')];
+  expect(applyChanges(changes).questionLocations).toMatchObject([{ pageId: 'first-page' }, { pageId: 'second-page' }]);
 });
 
 test('a key added after submission scores the sheet', () => {

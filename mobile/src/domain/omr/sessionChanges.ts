@@ -1,4 +1,10 @@
-import { type GradingKey, NUMERIC_DIGIT_COUNT, type OmrSession, type OmrSetup } from '../entities/omrSession';
+import {
+  type GradingKey,
+  NUMERIC_DIGIT_COUNT,
+  type OmrSession,
+  type OmrSetup,
+  type QuestionLocation,
+} from '../entities/omrSession';
 import { calculateScore } from './grading';
 
 /** A change to a sheet in progress. `index` is the zero-based position of a question on the sheet. */
@@ -13,9 +19,10 @@ export type SessionChange =
   | { kind: 'expire' }
   | { kind: 'setKey'; key: GradingKey }
   | { kind: 'gradeManually'; indexes: readonly number[]; isCorrect: boolean | null }
+  | { kind: 'locateQuestions'; locations: readonly QuestionLocation[] }
   | {
       kind: 'setReferences';
-      fields: Partial<Pick<OmrSession, 'sectionKey' | 'sectionPageIds' | 'errorNoteId' | 'explanationDocumentId'>>;
+      fields: Partial<Pick<OmrSession, 'sectionKey' | 'questionLocations' | 'errorNoteId' | 'explanationDocumentId'>>;
     };
 
 export function createSession(setup: OmrSetup, id: string, startedAt: number): OmrSession {
@@ -29,7 +36,7 @@ export function createSession(setup: OmrSetup, id: string, startedAt: number): O
     flaggedIndexes: [],
     manualGrades: nullValues,
     sectionKey: null,
-    sectionPageIds: [],
+    questionLocations: [],
     startedAt,
     submittedAt: null,
     submittedBy: null,
@@ -105,6 +112,14 @@ function expireIfOverdue(session: OmrSession, time: number): OmrSession {
   return isOverdue ? submitSession(session, 'timer', deadline) : session;
 }
 
+/** A location replaces the stored one of its question. */
+function addLocations(session: OmrSession, locations: readonly QuestionLocation[]): OmrSession {
+  if (locations.length === 0) return session;
+  const questionNumbers = new Set(locations.map((location) => location.questionNumber));
+  const otherLocations = session.questionLocations.filter((location) => !questionNumbers.has(location.questionNumber));
+  return { ...session, questionLocations: [...otherLocations, ...locations] };
+}
+
 /** Returns the session after `change` at `time`. The deadline applies first, so a late mark or submission is ignored. */
 export function applySessionChange(storedSession: OmrSession, change: SessionChange, time: number): OmrSession {
   const currentSession = expireIfOverdue(storedSession, time);
@@ -113,6 +128,8 @@ export function applySessionChange(storedSession: OmrSession, change: SessionCha
   switch (change.kind) {
     case 'expire':
       return currentSession;
+    case 'locateQuestions':
+      return addLocations(currentSession, change.locations);
     case 'setKey': {
       const { answerKey, questionPoints } = change.key;
       const score = isSubmitted ? calculateScore(session.answers, answerKey) : null;

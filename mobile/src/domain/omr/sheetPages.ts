@@ -14,19 +14,13 @@ export function createPageRanges(selectedPages: readonly Page[]): PageRanges {
   return ranges;
 }
 
-/** Returns the pages in `pageRanges`, or null when a range's end has been deleted or moved before its start. */
-export function findRangePages(pages: readonly Page[], pageRanges: PageRanges): readonly Page[] | null {
-  if (pageRanges.length === 0) return pages;
+/** Returns the pages in `pageRanges`, or every page when a range's end has been deleted or moved before its start. */
+export function selectSheetPages(pages: readonly Page[], pageRanges: PageRanges): readonly Page[] {
   const bounds = pageRanges.map(({ firstPageId, lastPageId }) => ({
     firstIndex: pages.findIndex((page) => page.id === firstPageId),
     lastIndex: pages.findIndex((page) => page.id === lastPageId),
   }));
   const isIntact = bounds.every(({ firstIndex, lastIndex }) => firstIndex >= 0 && firstIndex <= lastIndex);
-  if (!isIntact) return null;
+  if (bounds.length === 0 || !isIntact) return pages;
   return pages.filter((_, index) => bounds.some((range) => index >= range.firstIndex && index <= range.lastIndex));
-}
-
-/** Returns the pages in which to look for a sheet's questions: every page when its ranges are no longer valid. */
-export function selectSheetPages(pages: readonly Page[], pageRanges: PageRanges): readonly Page[] {
-  return findRangePages(pages, pageRanges) ?? pages;
 }

@@ -5,7 +5,7 @@ import type { ReviewSchedule } from './reviewSchedule';
 /** The first clip of a question in an error note. */
 export interface CardClip extends Pick<
   Clip,
-  'id' | 'createdAt' | 'imagePath' | 'fromDocId' | 'fromPageId' | 'questionNumber' | 'sourceLabel'
+  'id' | 'createdAt' | 'imagePath' | 'fromDocId' | 'fromPageId' | 'sourceRect' | 'questionNumber' | 'sourceLabel'
 > {
   noteId: string;
 }

@@ -1,18 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import type { OmrSession } from '../../domain/entities/omrSession';
 import { isPdfPage, type PdfPage } from '../../domain/entities/page';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { findSheetQuestions, type SheetQuestions } from '../../services/omr/findSheetQuestions';
+import { locateSheetQuestions, MAX_AUTOMATIC_PAGE_COUNT } from '../../services/omr/locateSheetQuestions';
 import { listSheetPages } from '../../services/omr/sheetPaper';
 import type { DocumentQuestion, PageRegion } from '../../services/questions/questionFinder';
 
-/** A longer range, such as a whole workbook, is analysed only when the student asks for clips. */
-const MAX_AUTOMATIC_PAGE_COUNT = 60;
-
-/** Where a question starts. */
-export interface QuestionLocation {
+export interface QuestionStart {
   page: PdfPage;
   region: PageRegion;
 }
@@ -26,13 +23,14 @@ export interface PaperQuestions {
   hasFailed: boolean;
   /** From 0 to 1. */
   progress: number;
-  locateQuestion(question: DocumentQuestion | undefined): QuestionLocation | null;
+  locateQuestion(question: DocumentQuestion | undefined): QuestionStart | null;
   retryAnalysis(): void;
 }
 
 /** Finds the questions of `session` in its paper. `isRequired` also analyses a range of many pages. */
 export function usePaperQuestions(session: OmrSession, isRequired: boolean): PaperQuestions {
-  const { database, questionFinder } = useServices();
+  const services = useServices();
+  const { database, questionFinder } = services;
   const [progress, setProgress] = useState(0);
   const pagesQuery = useLocalQuery({
     queryKey: ['omrSheetPages', session.documentId, session.pageRanges],
@@ -52,6 +50,11 @@ export function usePaperQuestions(session: OmrSession, isRequired: boolean): Pap
     enabled: isEnabled,
     gcTime: 0,
   });
+
+  // It shares the query's page analyses through the finder's cache, but continues when the screen closes.
+  useEffect(() => {
+    locateSheetQuestions(services, session.id).catch(services.reportError);
+  }, [services, session.id]);
 
   return {
     isPaperDeleted: session.documentId !== null && pagesQuery.data?.length === 0,

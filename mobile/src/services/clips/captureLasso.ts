@@ -54,6 +54,6 @@ export async function captureLasso(services: Services, input: LassoInput): Promi
     passage: null,
     questionNumber,
     sourceLabel: formatLabel({ title: document.title, pageNumber: page.index + 1, questionNumber }),
-    answer: await findKeyAnswer(services, document, page, questionNumber),
+    answer: await findKeyAnswer(services, document, page, { questionNumber, sourceRect: rect }),
   };
 }

@@ -39,9 +39,11 @@ test('renders a shared passage once', async () => {
   expect(renderImage).toHaveBeenCalledTimes(3);
 });
 
-test('takes the answer from the key of an OMR sheet for the document', async () => {
-  const { services, document, capture } = await setUpPaper();
-  await insertOmrSession(services.database, buildOmrSession({ documentId: document.id, answerKey: [[1], [5]] }));
+test('takes the answer from the key of an OMR sheet that covers the question', async () => {
+  const { services, document, region, capture } = await setUpPaper();
+  const questionLocations = [{ questionNumber: 2, ...region }];
+  const session = buildOmrSession({ documentId: document.id, answerKey: [[1], [5]], questionLocations });
+  await insertOmrSession(services.database, session);
   expect(await capture()).toMatchObject([{ answer: '5' }]);
 });
 

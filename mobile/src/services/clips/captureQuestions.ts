@@ -68,12 +68,13 @@ export async function captureQuestions(
 
   const drafts: ClipDraft[] = [];
   for (const { questionNumber, regions, passageRegions, answer } of questions) {
-    const firstPage = await loadPage(services, getItemAt(regions, 0));
+    const sourceRect = getItemAt(regions, 0);
+    const firstPage = await loadPage(services, sourceRect);
     drafts.push({
       ...(await captureContent(regions, questionNumber)),
       passage: await capturePassage(passageRegions),
       questionNumber,
-      answer: answer ?? (await findKeyAnswer(services, document, firstPage, questionNumber)),
+      answer: answer ?? (await findKeyAnswer(services, document, firstPage, { questionNumber, sourceRect })),
     });
     onProgress?.(drafts.length, questions.length);
   }

@@ -4,8 +4,9 @@ import { buildOmrSession, createAnswerKey } from '../../../test/omrFixtures';
 import { createTestServices } from '../../../test/testServices';
 import { listDocumentClips } from '../../db/repositories/clipRepository';
 import { listDocumentSummaries } from '../../db/repositories/libraryRepository';
+import { findOmrSession, insertOmrSession } from '../../db/repositories/omrSessionRepository';
 import { createPageRanges } from '../../domain/omr/sheetPages';
-import { clipWrongQuestions, type NoteTarget } from './clipWrongQuestions';
+import { clipSheetQuestions, clipWrongQuestions, type NoteTarget } from './clipWrongQuestions';
 import { findSheetQuestions } from './findSheetQuestions';
 import { listSheetPages } from './sheetPaper';
 
@@ -15,14 +16,29 @@ async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
   const { document, pages } = await createTestPdfDocument(services, {
     pages: numbersByPage.map((numbers) => ({ runs: typesetLines(createNumberedLines(...numbers)) })),
   });
-  const session = buildOmrSession({
+  const initialSession = buildOmrSession({
     documentId: document.id,
     pageRanges: createPageRanges(pages.slice(firstPageIndex)),
     answerKey: createAnswerKey([1, 2, 3, 4]),
     answers: [1, 5, 3, null],
   });
+  await insertOmrSession(services.database, initialSession);
+  const readSession = async () => (await findOmrSession(services.database, initialSession.id))!;
+
+  /** Clips an area of the first page as question 4 of the session `sessionId`, and returns the id of the new note. */
+  async function clipManually(sessionId = initialSession.id) {
+    const region = { pageId: pages[0]!.id, x: 0.1, y: 0.8, w: 0.4, h: 0.1 };
+    const { noteId } = await clipSheetQuestions(services, {
+      session: { ...initialSession, id: sessionId },
+      target: { newNoteTitle: 'Errors' },
+      questions: [{ questionNumber: 4, regions: [region], passageRegions: [] }],
+      formatLabel: () => '',
+    });
+    return noteId;
+  }
 
   async function clipInto(target: NoteTarget = { newNoteTitle: 'Errors' }, signal?: AbortSignal) {
+    const session = await readSession();
     const sections = await services.questionFinder.listSections(await listSheetPages(services.database, session));
     const sheetQuestions = findSheetQuestions(sections!, session);
     const result = await clipWrongQuestions(
@@ -33,7 +49,7 @@ async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
     return { ...result, clips: await listDocumentClips(services.database, result.noteId) };
   }
 
-  return { services, pages, clipInto };
+  return { services, pages, readSession, clipManually, clipInto };
 }
 
 test('clips each wrong question with its correct answer', async () => {
@@ -68,6 +84,28 @@ test('lists a question that the paper lacks instead of clipping another', async 
   const { clipInto } = await setUpAttempt([[1, 2, 3]]);
 
   expect(await clipInto()).toMatchObject({ clips: [{ questionNumber: 2 }], missingQuestions: [{ questionNumber: 4 }] });
+});
+
+test('does not ask again for a question that was clipped manually', async () => {
+  const { clipManually, clipInto } = await setUpAttempt([[1, 2, 3]]);
+  const noteId = await clipManually();
+
+  expect((await clipInto({ noteId })).missingQuestions).toEqual([]);
+});
+
+test('asks for a question although another sheet clipped one with its number', async () => {
+  const { clipManually, clipInto } = await setUpAttempt([[1, 2, 3]]);
+  const noteId = await clipManually('other-session');
+
+  expect((await clipInto({ noteId })).missingQuestions).toMatchObject([{ questionNumber: 4 }]);
+});
+
+test('stores the locations of the correct questions too', async () => {
+  const { readSession, clipInto } = await setUpAttempt([[1, 2, 3, 4]]);
+
+  await clipInto();
+
+  expect((await readSession()).questionLocations).toHaveLength(4);
 });
 
 test('a cancelled run creates no note', async () => {

@@ -1,17 +1,16 @@
 import { listDocumentClips } from '../../db/repositories/clipRepository';
 import type { SourceLabelFormatter } from '../../domain/clips/clipSource';
 import { findExistingClip } from '../../domain/clips/planClips';
-import type { Clip } from '../../domain/entities/clip';
 import type { OmrSession } from '../../domain/entities/omrSession';
-import type { Page } from '../../domain/entities/page';
 import { listWrongQuestionNumbers } from '../../domain/omr/grading';
 import { formatKeyAnswer } from '../../domain/omr/keyGrid';
+import { coversQuestion } from '../../domain/omr/sheetCoverage';
 import { addClipsToNote } from '../clips/addClipsToNote';
 import { type CaptureOptions, captureQuestions, type QuestionToCapture } from '../clips/captureQuestions';
 import { createErrorNote } from '../documents/createDocument';
 import type { Services } from '../services';
 import { changeOmrSession } from './changeOmrSession';
-import type { SheetQuestions } from './findSheetQuestions';
+import { listLocations, type SheetQuestions } from './findSheetQuestions';
 import { listSheetPages } from './sheetPaper';
 
 export type NoteTarget = { noteId: string } | { newNoteTitle: string };
@@ -43,21 +42,6 @@ export interface ClipResult extends AddedClips {
   missingQuestions: MissingQuestion[];
 }
 
-/** Returns the numbers of the sheet's questions that `clips` show, such as those that the student selected by hand. */
-function listClippedNumbers(
-  clips: readonly Clip[],
-  sheetPages: readonly Page[],
-  { questionsByNumber, sectionChoices }: SheetQuestions,
-): number[] {
-  const listNumbers = (pageIds: readonly string[]): number[] =>
-    clips.filter((clip) => pageIds.includes(clip.fromPageId)).flatMap((clip) => clip.questionNumber ?? []);
-  if (sectionChoices.length === 0) return listNumbers(sheetPages.map((page) => page.id));
-
-  // Where numbers repeat, only its position identifies a found question.
-  const sectionPageIds = [...questionsByNumber.values()].flatMap(({ regions }) => regions.map(({ pageId }) => pageId));
-  return listNumbers(sectionPageIds).filter((questionNumber) => !questionsByNumber.has(questionNumber));
-}
-
 /** Adds those of `questions` that the note lacks. Nothing is created or changed until every image has been rendered. */
 export async function clipSheetQuestions(
   services: ClipServices,
@@ -84,6 +68,7 @@ export async function clipSheetQuestions(
   const existingClips = await listDocumentClips(services.database, noteId);
   const drafts = capturedDrafts.filter((draft) => !findExistingClip(existingClips, draft));
   const clips = await addClipsToNote(services, { documentId: noteId, drafts });
+  await changeOmrSession(services, session.id, { kind: 'locateQuestions', locations: listLocations(questions) });
   await changeOmrSession(services, session.id, { kind: 'setReferences', fields: { errorNoteId: noteId } });
   return { documentId, noteId, addedCount: drafts.length, firstPageId: clips[0]?.pageId };
 }
@@ -97,8 +82,12 @@ export async function clipWrongQuestions(
   const { session, target } = request;
   const { questionsByNumber } = sheetQuestions;
   const sheetPages = await listSheetPages(services.database, session);
+  const locations = listLocations(questionsByNumber.values());
+  const locatedSession = await changeOmrSession(services, session.id, { kind: 'locateQuestions', locations });
   const existingClips = 'noteId' in target ? await listDocumentClips(services.database, target.noteId) : [];
-  const clippedNumbers = listClippedNumbers(existingClips, sheetPages, sheetQuestions);
+  const clippedNumbers = existingClips
+    .filter((clip) => coversQuestion(locatedSession ?? session, clip))
+    .map((clip) => clip.questionNumber);
   const newNumbers = listWrongQuestionNumbers(session).filter((number) => !clippedNumbers.includes(number));
 
   function describeMissingQuestion(questionNumber: number): MissingQuestion {

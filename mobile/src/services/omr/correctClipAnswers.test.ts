@@ -1,17 +1,15 @@
 import { buildOmrSession, createAnswerKey } from '../../../test/omrFixtures';
 import { createTestCard } from '../../../test/reviewFixtures';
 import { findClip } from '../../db/repositories/clipRepository';
-import { insertOmrSession } from '../../db/repositories/omrSessionRepository';
 import type { OmrSession } from '../../domain/entities/omrSession';
 import { saveCardAnswer } from '../review/cardContent';
 import { correctClipAnswers } from './correctClipAnswers';
 
 /** Corrects the key of a clipped question from 4 to 5, and returns the clip's answer. */
 async function correctKey(clipAnswer: string, fields: Partial<OmrSession> = {}) {
-  const { services, card } = await createTestCard();
+  const { services, card, sheetFields } = await createTestCard();
   await saveCardAnswer(services, card, clipAnswer);
-  const session = buildOmrSession({ documentId: card.fromDocId, answerKey: createAnswerKey([1, 4]), ...fields });
-  await insertOmrSession(services.database, session);
+  const session = buildOmrSession({ ...sheetFields, answerKey: createAnswerKey([1, 4]), ...fields });
   await correctClipAnswers(services, session, createAnswerKey([1, 5]));
   return (await findClip(services.database, card.id))?.answer;
 }
@@ -24,6 +22,6 @@ test('keeps an answer that the student edited', async () => {
   expect(await correctKey('ㄱ, ㄷ')).toBe('ㄱ, ㄷ');
 });
 
-test('keeps the answer of a question from another section', async () => {
-  expect(await correctKey('4', { sectionKey: 'second', sectionPageIds: ['other-page'] })).toBe('4');
+test('keeps the answer of a question that the sheet does not cover', async () => {
+  expect(await correctKey('4', { questionLocations: [] })).toBe('4');
 });

@@ -1,9 +1,7 @@
 import { listClipsFromSource } from '../../db/repositories/clipRepository';
-import { listOmrSessions } from '../../db/repositories/omrSessionRepository';
-import { listPages } from '../../db/repositories/pageRepository';
 import type { AnswerKey, OmrSession } from '../../domain/entities/omrSession';
 import { formatKeyAnswer } from '../../domain/omr/keyGrid';
-import { filterSessionsByQuestion } from '../../domain/omr/sheetCoverage';
+import { coversQuestion } from '../../domain/omr/sheetCoverage';
 import { applyDocumentEdit } from '../documents/applyDocumentEdit';
 import type { Services } from '../services';
 
@@ -15,15 +13,12 @@ export async function correctClipAnswers(
 ): Promise<void> {
   const { documentId } = previousSession;
   if (documentId === null || previousSession.answerKey === null) return;
-  const sessions = await listOmrSessions(services.database, documentId);
-  const pages = await listPages(services.database, documentId);
 
   for (const { clip, noteId } of await listClipsFromSource(services.database, documentId)) {
-    const { fromPageId: pageId, questionNumber } = clip;
-    if (questionNumber === null || clip.answer !== formatKeyAnswer(previousSession, questionNumber)) continue;
-    const answer = formatKeyAnswer({ ...previousSession, answerKey }, questionNumber);
-    const coveringSessions = filterSessionsByQuestion(sessions, pages, { pageId, questionNumber });
-    if (answer === clip.answer || !coveringSessions.some(({ id }) => id === previousSession.id)) continue;
+    if (clip.questionNumber === null || !coversQuestion(previousSession, clip)) continue;
+    const previousAnswer = formatKeyAnswer(previousSession, clip.questionNumber);
+    const answer = formatKeyAnswer({ ...previousSession, answerKey }, clip.questionNumber);
+    if (clip.answer !== previousAnswer || answer === previousAnswer) continue;
     await applyDocumentEdit(services, {
       documentId: noteId,
       before: { clips: [clip] },

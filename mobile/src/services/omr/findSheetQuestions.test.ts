@@ -69,11 +69,12 @@ test('uses no question of a scan whose count differs from the sheet’s', () => 
   expect(findSheetQuestions([buildSection('scan', [1, 2, 3, 4, 5], true)], SHEET).questionsByNumber.size).toBe(0);
 });
 
-test('a section choice lists the pages of the common questions and the chosen elective', () => {
+test('a section choice locates the common questions and the chosen elective', () => {
   const sections = [
     buildSection('common', [1, 2, 3, 4]),
     buildSection('calculus', [3, 4]),
     buildSection('geometry', [3, 4]),
   ];
-  expect(describeSectionChoice(sections, sections[2]!, SHEET).sectionPageIds).toEqual(['common', 'geometry']);
+  const { questionLocations } = describeSectionChoice(sections, sections[2]!, SHEET);
+  expect(questionLocations.map(({ pageId }) => pageId)).toEqual(['common', 'common', 'geometry', 'geometry']);
 });

@@ -1,7 +1,7 @@
 import { getItemAt } from '../../domain/collections';
-import type { OmrSession } from '../../domain/entities/omrSession';
+import type { OmrSession, QuestionLocation } from '../../domain/entities/omrSession';
 import { includesQuestion, type QuestionRange } from '../../domain/omr/sheetFormat';
-import type { DocumentQuestion, QuestionSection } from '../questions/questionFinder';
+import type { DocumentQuestion, PageRegion, QuestionSection } from '../questions/questionFinder';
 
 export interface SheetQuestions {
   /** Lacks each question whose position is not certain. */
@@ -77,14 +77,19 @@ export function findSheetQuestions(
   };
 }
 
+export function listLocations(
+  questions: Iterable<{ questionNumber: number; regions: readonly PageRegion[] }>,
+): QuestionLocation[] {
+  return [...questions].map(({ questionNumber, regions }) => ({ questionNumber, ...getItemAt(regions, 0) }));
+}
+
 /** Returns the session fields that record `chosenSection` as the one of `sections` that the student took. */
 export function describeSectionChoice(
   sections: readonly QuestionSection[],
   chosenSection: QuestionSection,
   sheet: QuestionRange,
-): Pick<OmrSession, 'sectionKey' | 'sectionPageIds'> {
+): Pick<OmrSession, 'sectionKey' | 'questionLocations'> {
   const sectionKey = getSectionKey(chosenSection);
   const { questionsByNumber } = findSheetQuestions(sections, { ...sheet, sectionKey });
-  const regions = [...questionsByNumber.values()].flatMap((question) => question.regions);
-  return { sectionKey, sectionPageIds: [...new Set(regions.map((region) => region.pageId))] };
+  return { sectionKey, questionLocations: listLocations(questionsByNumber.values()) };
 }

@@ -43,8 +43,8 @@ test('writing in another slot is not its solution', async () => {
 
 describe('with a key that was added after clipping', () => {
   async function createKeyedCard() {
-    const { services, card } = await createTestCard();
-    await insertOmrSession(services.database, buildOmrSession({ documentId: card.fromDocId, answerKey: [[1], [4]] }));
+    const { services, card, sheetFields } = await createTestCard();
+    await insertOmrSession(services.database, buildOmrSession({ ...sheetFields, answerKey: [[1], [4]] }));
     return { services, card };
   }
 

@@ -33,7 +33,7 @@ export interface CardContent extends QuestionClips {
 async function findSourceAnswer(services: ReadServices, clip: Clip): Promise<string | null> {
   const document = await findDocument(services.database, clip.fromDocId);
   const page = await findPage(services.database, clip.fromPageId);
-  return document && page && findKeyAnswer(services, document, page, clip.questionNumber);
+  return document && page && findKeyAnswer(services, document, page, clip);
 }
 
 async function listSolutions({ database }: ReadServices, parts: readonly Clip[]): Promise<Solution[]> {

@@ -5,6 +5,7 @@ import { findDocument } from '../../db/repositories/documentRepository';
 import { insertOmrSession } from '../../db/repositories/omrSessionRepository';
 import { getVersion } from '../../db/repositories/recordVersionRepository';
 import { countReviews } from '../../db/repositories/reviewRepository';
+import type { OmrSession } from '../../domain/entities/omrSession';
 import { buildReviewQueue } from '../../domain/review/reviewQueue';
 import { applyDocumentEdit } from '../documents/applyDocumentEdit';
 import { moveToTrash } from '../library/trash';
@@ -85,42 +86,38 @@ describe('a rating', () => {
 });
 
 describe('an OMR sheet after a review', () => {
-  /** Rates the card, then submits a sheet on which its question is wrong unless `getFields` overrides that. */
-  async function submitSheet(getFields = (_pageIds: string[]) => ({})) {
-    const { services, card, paper } = await createTestCard();
+  /** Rates the card, then submits a sheet on which its question is wrong unless `fields` override that. */
+  async function submitSheet(fields: Partial<OmrSession> = {}) {
+    const { services, card, sheetFields } = await createTestCard();
     await rateCard(services, card, 'easy');
     services.clock.advanceTime(1000);
     const session = buildOmrSession({
-      documentId: paper.document.id,
+      ...sheetFields,
       answerKey: [[1], [2]],
       answers: [1, 5],
       state: 'submitted',
       submittedAt: services.clock.getTime(),
-      ...getFields(paper.pages.map((page) => page.id)),
+      ...fields,
     });
     await insertOmrSession(services.database, session);
     return { services };
   }
 
-  test.each([
-    ['wrong', () => ({})],
-    ['blank', () => ({ answers: [1, null] })],
-    ['marked wrong by the student', () => ({ answerKey: null, questionCount: 2, manualGrades: [true, false] })],
-    ['in the chosen section', ([pageId]) => ({ sectionKey: 'first', sectionPageIds: [pageId] })],
-  ])('makes the card due when its question is %s', async (_description, getFields) => {
-    const { services } = await submitSheet(getFields);
+  test.each<[string, Partial<OmrSession>]>([
+    ['wrong', {}],
+    ['blank', { answers: [1, null] }],
+    ['marked wrong by the student', { answerKey: null, questionCount: 2, manualGrades: [true, false] }],
+  ])('makes the card due when its question is %s', async (_description, fields) => {
+    const { services } = await submitSheet(fields);
     expect(await isCardDue(services)).toBe(true);
   });
 
-  test.each([
-    ['has the question right', () => ({ answers: [5, 2] })],
-    ['is in progress', () => ({ state: 'inProgress', submittedAt: null })],
-    ['is for another paper', () => ({ documentId: 'other-paper' })],
-    ['covers other pages', ([, pageId]) => ({ pageRanges: [{ firstPageId: pageId, lastPageId: pageId }] })],
-    ['covers another section', ([, pageId]) => ({ sectionKey: 'second', sectionPageIds: [pageId] })],
-    ['covers other numbers', () => ({ firstQuestionNumber: 21 })],
-  ])('does not make the card due when it %s', async (_description, getFields) => {
-    const { services } = await submitSheet(getFields);
+  test.each<[string, Partial<OmrSession>]>([
+    ['has the question right', { answers: [5, 2] }],
+    ['is in progress', { state: 'inProgress', submittedAt: null }],
+    ['has the number but is not known to cover the question', { questionLocations: [] }],
+  ])('does not make the card due when it %s', async (_description, fields) => {
+    const { services } = await submitSheet(fields);
     expect(await isCardDue(services)).toBe(false);
   });
 

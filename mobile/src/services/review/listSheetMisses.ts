@@ -1,10 +1,9 @@
 import type { Queryable } from '../../db/database';
 import { listOmrSessions } from '../../db/repositories/omrSessionRepository';
-import { listPages } from '../../db/repositories/pageRepository';
 import { groupByKey } from '../../domain/collections';
 import type { OmrSession } from '../../domain/entities/omrSession';
 import { getOutcome } from '../../domain/omr/grading';
-import { filterSessionsByQuestion } from '../../domain/omr/sheetCoverage';
+import { coversQuestion } from '../../domain/omr/sheetCoverage';
 import type { CardClip } from '../../domain/review/reviewQueue';
 import type { ReviewEvent } from '../../domain/review/reviewSchedule';
 
@@ -13,6 +12,15 @@ function findMiss(session: OmrSession, questionNumber: number): ReviewEvent | nu
   // Without a key, a blank on the sheet may be a question that the student answered on the paper.
   const isMissed = outcome === 'incorrect' || (outcome === 'blank' && session.answerKey !== null);
   return isMissed && session.submittedAt !== null ? { grade: 'missed', time: session.submittedAt } : null;
+}
+
+function listClipMisses(sessions: readonly OmrSession[], clip: CardClip): ReviewEvent[] {
+  const { questionNumber, createdAt } = clip;
+  if (questionNumber === null) return [];
+  return sessions
+    .filter((session) => coversQuestion(session, clip))
+    .flatMap((session) => findMiss(session, questionNumber) ?? [])
+    .filter((miss) => miss.time > createdAt);
 }
 
 /**
@@ -24,21 +32,7 @@ export async function listSheetMisses(
   cardClips: readonly CardClip[],
 ): Promise<Map<string, ReviewEvent[]>> {
   const sessionsByDocumentId = groupByKey(await listOmrSessions(database), (session) => session.documentId);
-  const missesByClipId = new Map<string, ReviewEvent[]>();
-
-  const retakenClips = cardClips.filter(({ fromDocId, createdAt }) =>
-    sessionsByDocumentId.get(fromDocId)?.some(({ submittedAt }) => submittedAt !== null && submittedAt > createdAt),
+  return new Map(
+    cardClips.map((clip) => [clip.id, listClipMisses(sessionsByDocumentId.get(clip.fromDocId) ?? [], clip)]),
   );
-  for (const [documentId, clips] of groupByKey(retakenClips, (clip) => clip.fromDocId)) {
-    const sessions = sessionsByDocumentId.get(documentId) ?? [];
-    const pages = await listPages(database, documentId);
-    for (const { id, fromPageId, questionNumber, createdAt } of clips) {
-      if (questionNumber === null) continue;
-      const misses = filterSessionsByQuestion(sessions, pages, { pageId: fromPageId, questionNumber })
-        .flatMap((session) => findMiss(session, questionNumber) ?? [])
-        .filter((miss) => miss.time > createdAt);
-      missesByClipId.set(id, misses);
-    }
-  }
-  return missesByClipId;
 }

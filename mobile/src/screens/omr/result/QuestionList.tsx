@@ -10,7 +10,7 @@ import { type GradedQuestion, gradeQuestions, isWrongQuestion } from '../../../d
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../theme/tokens';
 import { useSession, useSessionChange } from '../SessionContext';
-import type { PaperQuestions, QuestionLocation } from '../usePaperQuestions';
+import type { PaperQuestions, QuestionStart } from '../usePaperQuestions';
 import { OutcomeGrid } from './OutcomeGrid';
 import { QuestionResultRow } from './QuestionResultRow';
 
@@ -25,7 +25,7 @@ export function QuestionList({ paper, children }: { paper: PaperQuestions; child
   const listedQuestions = session.answerKey ? questions.filter(isWrongQuestion) : questions;
   const ungradedIndexes = questions.filter(({ outcome }) => outcome === 'ungraded').map(({ index }) => index);
 
-  function findLocation({ questionNumber }: GradedQuestion): QuestionLocation | null {
+  function findLocation({ questionNumber }: GradedQuestion): QuestionStart | null {
     return paper.locateQuestion(paper.sheetQuestions?.questionsByNumber.get(questionNumber));
   }
 

@@ -14,12 +14,12 @@ import { createThemedStyles } from '../../../theme/appTheme';
 import { radius, spacing } from '../../../theme/tokens';
 import { PREVIEW_ASPECT_RATIO, QuestionPreview } from '../QuestionPreview';
 import { useSessionValue } from '../SessionContext';
-import type { QuestionLocation } from '../usePaperQuestions';
+import type { QuestionStart } from '../usePaperQuestions';
 import { GradeToggles } from './GradeToggles';
 
 interface QuestionResultRowProps {
   question: GradedQuestion;
-  location: QuestionLocation | null;
+  location: QuestionStart | null;
   isLocating: boolean;
   /** The rows together look like one card. */
   isFirst: boolean;
