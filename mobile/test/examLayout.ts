@@ -1,7 +1,6 @@
 import { PAPER_DIMENSIONS } from '../src/domain/entities/page';
 import { containsPoint, type Rect } from '../src/domain/geometry';
 import type { TextRun } from '../src/domain/pageText';
-import type { QuestionRegion } from '../src/domain/questions/detectedQuestion';
 import type { DetectionPage } from '../src/domain/questions/pageLayout';
 import { getDetectionRasterSize } from '../src/domain/questions/rasterSize';
 import { paintRaster } from './paintRaster';
@@ -9,6 +8,8 @@ import { paintRaster } from './paintRaster';
 export const PAGE_SIZE = PAPER_DIMENSIONS.A4;
 export const LEFT_COLUMN_X = 60;
 export const RIGHT_COLUMN_X = 310;
+export const COLUMN_RULE = { x: 297, y: 80, w: 1, h: 700 };
+export const FULL_WIDTH_LINE = 'This line of text runs across the whole width of the page, from side to side.';
 const FONT_SIZE = 10;
 const LINE_HEIGHT = 16;
 const CHARACTER_WIDTH = 6;
@@ -58,12 +59,4 @@ export function normalizePoint(x: number, y: number) {
 
 export function containsItem(region: Rect, { x, y, w, h }: Rect) {
   return containsPoint(region, normalizePoint(x, y)) && containsPoint(region, normalizePoint(x + w, y + h));
-}
-
-/** Returns the text of the runs that lie wholly inside `regions`. */
-export function readRegionText(pages: readonly DetectionPage[], regions: readonly QuestionRegion[]) {
-  return regions.flatMap(
-    (region) =>
-      pages[region.pageIndex]?.text.runs.filter((run) => containsItem(region, run)).map((run) => run.text) ?? [],
-  );
 }

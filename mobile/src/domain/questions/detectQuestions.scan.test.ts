@@ -1,5 +1,6 @@
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import {
+  COLUMN_RULE,
   createNumberedLines,
   createQuestionLines,
   createRun,
@@ -77,7 +78,7 @@ test('finds hanging numbers that have no period', () => {
 test('reads both columns of a scan', () => {
   const items = [
     ...typesetLines(createNumberedLines(1, 2)),
-    { x: 297, y: 80, w: 1, h: 700 },
+    COLUMN_RULE,
     ...typesetLines(createNumberedLines(3), { x: RIGHT_COLUMN_X }),
   ];
   const isInRightColumn = detectQuestions([createScan(items)]).map(({ regions }) => regions.every(({ x }) => x > 0.5));
