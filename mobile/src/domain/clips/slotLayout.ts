@@ -46,12 +46,19 @@ function stackParts({ slot, clipArea, isWide, scale }: SlotFit, parts: readonly 
   });
 }
 
-/** Returns the full-page slot that each entirely unused two-slot page could become. */
-function listConvertibleSlots(freeSlots: readonly FreeSlot[]): FreeSlot[] {
+function canHoldParts(page: Page, parts: readonly ClipPart[]): boolean {
+  return findFit(listEmptySlots(page), parts) !== undefined;
+}
+
+/** Returns `page` with the full-page layout, enlarged if `parts` need it. */
+function createFullPage(page: Page, parts: readonly ClipPart[]): Page {
+  return enlargePage({ ...page, templateId: 'errorNoteFull' }, (candidate) => canHoldParts(candidate, parts));
+}
+
+/** Returns the first two-slot page of `freeSlots` that is entirely unused. */
+function findUnusedPage(freeSlots: readonly FreeSlot[]): Page | undefined {
   const emptySlots = freeSlots.filter((slot) => slot.isEmpty);
-  return emptySlots
-    .filter((slot, index) => slot.page === emptySlots[index + 1]?.page)
-    .flatMap(({ page }) => listEmptySlots({ ...page, templateId: 'errorNoteFull' }));
+  return emptySlots.find((slot, index) => slot.page === emptySlots[index + 1]?.page)?.page;
 }
 
 /** Fills `initialSlots` in order, then appends error-note pages after `lastPage`. */
@@ -65,17 +72,16 @@ export function createSlotLayout(
   let pageCount = lastPage.index + 1;
 
   function convertPage(parts: readonly ClipPart[]): SlotFit | undefined {
-    const fit = findFit(listConvertibleSlots(freeSlots), parts);
-    if (fit) changedPages.push(fit.slot.page);
-    return fit;
+    const unusedPage = findUnusedPage(freeSlots);
+    if (!unusedPage) return undefined;
+    const page = createFullPage(unusedPage, parts);
+    changedPages.push(page);
+    return findFit(listEmptySlots(page), parts);
   }
 
   function appendPage(parts: readonly ClipPart[]): void {
-    const canHoldParts = (page: Page): boolean => findFit(listEmptySlots(page), parts) !== undefined;
     const twoSlotPage = createMatchingPage(lastPage, createId(), pageCount, 'errorNote');
-    const page = canHoldParts(twoSlotPage)
-      ? twoSlotPage
-      : enlargePage({ ...twoSlotPage, templateId: 'errorNoteFull' }, canHoldParts);
+    const page = canHoldParts(twoSlotPage, parts) ? twoSlotPage : createFullPage(twoSlotPage, parts);
     changedPages.push(page);
     freeSlots.push(...listEmptySlots(page));
     pageCount += 1;

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { BLANK_A4 } from '../../../test/fixtures';
+import { buildStroke } from '../../../test/strokeFixtures';
 import { createTestServices } from '../../../test/testServices';
+import { buildMemo } from '../../../test/toolFixtures';
 import { listPages } from '../../db/repositories/pageRepository';
 import { intersectsRect } from '../../domain/geometry';
 import { applyDocumentEdit } from '../documents/applyDocumentEdit';
@@ -45,6 +47,11 @@ test('a 780 pt question turns an unused page into the full-page layout', async (
   expect((await getPages()).map((page) => page.templateId)).toEqual(['errorNoteFull']);
 });
 
+test('a question that is too large for the paper enlarges the unused page instead of leaving it blank', async () => {
+  const { addClips, firstPage } = await setUpNote();
+  expect(await addClips([buildDraft([buildPart(1100, 600)])])).toMatchObject([{ pageId: firstPage.id }]);
+});
+
 test('a page-wide question puts the solution below it', async () => {
   const { addClips } = await setUpNote();
   const [clip] = await addClips([buildDraft([buildPart(500, 120)])]);
@@ -75,21 +82,17 @@ test('a swiped passage that came with an earlier question is not added again', a
 
 test('skips a slot in which the student typed a question', async () => {
   const { services, documentId, firstPage, addClips } = await setUpNote();
-  const memo = {
-    id: 'memo',
-    pageId: firstPage.id,
-    createdAt: 1,
-    x: 0.1,
-    y: 0.1,
-    w: 0.2,
-    h: 0.1,
-    text: 'Q',
-    color: '#000000',
-    fontSize: 12,
-  };
+  const memo = buildMemo(firstPage.id, { x: 0.1, y: 0.1, w: 0.2, h: 0.1 });
   await applyDocumentEdit(services, { documentId, before: {}, after: { memos: [memo] } });
   const [clip] = await addClips([buildDraft()]);
   expect(clip.y).toBeGreaterThan(0.5);
+});
+
+test('adds a clip to a page that has an undecodable stroke', async () => {
+  const { services, documentId, firstPage, addClips } = await setUpNote();
+  const stroke = { ...buildStroke(firstPage.id), points: Uint8Array.of(0) };
+  await applyDocumentEdit(services, { documentId, before: {}, after: { strokes: [stroke] } });
+  expect(await addClips([buildDraft()])).toHaveLength(1);
 });
 
 test('a clip dropped on the lower slot fills that slot', async () => {
