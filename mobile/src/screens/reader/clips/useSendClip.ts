@@ -14,13 +14,13 @@ import type { Clip } from '../../../domain/entities/clip';
 import type { Document } from '../../../domain/entities/document';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { addClipsToNote, type ClipDrop } from '../../../services/clips/addClipsToNote';
-import { createErrorNote } from '../../../services/documents/createDocument';
 import { jumpToPosition } from '../links/linkJumps';
 import type { PaneController } from '../pane/paneController';
 import { useReaderStore } from '../ReaderContext';
 import { findOtherPane } from '../readerStore';
 import { findPaneRect, getRegionPage } from './paneRegions';
 import { useClipErrorToast } from './useClipErrorToast';
+import { useCreateErrorNote } from './useCreateErrorNote';
 
 export interface ClipDestination {
   /** Null creates an error note beside the source document. */
@@ -54,16 +54,11 @@ export function useSendClip(
   const settingsStore = useSettingsStore();
   const { flushAllEdits } = useDocumentRegistry();
   const isCompact = useIsCompact();
-
-  function createNoteForSource(): Promise<Document> {
-    const source = pane.documentStore.getState().document;
-    const title = source ? t('reader.split.errorNoteTitle', { title: source.title }) : t('library.untitledNote');
-    return createErrorNote(services, { title, folderId: source?.folderId ?? null });
-  }
+  const createErrorNote = useCreateErrorNote(pane);
 
   async function addClip(destination: ClipDestination): Promise<AddedClip> {
     const draft = await loadDraft();
-    const note = destination.note ?? (await createNoteForSource());
+    const note = destination.note ?? (await createErrorNote());
     // Free slots are read from the database, so it must hold the latest ink and pages.
     await flushAllEdits();
     const clips = await addClipsToNote(services, { documentId: note.id, drafts: [draft], drop: destination.drop });

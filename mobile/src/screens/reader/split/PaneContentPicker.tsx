@@ -3,32 +3,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentPickerSheet } from '../../../components/DocumentPickerSheet';
 import type { MenuItem } from '../../../components/MenuSheet';
-import { useServices } from '../../../contexts/ServicesContext';
 import type { Document } from '../../../domain/entities/document';
 import { useErrorToast } from '../../../hooks/useErrorToast';
-import { createErrorNote } from '../../../services/documents/createDocument';
+import { useCreateErrorNote } from '../clips/useCreateErrorNote';
 import { useReaderState, useReaderStore } from '../ReaderContext';
 
 /** Chooses what the pane `paneId` displays. A null `paneId` splits the view. */
 export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
   const readerStore = useReaderStore();
   const adjacentPane = useReaderState((state) => state.panes.find((pane) => pane.id !== paneId));
+  const createErrorNote = useCreateErrorNote(adjacentPane?.controller ?? null);
 
   function showDocument({ id }: Document): void {
     readerStore.closeDialog();
     if (paneId === null) readerStore.openInOtherPane({ kind: 'document', documentId: id });
     else readerStore.replaceContent(paneId, { kind: 'document', documentId: id });
-  }
-
-  /** The note is named after, and filed with, the document that it will be displayed beside. */
-  function createAdjacentNote(): Promise<Document> {
-    const paper = adjacentPane?.controller?.documentStore.getState().document;
-    return createErrorNote(services, {
-      title: paper ? t('reader.split.errorNoteTitle', { title: paper.title }) : t('library.untitledNote'),
-      folderId: paper?.folderId ?? null,
-    });
   }
 
   /** A lecture belongs to the active document, and opens beside it. */
@@ -37,7 +27,7 @@ export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactN
     readerStore.openDialog({ kind: 'lectures' });
   }
 
-  const creation = useMutation({ mutationFn: createAdjacentNote, onSuccess: showDocument, onError: useErrorToast() });
+  const creation = useMutation({ mutationFn: createErrorNote, onSuccess: showDocument, onError: useErrorToast() });
   const extraActions: MenuItem[] = [
     {
       label: t('reader.split.newErrorNote'),
