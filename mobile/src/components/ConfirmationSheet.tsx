@@ -8,6 +8,7 @@ interface ConfirmationSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
   onConfirm(): void;
@@ -18,6 +19,7 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   isDestructive,
   isBusy,
   onConfirm,
@@ -26,7 +28,7 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   const actions = (
     <>
-      <ActionButton label={t('common.cancel')} onPress={onClose} />
+      <ActionButton label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
       <ActionButton
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

@@ -3,8 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findNameError, normalizeName } from '../domain/library/itemNames';
 import { useErrorToast } from '../hooks/useErrorToast';
-import { ActionButton } from './ActionButton';
-import { Sheet } from './Sheet';
+import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
 interface NameSheetProps {
@@ -43,14 +42,15 @@ export function NameSheet({
     if (!nameError && !submission.isPending) submission.mutate();
   }
 
-  const actions = (
-    <>
-      <ActionButton label={t('common.cancel')} onPress={onClose} />
-      <ActionButton variant="primary" label={confirmLabel} isBusy={submission.isPending} onPress={submitName} />
-    </>
-  );
   return (
-    <Sheet title={title} actions={actions} closesOnBackdropPress={name === initialName} onClose={onClose}>
+    <FormSheet
+      title={title}
+      submitLabel={confirmLabel}
+      hasUnsavedChanges={name !== initialName}
+      isBusy={submission.isPending}
+      onSubmit={submitName}
+      onClose={onClose}
+    >
       <TextField
         autoFocus
         selectTextOnFocus
@@ -62,6 +62,6 @@ export function NameSheet({
         onChangeText={setName}
         onSubmitEditing={submitName}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -19,7 +19,7 @@ const ENTER_ANIMATION = {
   animationDuration: TRANSITION_DURATION_MS,
 };
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   onClose(): void;
   children?: ReactNode;

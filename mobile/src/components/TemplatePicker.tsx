@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { DEFAULT_PAGE_COLOR, PAPER_SIZES, type TemplateOptions } from '../domain/entities/page';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { createThemedStyles } from '../theme/appTheme';
-import { radius, spacing } from '../theme/tokens';
-import { ActionButton } from './ActionButton';
+import { MAX_COLUMN_WIDTH_DP, radius, spacing } from '../theme/tokens';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
+import { ChipGroup } from './ChipGroup';
 import { ChoiceChip } from './ChoiceChip';
 import { ColorSwatch } from './ColorSwatch';
-import { Sheet } from './Sheet';
+import { FormSheet } from './FormSheet';
 import { TemplatePreview } from './TemplatePreview';
 import { Touchable } from './Touchable';
 
@@ -25,24 +25,6 @@ const PAGE_COLORS = [
 
 const DEFAULT_OPTIONS: TemplateOptions = { templateId: 'lined', size: 'A4', backgroundColor: DEFAULT_PAGE_COLOR };
 
-interface OptionGroupProps {
-  label: string;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
-
-function OptionGroup({ label, style, children }: OptionGroupProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      <AppText variant="overline" color="tertiaryLabel">
-        {label}
-      </AppText>
-      <View style={style}>{children}</View>
-    </View>
-  );
-}
-
 interface TemplatePickerProps {
   title: string;
   confirmLabel: string;
@@ -50,6 +32,8 @@ interface TemplatePickerProps {
   isBusy?: boolean;
   /** Fields shown above the templates. */
   children?: ReactNode;
+  /** Whether `children` hold typed text. */
+  hasUnsavedChanges?: boolean;
   onConfirm(options: TemplateOptions): void;
   onClose(): void;
 }
@@ -61,6 +45,7 @@ export function TemplatePicker({
   initialOptions = DEFAULT_OPTIONS,
   isBusy,
   children,
+  hasUnsavedChanges = false,
   onConfirm,
   onClose,
 }: TemplatePickerProps): ReactNode {
@@ -72,16 +57,18 @@ export function TemplatePicker({
     templateId: initialOptions.templateId === 'errorNoteFull' ? 'errorNote' : initialOptions.templateId,
   });
 
-  const actions = (
-    <>
-      <ActionButton label={t('common.cancel')} onPress={onClose} />
-      <ActionButton variant="primary" label={confirmLabel} isBusy={isBusy} onPress={() => onConfirm(options)} />
-    </>
-  );
   return (
-    <Sheet title={title} maxWidth={720} actions={actions} closesOnBackdropPress={!children} onClose={onClose}>
+    <FormSheet
+      title={title}
+      maxWidth={MAX_COLUMN_WIDTH_DP}
+      submitLabel={confirmLabel}
+      hasUnsavedChanges={hasUnsavedChanges}
+      isBusy={isBusy}
+      onSubmit={() => onConfirm(options)}
+      onClose={onClose}
+    >
       {children}
-      <OptionGroup
+      <ChipGroup
         label={t('library.templatePicker.template')}
         style={[styles.templates, isCompact && styles.compactTemplates]}
       >
@@ -113,9 +100,9 @@ export function TemplatePicker({
             </Touchable>
           );
         })}
-      </OptionGroup>
+      </ChipGroup>
       <View style={styles.pageOptions}>
-        <OptionGroup label={t('library.templatePicker.size')} style={styles.sizes}>
+        <ChipGroup label={t('library.templatePicker.size')}>
           {PAPER_SIZES.map((size) => (
             <ChoiceChip
               key={size}
@@ -124,8 +111,8 @@ export function TemplatePicker({
               onPress={() => setOptions({ ...options, size })}
             />
           ))}
-        </OptionGroup>
-        <OptionGroup label={t('library.templatePicker.color')} style={styles.colors}>
+        </ChipGroup>
+        <ChipGroup label={t('library.templatePicker.color')} style={styles.colors}>
           {PAGE_COLORS.map(({ name, color }) => (
             <ColorSwatch
               key={name}
@@ -135,21 +122,19 @@ export function TemplatePicker({
               onPress={() => setOptions({ ...options, backgroundColor: color })}
             />
           ))}
-        </OptionGroup>
+        </ChipGroup>
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  group: { gap: spacing.xs },
-  templates: { flexDirection: 'row', gap: spacing.md, marginHorizontal: -spacing.xs, marginTop: spacing.xs },
-  compactTemplates: { gap: 2 },
+  templates: { flexWrap: 'nowrap', columnGap: spacing.md, marginHorizontal: -spacing.xs, marginTop: spacing.xs },
+  compactTemplates: { columnGap: 2 },
   template: { flex: 1, gap: spacing.xs },
   ring: { padding: 2, borderRadius: radius.md, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.outline },
   templateLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   pageOptions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxxl, rowGap: spacing.lg },
-  sizes: { flexDirection: 'row', gap: spacing.sm },
-  colors: { flexDirection: 'row', marginLeft: -6 },
+  colors: { columnGap: 0, marginLeft: -6 },
 }));

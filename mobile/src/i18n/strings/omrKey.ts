@@ -33,7 +33,6 @@ export const omrKey = defineStrings({
     cellPoints: 'Points for question {{questionNumber}}',
     pointsPlaceholder: 'pts',
     incomplete: 'Fill in or correct these questions: {{numbers}}.',
-    discard: { title: 'Discard your changes?', message: 'This key hasn’t been saved.', confirmLabel: 'Discard' },
   },
   ko: {
     title: '정답표',
@@ -64,6 +63,5 @@ export const omrKey = defineStrings({
     cellPoints: '{{questionNumber}}번 배점',
     pointsPlaceholder: '배점',
     incomplete: '{{numbers}}번을 채우거나 고쳐 주세요.',
-    discard: { title: '저장하지 않고 나갈까요?', message: '입력한 정답표가 사라져요.', confirmLabel: '나가기' },
   },
 });

@@ -34,6 +34,7 @@ export function NewNoteSheet({ folderId, onClose }: NewNoteSheetProps): ReactNod
     <TemplatePicker
       title={t('library.newNote')}
       confirmLabel={t('library.createNote')}
+      hasUnsavedChanges={title !== ''}
       isBusy={creation.isPending}
       onConfirm={creation.mutate}
       onClose={onClose}

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
 import { useServices } from '../../contexts/ServicesContext';
 import type { ReviewCard } from '../../domain/review/reviewQueue';
@@ -27,17 +26,13 @@ export function AnswerEditorSheet({ card, initialAnswer, onClose }: AnswerEditor
     onError: useErrorToast(),
   });
 
-  const actions = (
-    <>
-      <ActionButton label={t('common.cancel')} onPress={onClose} />
-      <ActionButton variant="primary" label={t('common.save')} isBusy={isPending} onPress={() => saveAnswer()} />
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t(initialAnswer === '' ? 'review.addAnswer' : 'review.editAnswer')}
-      actions={actions}
-      closesOnBackdropPress={answer === initialAnswer}
+      submitLabel={t('common.save')}
+      hasUnsavedChanges={answer !== initialAnswer}
+      isBusy={isPending}
+      onSubmit={saveAnswer}
       onClose={onClose}
     >
       <TextField
@@ -52,6 +47,6 @@ export function AnswerEditorSheet({ card, initialAnswer, onClose }: AnswerEditor
         onChangeText={setAnswer}
         onSubmitEditing={() => saveAnswer()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,9 +3,8 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { RowGroup } from '../../../components/RowGroup';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { showToast } from '../../../components/ToastHost';
 import type { GradingKey } from '../../../domain/entities/omrSession';
@@ -35,7 +34,6 @@ export function KeyEditorSheet({ format, initialKey, onSave, onClose }: KeyEdito
   const [cells, setCells] = useState(initialCells);
   const [hasPoints, setHasPoints] = useState(initialKey.questionPoints !== null);
   const [marksEmptyCells, setMarksEmptyCells] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const saving = useMutation({
     mutationFn: async (key: GradingKey) => onSave(key),
     onSuccess: () => onClose(),
@@ -60,20 +58,20 @@ export function KeyEditorSheet({ format, initialKey, onSave, onClose }: KeyEdito
     showToast({ tone: 'danger', message: t('omrKey.incomplete', { numbers }) });
   }
 
-  const actions = (
-    <>
-      {initialKey.answerKey && (
-        <ActionButton variant="danger" label={t('omrKey.remove')} onPress={() => saving.mutate(NO_KEY)} />
-      )}
-      <ActionButton variant="primary" label={t('common.save')} isBusy={saving.isPending} onPress={saveKey} />
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t('omrKey.title')}
       maxWidth={MAX_COLUMN_WIDTH_DP}
-      actions={actions}
-      onClose={cells === initialCells ? onClose : () => setIsConfirmingDiscard(true)}
+      submitLabel={t('common.save')}
+      hasUnsavedChanges={cells !== initialCells}
+      isBusy={saving.isPending}
+      secondaryAction={
+        initialKey.answerKey && (
+          <ActionButton variant="danger" label={t('omrKey.remove')} onPress={() => saving.mutate(NO_KEY)} />
+        )
+      }
+      onSubmit={saveKey}
+      onClose={onClose}
     >
       <KeyTextInput format={format} onRead={showCandidate} />
       <AppText variant="caption" color="tertiaryLabel">
@@ -94,14 +92,6 @@ export function KeyEditorSheet({ format, initialKey, onSave, onClose }: KeyEdito
       <RowGroup>
         <SwitchRow label={t('omrKey.hasPoints')} isOn={hasPoints} onChange={setHasPoints} />
       </RowGroup>
-      {isConfirmingDiscard && (
-        <ConfirmationSheet
-          isDestructive
-          {...t('omrKey.discard', { returnObjects: true })}
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/ToastHost';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -49,21 +49,13 @@ export function LectureFormSheet({
     });
   }
 
-  const actions = (
-    <>
-      {lecture ? (
-        <ActionButton variant="danger" label={t('common.delete')} onPress={deleteLecture} />
-      ) : (
-        <ActionButton label={t('common.cancel')} onPress={onClose} />
-      )}
-      <ActionButton variant="primary" label={t('common.save')} onPress={saveLecture} />
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t(lecture ? 'lectures.editTitle' : 'lectures.add')}
-      actions={actions}
-      closesOnBackdropPress={false}
+      submitLabel={t('common.save')}
+      hasUnsavedChanges={address !== (lecture?.url ?? '') || name !== (lecture?.title ?? '')}
+      secondaryAction={lecture && <ActionButton variant="danger" label={t('common.delete')} onPress={deleteLecture} />}
+      onSubmit={saveLecture}
       onClose={onClose}
     >
       <TextField
@@ -88,6 +80,6 @@ export function LectureFormSheet({
         onChangeText={setName}
         onSubmitEditing={saveLecture}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
