@@ -1,22 +1,8 @@
-import type { OmrSession, OmrSetup } from '../src/domain/entities/omrSession';
+import { DEFAULT_OMR_SETUP, type OmrSession, type OmrSetup } from '../src/domain/entities/omrSession';
 import { createSession } from '../src/domain/omr/sessionChanges';
 
 export function buildOmrSetup(fields: Partial<OmrSetup> = {}): OmrSetup {
-  return {
-    title: 'Mock test',
-    documentId: null,
-    pageRanges: [],
-    questionCount: fields.answerKey?.length ?? 3,
-    choiceCount: 5,
-    firstQuestionNumber: 1,
-    numericQuestionNumbers: [],
-    durationSec: null,
-    answerKey: null,
-    questionPoints: null,
-    explanationDocumentId: null,
-    errorNoteId: null,
-    ...fields,
-  };
+  return { ...DEFAULT_OMR_SETUP, title: 'Mock test', questionCount: fields.answerKey?.length ?? 3, ...fields };
 }
 
 /** Returns a session that started at time 0. */

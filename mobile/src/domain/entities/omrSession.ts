@@ -62,3 +62,19 @@ export type QuestionLocation = z.infer<typeof questionLocationSchema>;
 
 export type AnswerKey = NonNullable<OmrSetup['answerKey']>;
 export type GradingKey = Pick<OmrSetup, 'answerKey' | 'questionPoints'>;
+
+/** The values of a blank setup form. The title must be filled in before a session starts. */
+export const DEFAULT_OMR_SETUP: OmrSetup = {
+  title: '',
+  documentId: null,
+  pageRanges: [],
+  questionCount: 20,
+  choiceCount: 5,
+  firstQuestionNumber: 1,
+  numericQuestionNumbers: [],
+  durationSec: null,
+  answerKey: null,
+  questionPoints: null,
+  explanationDocumentId: null,
+  errorNoteId: null,
+};

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
+import { PanelRow } from '../../components/PanelRow';
 import { StatusTag } from '../../components/StatusTag';
 import { useDownloadProgress } from '../../contexts/DownloadsContext';
 import type { PaperCopy } from '../../db/repositories/paperCopyRepository';
@@ -46,7 +47,7 @@ export const PaperRow = memo(function PaperRow({ paper, copy, isFirst, isLast }:
     <DownloadIndicator title={paper.title} sizeBytes={paper.sizeBytes} progress={progress} />
   );
   return (
-    <View role="listitem" style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <PanelRow isFirst={isFirst} isLast={isLast} style={styles.row}>
       {!isCompact && (
         <View style={styles.iconTile}>
           <AppIcon name="file-document-outline" />
@@ -70,24 +71,12 @@ export const PaperRow = memo(function PaperRow({ paper, copy, isFirst, isLast }:
       </View>
       {!isCompact && indicator && <View style={styles.indicator}>{indicator}</View>}
       <PaperActions paper={paper} copy={copy} progress={progress} />
-    </View>
+    </PanelRow>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.divider,
-    backgroundColor: colors.card,
-  },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  lastRow: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  row: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   iconTile: {
     width: MIN_TOUCH_TARGET_DP,
     aspectRatio: 1,

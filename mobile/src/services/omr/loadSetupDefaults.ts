@@ -2,7 +2,7 @@ import type { Queryable } from '../../db/database';
 import { findOmrSession, listOmrSessions } from '../../db/repositories/omrSessionRepository';
 import { listPages } from '../../db/repositories/pageRepository';
 import { findPastPaper } from '../../db/repositories/pastPaperRepository';
-import { type OmrSetup, omrSetupSchema } from '../../domain/entities/omrSession';
+import { DEFAULT_OMR_SETUP, type OmrSetup, omrSetupSchema } from '../../domain/entities/omrSession';
 import type { Page } from '../../domain/entities/page';
 import type { PastPaper } from '../../domain/entities/pastPaper';
 import type { SetupDefaults } from '../../domain/omr/setupForm';
@@ -15,21 +15,6 @@ export interface SetupSource {
   /** The attempt to repeat. It takes precedence over `documentId`. */
   previousSessionId?: string;
 }
-
-const DEFAULT_SETUP: OmrSetup = {
-  title: '',
-  documentId: null,
-  pageRanges: [],
-  questionCount: 20,
-  choiceCount: 5,
-  firstQuestionNumber: 1,
-  numericQuestionNumbers: [],
-  durationSec: null,
-  answerKey: null,
-  questionPoints: null,
-  explanationDocumentId: null,
-  errorNoteId: null,
-};
 
 function applyPastPaper(setup: OmrSetup, paper: PastPaper, pages: readonly Page[]): OmrSetup {
   const alternatives = new Map(paper.acceptedAnswers?.map((entry) => [entry.questionNumber, entry.answers]));
@@ -54,12 +39,12 @@ export async function loadSetupDefaults(database: Queryable, source: SetupSource
   if (repeatedSession) {
     return { setup: { ...omrSetupSchema.parse(repeatedSession), documentId: document?.id ?? null }, pages };
   }
-  if (!document) return { setup: DEFAULT_SETUP, pages };
+  if (!document) return { setup: DEFAULT_OMR_SETUP, pages };
 
   const [lastSession] = await listOmrSessions(database, document.id);
   const setup = lastSession
     ? omrSetupSchema.parse(lastSession)
-    : { ...DEFAULT_SETUP, title: document.title, documentId: document.id };
+    : { ...DEFAULT_OMR_SETUP, title: document.title, documentId: document.id };
   const paper = document.sourcePaperId === null ? null : await findPastPaper(database, document.sourcePaperId);
   return { setup: paper ? applyPastPaper(setup, paper, pages) : setup, pages };
 }

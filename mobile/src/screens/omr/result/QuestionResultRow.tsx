@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { LoadingBlock } from '../../../components/LoadingBlock';
+import { PanelRow } from '../../../components/PanelRow';
 import { StatusTag } from '../../../components/StatusTag';
 import { Touchable } from '../../../components/Touchable';
 import { type GradedQuestion, isWrongQuestion } from '../../../domain/omr/grading';
 import { formatAnswers } from '../../../domain/omr/keyGrid';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { formatDuration } from '../../../i18n/formatOmr';
-import { createThemedStyles } from '../../../theme/appTheme';
-import { radius, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { PREVIEW_ASPECT_RATIO, QuestionPreview } from '../QuestionPreview';
 import { useSessionValue } from '../SessionContext';
 import type { QuestionStart } from '../usePaperQuestions';
@@ -21,7 +21,6 @@ interface QuestionResultRowProps {
   question: GradedQuestion;
   location: QuestionStart | null;
   isLocating: boolean;
-  /** The rows together look like one card. */
   isFirst: boolean;
   isLast: boolean;
   onPress(): void;
@@ -35,7 +34,6 @@ export function QuestionResultRow({
   isLast,
   onPress,
 }: QuestionResultRowProps): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { questionNumber, answer, acceptedAnswers, durationMs } = question;
@@ -49,7 +47,7 @@ export function QuestionResultRow({
   const hasPreview = (location !== null || isLocating) && (acceptedAnswers !== null || !isCompact);
 
   return (
-    <View role="listitem" style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <PanelRow isFirst={isFirst} isLast={isLast}>
       <Touchable onPress={onPress} style={styles.content}>
         {hasPreview && (
           <View style={isCompact ? styles.compactPreview : styles.preview}>
@@ -78,21 +76,11 @@ export function QuestionResultRow({
         {acceptedAnswers && !isCompact && <AppIcon name="chevron-right" color="tertiaryLabel" />}
       </Touchable>
       {!acceptedAnswers && <GradeToggles question={question} />}
-    </View>
+    </PanelRow>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.divider,
-    backgroundColor: colors.card,
-  },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  lastRow: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+const styles = StyleSheet.create({
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -107,4 +95,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flex: 1, gap: spacing.xs },
   wideSummary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
-}));
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { ChoiceChip } from '../../../components/ChoiceChip';
 import { TextField } from '../../../components/TextField';
 import { CHOICE_COUNTS } from '../../../domain/entities/omrSession';
@@ -13,17 +13,6 @@ interface FormatFieldsProps {
   form: SetupForm;
   getErrorMessage(field: SetupField): string | null;
   onChange(fields: Partial<SetupForm>): void;
-}
-
-function ChipGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      <AppText aria-hidden variant="overline" color="tertiaryLabel">
-        {label}
-      </AppText>
-      <View style={styles.chips}>{children}</View>
-    </View>
-  );
 }
 
 export function FormatFields({ form, getErrorMessage, onChange }: FormatFieldsProps): ReactNode {
@@ -82,8 +71,6 @@ export function FormatFields({ form, getErrorMessage, onChange }: FormatFieldsPr
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   fieldRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
   shortField: { flexGrow: 1, flexBasis: 120 },
   longField: { flexGrow: 1, flexBasis: 190 },

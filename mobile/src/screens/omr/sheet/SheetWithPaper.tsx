@@ -2,41 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton } from '../../../components/IconButton';
-import type { ToolId } from '../../../domain/tools/toolOptions';
 import { useIsCompact } from '../../../hooks/useIsCompact';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { RegionOutline } from '../../reader/links/RegionOutline';
-import type { PaneController } from '../../reader/pane/paneController';
 import { usePaneController } from '../../reader/pane/usePaneController';
-import { ToolButtons } from '../../reader/tools/toolbar/ToolButtons';
 import type { StackRoutes } from '../../routes';
+import { InkTools } from '../InkTools';
 import { PaperPane } from '../PaperPane';
 import { useSessionValue } from '../SessionContext';
 import { CardPanel } from './CardPanel';
 import { SheetFrame } from './SheetFrame';
 
-/** Only ink belongs to an attempt, so the tools that create other annotations are left out. */
-const SHEET_TOOL_IDS: readonly ToolId[] = ['read', 'pen', 'highlighter', 'eraser'];
-
 /** The fraction of the page's height that stays visible above an opened question. */
 const QUESTION_MARGIN = 0.02;
-
-function SheetTools({ pane: { documentStore } }: { pane: PaneController }): ReactNode {
-  const { t } = useTranslation();
-  const canUndo = useStore(documentStore, (state) => state.canUndo);
-  return (
-    <>
-      <ToolButtons toolIds={SHEET_TOOL_IDS} />
-      <IconButton
-        icon="undo-variant"
-        label={t('common.undo')}
-        disabled={!canUndo}
-        onPress={() => documentStore.undoEdit()}
-      />
-    </>
-  );
-}
 
 type SheetWithPaperProps = StackRoutes['OmrSheet'] & { documentId: string };
 
@@ -65,7 +43,7 @@ export function SheetWithPaper({
     );
   }
   return (
-    <SheetFrame tools={!isReadOnly && <SheetTools pane={pane} />}>
+    <SheetFrame tools={!isReadOnly && <InkTools documentStore={pane.documentStore} />}>
       <View style={[styles.body, !isCompact && styles.sideBySide]}>
         <View style={styles.paper}>
           <PaperPane pane={pane} isReadOnly={isReadOnly}>
