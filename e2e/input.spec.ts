@@ -1,3 +1,4 @@
+import { PALM_REJECTION_MS } from '@galpi/mobile/src/domain/input/pointerRouter';
 import { expect, test } from '@playwright/test';
 import { dragFingers, drawWithPen, interpolateLine, liftPen, movePen, pressPen, sendTouchEvent } from './support/pen';
 import { pollInkAt } from './support/pixels';
@@ -30,16 +31,16 @@ for (const firstContact of ['palm', 'pen']) {
 }
 
 test('a finger draws until a stylus is used, and then scrolls', async ({ page }) => {
+  await page.clock.install();
   const notePage = await openBlankNote(page);
   await dragFingers(page, FINGER_PATH);
   await pollInkAt(page, FINGER_PATH[2]!).toBe(true);
 
   await drawWithPen(page, PEN_PATH);
-  // A touch immediately after a pen stroke counts as the writing hand.
-  await expect(async () => {
-    await dragFingers(page, FINGER_PATH);
-    expect((await notePage.boundingBox())?.y).toBeLessThan(0);
-  }).toPass();
+  await page.clock.fastForward(PALM_REJECTION_MS);
+  await dragFingers(page, FINGER_PATH);
+
+  await expect.poll(async () => (await notePage.boundingBox())?.y).toBeLessThan(0);
 });
 
 test('a two-finger tap undoes a stroke', async ({ page }) => {

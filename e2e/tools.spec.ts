@@ -14,8 +14,7 @@ const LOOP_AROUND_DIAGONAL = [
 
 async function dragHorizontally(locator: Locator, distance: number) {
   await expect(locator).toBeInViewport();
-  const { x, y, width, height } = (await locator.boundingBox())!;
-  const start = { x: x + width / 2, y: y + height / 2 };
+  const start = (await convertToScreen(locator, [{ x: 0.5, y: 0.5 }]))[0]!;
   await drawWithPen(locator.page(), interpolateLine(start, { ...start, x: start.x + distance }));
 }
 
@@ -101,23 +100,24 @@ test('a memo that is composed in Korean is saved and can be widened', async ({ p
 });
 
 test('the practice area follows the chosen sensitivity', async ({ page }) => {
+  const sample = page.getByText('Underline this sentence.');
+  const underline = [
+    { x: 0, y: 1 },
+    { x: 1, y: 1.1 },
+  ];
   await page.clock.install({ time: 0 });
   await openApp(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /^Pen gesture sensitivity/ }).click();
-  const { x, y, width, height } = (await page.getByText('Underline this sentence.').boundingBox())!;
-  const underline = [
-    { x, y: y + height },
-    { x: x + width, y: y + height + 3 },
-  ];
+  const points = await convertToScreen(sample, underline);
 
   // With the clock paused, a slow machine cannot turn the stroke into a hold.
   await page.clock.pauseAt(3_600_000);
-  await drawWithPen(page, underline);
+  await drawWithPen(page, points);
   await page.clock.resume();
   await expect(page.getByText('Underlined')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Off' }).click();
-  await drawWithPen(page, underline);
+  await drawWithPen(page, await convertToScreen(sample, underline));
   await expect(page.getByText('Kept as handwriting')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { CDPSession, Locator, Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 
 export interface ScreenPoint {
   x: number;
@@ -40,7 +40,12 @@ export async function movePen(page: Page, points: readonly ScreenPoint[]) {
   for (const point of points) await sendPenEvent(page, 'mouseMoved', point);
 }
 
+/** One point makes a tap, whose events are sent together so that a slow machine cannot turn it into a long press. */
 export async function drawWithPen(page: Page, points: readonly ScreenPoint[]) {
+  if (points.length === 1) {
+    await Promise.all([pressPen(page, points[0]!), liftPen(page, points[0]!)]);
+    return;
+  }
   await pressPen(page, points[0]!);
   await movePen(page, points.slice(1));
   await liftPen(page, points.at(-1)!);
@@ -56,7 +61,7 @@ export async function sendTouchEvent(
   await session.send('Input.dispatchTouchEvent', { type, touchPoints: fingers.map(({ x, y }, id) => ({ x, y, id })) });
 }
 
-/** Moves one finger along each path, in step. Paths of one point make a tap. */
+/** Moves one finger along each path, in step. */
 export async function dragFingers(page: Page, ...paths: (readonly ScreenPoint[])[]) {
   for (const stepIndex of paths[0]!.keys()) {
     const fingers = paths.map((path) => path[stepIndex]!);
@@ -83,14 +88,34 @@ export function getDocumentPage(pane: Locator, pageNumber?: number) {
   return pane.getByRole('img', { name: new RegExp(`^Page ${pageNumber ?? '\\d+'} of \\d+$`) });
 }
 
-/** Converts 0–1 positions on `documentPage` to positions on the screen. */
-export async function convertToScreen(documentPage: Locator, points: readonly ScreenPoint[]): Promise<ScreenPoint[]> {
-  const box = await documentPage.boundingBox();
-  if (!box) throw new Error('documentPage has no bounding box');
+/** Returns the box of a page, or of a view over one, once it has loaded and stopped moving. */
+export async function waitForSettledBox(target: Locator) {
+  await expect(target).not.toHaveAttribute('aria-busy', 'true');
+  await (await target.elementHandle())?.waitForElementState('stable');
+  const box = await target.boundingBox();
+  if (!box) throw new Error(`target ${target} has no bounding box`);
+  return box;
+}
+
+/** Converts 0–1 positions on `target` to positions on the screen, once it has settled. */
+export async function convertToScreen(target: Locator, points: readonly ScreenPoint[]): Promise<ScreenPoint[]> {
+  const box = await waitForSettledBox(target);
   return points.map((point) => ({ ...point, x: box.x + point.x * box.width, y: box.y + point.y * box.height }));
 }
 
-/** Draws one pen stroke through 0–1 positions on `documentPage`. They must be inside the viewport. */
+/** Waits until no sheet or toast covers the pane of `documentPage` at the 0–1 `point`. */
+async function waitUntilUncovered(documentPage: Locator, point: ScreenPoint) {
+  const isUncovered = () =>
+    documentPage.evaluate((element, { x, y }) => {
+      const box = element.getBoundingClientRect();
+      const hitTarget = document.elementFromPoint(box.x + x * box.width, box.y + y * box.height);
+      return element.closest('[role="region"]')?.contains(hitTarget);
+    }, point);
+  await expect.poll(isUncovered).toBe(true);
+}
+
+/** Draws one pen stroke through 0–1 positions on `documentPage` once it can take input. They must be in the viewport. */
 export async function drawOnPage(documentPage: Locator, points: readonly ScreenPoint[]) {
+  await waitUntilUncovered(documentPage, points[0]!);
   await drawWithPen(documentPage.page(), await convertToScreen(documentPage, points));
 }

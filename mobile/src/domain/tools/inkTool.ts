@@ -36,6 +36,8 @@ function findUnderline(points: readonly InkPoint[], context: ToolContext): Ink |
 /** A snapped stroke is two changes, the raw stroke and its replacement, so that one undo restores the raw stroke. */
 function createInkTool(toolId: InkToolId): Tool<InkState, AnnotationChange[]> {
   return {
+    canStartBeforeLoad: true,
+
     startGesture: (point, { page }) => ({ points: [quantizePoint(point, page)], highlight: null }),
 
     movePointer: ({ points, highlight }, point, context) => ({

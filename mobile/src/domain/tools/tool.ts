@@ -49,6 +49,8 @@ export interface ToolPreview {
  * `finishGesture` is acted on, so a cancelled gesture leaves nothing behind.
  */
 export interface Tool<State = unknown, Result = unknown> {
+  /** Whether a gesture can start while the page's annotations are loading, when its context has none. */
+  canStartBeforeLoad?: boolean;
   startGesture(point: InkPoint, context: ToolContext): State;
   movePointer(state: State, point: InkPoint, context: ToolContext): State;
   /** Called when the pointer has rested for `HOLD_DURATION_MS`. Returning a new state plays a haptic tick. */

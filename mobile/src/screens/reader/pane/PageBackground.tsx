@@ -27,6 +27,8 @@ export const PageBackground = memo(function PageBackground({ pane, page, hasPdfV
   const { shadows } = useAppTheme();
   const pageCount = useStore(pane.documentStore, (state) => state.pages.length);
   const isVisible = useStore(pane.store, (state) => state.visiblePages.includes(page));
+  const isMoving = useStore(pane.store, (state) => state.isMoving);
+  const isLoaded = useStore(pane.documentStore, (state) => state.annotationsByPageId.has(page.id));
   const width = useViewWidth(pane, page);
   return (
     <PageAlignedView
@@ -37,6 +39,7 @@ export const PageBackground = memo(function PageBackground({ pane, page, hasPdfV
       role="img"
       aria-label={t('pane.pageLabel', { pageNumber: page.index + 1, pageCount })}
       aria-hidden={!isVisible}
+      aria-busy={isMoving || !isLoaded}
       style={{ backgroundColor: page.backgroundColor, boxShadow: shadows.soft }}
     >
       {isPdfPage(page) && <PdfPageContent pane={pane} page={page} width={width} hasPdfView={hasPdfView} />}

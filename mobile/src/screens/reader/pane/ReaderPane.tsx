@@ -65,12 +65,7 @@ export function ReaderPane({
         <View collapsable={false} style={styles.pane}>
           <View ref={captureRef} collapsable={false} style={styles.pages}>
             <PageBackgrounds pane={pane} />
-            <InkCanvases
-              pane={pane}
-              liveLayer={liveLayer}
-
-              reviewCounts={reviewCounts}
-            />
+            <InkCanvases pane={pane} liveLayer={liveLayer} reviewCounts={reviewCounts} />
           </View>
         </View>
       </GestureDetector>

@@ -26,6 +26,8 @@ export interface PanePointerEvent extends PageLocation {
 
 /** Receives one drawing pointer at a time. Each down is followed by exactly one up or cancel. */
 export interface PanePointerHandler {
+  /** Whether a gesture waits until the annotations of its page have loaded. */
+  needsAnnotations: boolean;
   onPointerDown(event: PanePointerEvent): void;
   onPointerMove(event: PanePointerEvent): void;
   /** Also ends a stylus stroke that the system interrupted, so that the partial stroke is kept. */

@@ -7,16 +7,36 @@ import type { ReaderPaneProps } from './ReaderPane';
 
 export type PointerListeners = Pick<ReaderPaneProps, 'pointerHandler' | 'isReadOnly' | 'onTap' | 'onActivate'>;
 
-/** Turns the router's actions into page events on the JavaScript thread. */
+/**
+ * Turns the router's actions into page events on the JavaScript thread. A page is displayed before its annotations have
+ * loaded, so a tap or a gesture that needs them is deferred until then, with every event after it.
+ */
 export interface PointerDispatcher {
   setListeners(listeners: PointerListeners): void;
   dispatchAction(action: PointerAction): void;
+  /** Delivers the deferred events if their page has loaded. Call it on each change of the document store. */
+  flushDeferredEvents(): void;
 }
 
 export function createPointerDispatcher(pane: PaneController): PointerDispatcher {
   let listeners: PointerListeners = {};
   /** A gesture stays with the page and the handler that it began on. */
   let target: { page: Page; handler: PanePointerHandler } | null = null;
+  let deferred: { pageId: string; deliveries: (() => void)[] } | null = null;
+
+  function isPageLoading(pageId: string): boolean {
+    const isMounted = pane.store.getState().mountedPages.some((page) => page.id === pageId);
+    return isMounted && !pane.documentStore.getState().annotationsByPageId.has(pageId);
+  }
+
+  function deferUntilLoaded({ id: pageId }: Page): void {
+    if (isPageLoading(pageId)) deferred ??= { pageId, deliveries: [] };
+  }
+
+  function deliverEvent(delivery: () => void): void {
+    if (deferred) deferred.deliveries.push(delivery);
+    else delivery();
+  }
 
   function createEvent(sample: PointerSample, page = pane.findPageAt(sample)?.page): PanePointerEvent | null {
     const pageFrame = page && pane.getPageFrame(page.id);
@@ -40,7 +60,8 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
     const handler = listeners.pointerHandler;
     if (!event || !handler) return;
     target = { page: event.page, handler };
-    handler.onPointerDown(event);
+    if (handler.needsAnnotations) deferUntilLoaded(event.page);
+    deliverEvent(() => handler.onPointerDown(event));
   }
 
   function dispatchDrawing(sample: PointerSample): void {
@@ -53,17 +74,19 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
     // There is no event when the page has been deleted during the gesture.
     const event = createEvent(sample, page);
     if (event && sample.phase === 'move') {
-      handler.onPointerMove(event);
+      deliverEvent(() => handler.onPointerMove(event));
       return;
     }
     target = null;
-    if (event && sample.phase === 'up') handler.onPointerUp(event);
-    else handler.onPointerCancel();
+    if (event && sample.phase === 'up') deliverEvent(() => handler.onPointerUp(event));
+    else deliverEvent(() => handler.onPointerCancel());
   }
 
   function dispatchTap(sample: PointerSample): void {
     const event = createEvent(sample);
-    if (event) listeners.onTap?.(event);
+    if (!event) return;
+    deferUntilLoaded(event.page);
+    deliverEvent(() => listeners.onTap?.(event));
   }
 
   return {
@@ -74,7 +97,13 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
       if (action.type === 'beginGesture') listeners.onActivate?.();
       if (action.type === 'draw') dispatchDrawing(action.sample);
       if (action.type === 'tap') dispatchTap(action.sample);
-      if (action.type === 'twoFingerTap' && !listeners.isReadOnly) pane.documentStore.undoEdit();
+      if (action.type === 'twoFingerTap' && !listeners.isReadOnly) deliverEvent(pane.documentStore.undoEdit);
+    },
+    flushDeferredEvents() {
+      if (!deferred || isPageLoading(deferred.pageId)) return;
+      const { deliveries } = deferred;
+      deferred = null;
+      for (const delivery of deliveries) delivery();
     },
   };
 }

@@ -20,6 +20,7 @@ export function usePaneGesture(pane: PaneController, listeners: PointerListeners
   const dispatcher = useMemo(() => createPointerDispatcher(pane), [pane]);
 
   useLayoutEffect(() => dispatcher.setListeners(listeners), [dispatcher, listeners]);
+  useLayoutEffect(() => pane.documentStore.subscribe(dispatcher.flushDeferredEvents), [pane, dispatcher]);
 
   useLayoutEffect(
     () => drawingOptions.set({ hasDrawingTool, isFingerDrawingEnabled: canFingerDraw }),

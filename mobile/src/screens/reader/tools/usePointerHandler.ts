@@ -68,6 +68,7 @@ export function usePointerHandler(
 
   if (!binding) return null;
   return {
+    needsAnnotations: !binding.tool.canStartBeforeLoad,
     onPointerDown(event) {
       cancelGesture();
       const lastPoint = getInkPoint(event);

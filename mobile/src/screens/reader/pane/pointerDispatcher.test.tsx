@@ -1,0 +1,104 @@
+import { openTestDocument } from '../../../../test/openTestDocument';
+import type { PointerPhase, PointerSample } from '../../../domain/input/pointerTypes';
+import { createPaneController } from './paneController';
+import { createPointerDispatcher } from './pointerDispatcher';
+
+const PANE_SIZE = { width: 1194, height: 778 };
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
+afterEach(() => jest.useRealTimers());
+
+function buildSample(phase: PointerPhase, y = 100): PointerSample {
+  const point = { x: 300, y };
+  return { ...point, id: 0, kind: 'stylus', phase, windowPoint: point, pressure: 0.5, timestamp: 0 };
+}
+
+/** Opens a pane on a page whose annotations load only when `loadPage` is called. */
+async function openPane({ needsAnnotations = false } = {}) {
+  const { store, pages, waitForDatabase } = await openTestDocument();
+  const page = pages[4]!;
+  const pane = createPaneController(store, { initialPosition: { pageId: page.id, offsetY: 0.3 } });
+  const updateArrangement = () => pane.updateArrangement(PANE_SIZE, 1, 0);
+  updateArrangement();
+
+  const receivedEvents: string[] = [];
+  const createListener = (name: string) => jest.fn(() => void receivedEvents.push(name));
+  const pointerHandler = {
+    needsAnnotations,
+    onPointerDown: createListener('down'),
+    onPointerMove: createListener('move'),
+    onPointerUp: createListener('up'),
+    onPointerCancel: createListener('cancel'),
+  };
+  const dispatcher = createPointerDispatcher(pane);
+  dispatcher.setListeners({ pointerHandler, onTap: createListener('tap') });
+  store.subscribe(dispatcher.flushDeferredEvents);
+
+  return {
+    store,
+    page,
+    pointerHandler,
+    receivedEvents,
+    updateArrangement,
+    sendStylus: (phase: PointerPhase, y?: number) =>
+      dispatcher.dispatchAction({ type: 'draw', sample: buildSample(phase, y) }),
+    sendTap: () => dispatcher.dispatchAction({ type: 'tap', sample: buildSample('up') }),
+    loadPage() {
+      store.retainPages([page.id]);
+      return waitForDatabase();
+    },
+  };
+}
+
+describe('a stroke in progress', () => {
+  test('stays on the page that it began on', async () => {
+    const { page, pointerHandler, sendStylus } = await openPane();
+    sendStylus('down');
+    sendStylus('up', 1300);
+    expect(pointerHandler.onPointerUp).toHaveBeenCalledWith(expect.objectContaining({ page }));
+  });
+
+  test('survives a reload of the document', async () => {
+    const { store, pointerHandler, sendStylus, updateArrangement } = await openPane();
+    sendStylus('down');
+    await store.loadDocument();
+    updateArrangement();
+    sendStylus('up');
+    expect(pointerHandler.onPointerUp.mock.calls).toEqual(pointerHandler.onPointerDown.mock.calls);
+  });
+
+  test('is cancelled when its page is deleted', async () => {
+    const { store, page, receivedEvents, sendStylus, updateArrangement } = await openPane();
+    sendStylus('down');
+    store.applyEdit({ before: { pages: [page] }, after: {} });
+    updateArrangement();
+    sendStylus('up');
+    expect(receivedEvents).toEqual(['down', 'cancel']);
+  });
+});
+
+describe('a page whose annotations are loading', () => {
+  test('takes a pen stroke at once', async () => {
+    const { receivedEvents, sendStylus } = await openPane();
+    sendStylus('down');
+    expect(receivedEvents).toEqual(['down']);
+  });
+
+  test('defers a tap until they have loaded', async () => {
+    const { receivedEvents, sendTap, loadPage } = await openPane();
+    sendTap();
+    expect(receivedEvents).toEqual([]);
+    await loadPage();
+    expect(receivedEvents).toEqual(['tap']);
+  });
+
+  test('defers a gesture that needs them, and keeps the order of its events', async () => {
+    const { receivedEvents, sendStylus, loadPage } = await openPane({ needsAnnotations: true });
+    sendStylus('down');
+    sendStylus('move');
+    expect(receivedEvents).toEqual([]);
+    await loadPage();
+    sendStylus('up');
+    expect(receivedEvents).toEqual(['down', 'move', 'up']);
+  });
+});
