@@ -1,4 +1,6 @@
+import { getDistance } from '@galpi/mobile/src/domain/geometry';
 import { expect, type Page, test } from '@playwright/test';
+import { degrees, rgb } from 'pdf-lib';
 import { importPdf, openApp, openDocument, returnToLibrary } from './support/library';
 import { buildPdf, createInputFile, createPdfFile, type InputFile } from './support/pdfFiles';
 import {
@@ -9,14 +11,17 @@ import {
   getDocumentPage,
   getPane,
   interpolateLine,
+  waitForSettledBox,
 } from './support/pen';
-import { pollInkAt, readPixelLevels } from './support/pixels';
+import { findInkCentroid, pollInkAt, readPixelLevels } from './support/pixels';
+import { openSplitView, pressButton } from './support/reader';
 import { openBlankNote } from './support/tools';
 
 async function openPdf(page: Page, file: InputFile) {
   await openApp(page);
   await openDocument(page, await importPdf(page, file));
   await expect(page.getByTestId('pdf-page').first()).toHaveAttribute('data-sharp', 'true');
+  await waitForSettledBox(getDocumentPage(getPane(page), 1));
 }
 
 test('displays each saved stroke when a note is reopened', async ({ page }) => {
@@ -35,14 +40,48 @@ test('reopens a document at its last position after a restart', async ({ page })
   await getPane(page).hover();
   await page.mouse.wheel(0, 5400);
   await expect(fourthPage).toBeInViewport();
-  const lastBox = await fourthPage.boundingBox();
+  const lastBox = await waitForSettledBox(fourthPage);
   await returnToLibrary(page);
   await expect(page.getByText('Page 4 of 10')).toBeVisible();
 
   await openApp(page);
   await openDocument(page, 'Workbook');
-  await expect(fourthPage).toBeInViewport();
-  expect((await fourthPage.boundingBox())?.y).toBeCloseTo(lastBox!.y, 0);
+  expect((await waitForSettledBox(fourthPage)).y).toBeCloseTo(lastBox.y, 0);
+});
+
+test('displays ink within 1 pt of its target on an asymmetric crop box at every rotation', async ({ page }) => {
+  // A ring is printed 60 pt from the left of the crop box and 48 pt from its bottom. `target` is its displayed centre.
+  const cases = [
+    { rotation: 90, target: { x: 0.4, y: 0.3 }, widthPt: 120 },
+    { rotation: 180, target: { x: 0.7, y: 0.4 }, widthPt: 200 },
+    { rotation: 270, target: { x: 0.6, y: 0.7 }, widthPt: 120 },
+  ];
+  const file = await createPdfFile('Rotated.pdf', {
+    pageCount: cases.length,
+    drawPage(pdfPage, pageIndex) {
+      pdfPage.setCropBox(30, 110, 200, 120);
+      pdfPage.setRotation(degrees(cases[pageIndex]!.rotation));
+      pdfPage.drawCircle({ x: 30 + 60, y: 110 + 48, size: 10, borderWidth: 2, borderColor: rgb(0, 0, 0) });
+    },
+  });
+  await openPdf(page, file);
+  await pressButton(page, 'Page layout');
+  await page.getByRole('radio', { name: '4 pages' }).click();
+
+  for (const [pageIndex, { target, widthPt }] of cases.entries()) {
+    const pdfPage = getDocumentPage(getPane(page), pageIndex + 1);
+    await drawOnPage(pdfPage, [target]);
+
+    const pixelsPerPoint = (await waitForSettledBox(pdfPage)).width / widthPt;
+    const center = (await convertToScreen(pdfPage, [target]))[0]!;
+    const measureErrorPt = async () => {
+      const dotCenter = await findInkCentroid(page, center, 5 * pixelsPerPoint);
+      const ringCenter = await findInkCentroid(page, center, 20 * pixelsPerPoint);
+      return getDistance(dotCenter, ringCenter) / pixelsPerPoint;
+    };
+    await pollInkAt(page, { x: center.x + 10 * pixelsPerPoint, y: center.y }).toBe(true);
+    await expect.poll(measureErrorPt).toBeLessThan(1);
+  }
 });
 
 test('6 pt text is sharp after a pinch to 400%', async ({ page }) => {
@@ -67,13 +106,7 @@ test('6 pt text is sharp after a pinch to 400%', async ({ page }) => {
 test('a stroke in one pane appears in the other pane of the same document', async ({ page }) => {
   const leftPage = await openBlankNote(page);
   const rightPage = getDocumentPage(getPane(page, 1), 1);
-  await page.getByRole('button', { name: 'Split view' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Notes/ })
-    .click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(rightPage).toBeInViewport();
+  await openSplitView(page, 'Notes');
 
   await drawOnPage(leftPage, interpolateLine({ x: 0.2, y: 0.2 }, { x: 0.4, y: 0.4 }, 4));
   const [midpoint] = await convertToScreen(rightPage, [{ x: 0.3, y: 0.3 }]);

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+const MAX_INK_LEVEL = 160;
+
 export interface ScreenRect {
   x: number;
   y: number;
@@ -20,10 +22,23 @@ export async function readPixelLevels(page: Page, clip: ScreenRect): Promise<num
   }, screenshot.toString('base64'));
 }
 
+/** Returns the centroid of the dark or saturated pixels in the square that extends `radius` px from `center`. */
+export async function findInkCentroid(page: Page, center: { x: number; y: number }, radius: number) {
+  const size = Math.round(2 * radius);
+  const clip = { x: Math.round(center.x - radius), y: Math.round(center.y - radius), width: size, height: size };
+  const levels = await readPixelLevels(page, clip);
+  const indexes = [...levels.keys()].filter((index) => levels[index]! < MAX_INK_LEVEL);
+  const getMean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+  return {
+    x: clip.x + 0.5 + getMean(indexes.map((index) => index % clip.width)),
+    y: clip.y + 0.5 + getMean(indexes.map((index) => Math.floor(index / clip.width))),
+  };
+}
+
 /** Returns whether dark or saturated ink is displayed within 4 px of `point`. */
 export async function hasInkAt(page: Page, { x, y }: { x: number; y: number }): Promise<boolean> {
   const levels = await readPixelLevels(page, { x: x - 4, y: y - 4, width: 8, height: 8 });
-  return levels.some((level) => level < 160);
+  return levels.some((level) => level < MAX_INK_LEVEL);
 }
 
 export function pollInkAt(page: Page, point: { x: number; y: number }) {
