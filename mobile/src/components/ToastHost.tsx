@@ -1,9 +1,15 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastPosition } from 'react-native-toast-message';
+import Toast, {
+  type ToastAnimationConfig,
+  type ToastConfig,
+  type ToastPosition,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import { createThemedStyles } from '../theme/appTheme';
-import { MIN_TOUCH_TARGET_DP, radius, spacing } from '../theme/tokens';
+import { MIN_TOUCH_TARGET_DP, radius, spacing, TRANSITION_DURATION_MS } from '../theme/tokens';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { type Tone, TONES } from './tones';
@@ -11,10 +17,12 @@ import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
-/** Lets a sheet that is closing unmount first. Its host would otherwise receive the toast and take it along. */
-const SHOW_DELAY_MS = 100;
 /** Clears the tab bar and the phone's tool bar. */
 const BOTTOM_OFFSET_DP = 96;
+
+/** A toast fades in at its final position, because a slide would move its action away from under a quick tap. */
+const NO_SLIDE_ANIMATION: ToastAnimationConfig = { type: 'timing', duration: 0 };
+const FADE_ANIMATION = { animationName: { from: { opacity: 0 } }, animationDuration: TRANSITION_DURATION_MS };
 
 interface ToastContent {
   message: string;
@@ -22,46 +30,64 @@ interface ToastContent {
   action?: { label: string; onPress(): void };
 }
 
+let latestToast: ToastShowParams = {};
+
 export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
   const visibilityTime = content.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-  setTimeout(() => Toast.show({ type: 'message', props: content, visibilityTime }), SHOW_DELAY_MS);
+  latestToast = { type: 'message', props: content, visibilityTime };
+  Toast.show(latestToast);
 }
 
-function ToastMessage({ message, tone = 'neutral', action }: ToastContent): ReactNode {
+function ToastMessage({ message, tone = 'neutral', action, onHide }: ToastContent & { onHide(): void }): ReactNode {
   const styles = useStyles();
 
   function runAction(): void {
-    Toast.hide();
+    onHide();
     action?.onPress();
   }
 
   return (
-    <View role="alert" style={styles.toast}>
+    <Animated.View role="alert" style={[styles.toast, FADE_ANIMATION]}>
       <AppIcon name={TONES[tone].icon} color={TONES[tone].color} size={20} />
       <AppText style={styles.message}>{message}</AppText>
       {action && (
-        <Touchable onPress={runAction} style={styles.action}>
+        // The library's swipe gesture would otherwise cancel a press that drifts by more than 2 dp.
+        <Touchable cancelable={false} onPress={runAction} style={styles.action}>
           <AppText variant="bodyStrong" color="link">
             {action.label}
           </AppText>
         </Touchable>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
-const toastConfig: ToastConfig = { message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} /> };
+const toastConfig: ToastConfig = {
+  message: ({ props, isVisible, hide }) => isVisible && <ToastMessage {...props} onHide={hide} />,
+};
 
 /** Displays toasts. A modal covers the root host, so each sheet mounts its own. */
 export function ToastHost({ position = 'bottom' }: { position?: ToastPosition }): ReactNode {
   const insets = useSafeAreaInsets();
+  const hasToastRef = useRef(false);
+
+  // The host of a sheet that closes passes its toast to the host below it.
+  useEffect(() => {
+    return () => {
+      if (hasToastRef.current) Toast.show(latestToast);
+    };
+  }, []);
+
   return (
     <Toast
       config={toastConfig}
       position={position}
       topOffset={insets.top + spacing.xl}
       bottomOffset={insets.bottom + BOTTOM_OFFSET_DP}
+      animationConfig={NO_SLIDE_ANIMATION}
+      onShow={() => (hasToastRef.current = true)}
+      onHide={() => (hasToastRef.current = false)}
     />
   );
 }
