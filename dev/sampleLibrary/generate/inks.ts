@@ -17,7 +17,7 @@ interface HandwritingStyle {
   lineHeight?: number;
 }
 
-/** The wobble and pressure depend on the position, so no two copies of a letter are equal and every run is. */
+/** Jitter and pressure are functions of the position, so copies of a letter differ and the output is deterministic. */
 function createPenInk(points: Point[], color: string, width = PEN_WIDTH_PT): Ink {
   return {
     tool: 'pen',
