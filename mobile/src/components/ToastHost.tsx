@@ -17,8 +17,8 @@ import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
-/** Clears the tab bar and the phone's tool bar. */
-const BOTTOM_OFFSET_DP = 96;
+/** Clears the tab bar, and on a phone the reader's tool bar and page indicator. */
+const BOTTOM_OFFSET_DP = 120;
 
 /** A toast fades in at its final position, because a slide would move its action away from under a quick tap. */
 const NO_SLIDE_ANIMATION: ToastAnimationConfig = { type: 'timing', duration: 0 };
