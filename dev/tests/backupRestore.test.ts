@@ -5,7 +5,6 @@ import { createFolder } from '@galpi/mobile/src/services/library/createFolder';
 import { deletePermanently } from '@galpi/mobile/src/services/library/deletePermanently';
 import { listTrashEntries, moveToTrash } from '@galpi/mobile/src/services/library/trash';
 import { storeBytes } from '@galpi/mobile/src/services/storedFiles';
-import { createBackupStore } from '@galpi/mobile/src/stores/backupStore';
 import { createTestPdfDocument } from '@galpi/mobile/test/fakePdfClient';
 import { buildClip, buildMask } from '@galpi/mobile/test/fixtures';
 import { buildStroke } from '@galpi/mobile/test/strokeFixtures';
@@ -147,7 +146,7 @@ describe('consent', () => {
   test('uploads the library to another account after confirmation', async () => {
     const { backend, tablet } = await setUpSharedNote();
     await signInDevice(tablet, backend, 'sibling@example.com');
-    await createBackupStore(tablet, tablet.settingsStore).getState().enableBackup();
+    await tablet.createStore().getState().enableBackup();
     expect(await countSyncRequests(tablet, 'PUT /backup/documents')).toBe(1);
   });
 });

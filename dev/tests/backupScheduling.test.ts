@@ -1,11 +1,10 @@
-import { createBackupStore } from '@galpi/mobile/src/stores/backupStore';
 import { createBackupBackend, createBackupDevice } from './support/backupDevice';
 
 async function setUpStore() {
   const backend = createBackupBackend();
   const device = await createBackupDevice(backend);
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  const store = createBackupStore(device, device.settingsStore);
+  const store = device.createStore();
   const onRunStart = jest.fn();
   store.subscribe((state, previousState) => state.isSyncing && !previousState.isSyncing && onRunStart());
   return { backend, device, onRunStart, ...store.getState() };

@@ -13,6 +13,7 @@ import { createDocument } from '@galpi/mobile/src/services/documents/createDocum
 import type { Services } from '@galpi/mobile/src/services/services';
 import { storeBytes } from '@galpi/mobile/src/services/storedFiles';
 import { createBackupStore } from '@galpi/mobile/src/stores/backupStore';
+import { createDocumentRegistry } from '@galpi/mobile/src/stores/documentRegistry';
 import { loadSettingsStore } from '@galpi/mobile/src/stores/settingsStore';
 import { buildPage, createTestNote } from '@galpi/mobile/test/fixtures';
 import { createMemoryKeyValueStorage } from '@galpi/mobile/test/memoryStorage';
@@ -37,12 +38,14 @@ export async function createBackupDevice(backend: FakeBackend, overrides: Partia
   );
   await signInDevice(services, backend);
   const settingsStore = await loadSettingsStore(createMemoryKeyValueStorage());
-  await createBackupStore(services, settingsStore).getState().enableBackup();
+  const documentRegistry = createDocumentRegistry(services);
+  const createStore = () => createBackupStore(services, settingsStore, documentRegistry);
+  await createStore().getState().enableBackup();
 
   /** Syncs with a new store, as after a restart, and returns that store's final state. */
   async function syncNow(requestInterceptor: Interceptor | null = null) {
     interceptor = requestInterceptor;
-    const store = createBackupStore(services, settingsStore);
+    const store = createStore();
     await store.getState().syncNow();
     const finalState = store.getState();
     finalState.cancelSync();
@@ -50,7 +53,7 @@ export async function createBackupDevice(backend: FakeBackend, overrides: Partia
     return finalState;
   }
 
-  return { ...services, settingsStore, syncNow };
+  return { ...services, settingsStore, documentRegistry, createStore, syncNow };
 }
 
 export type BackupDevice = Awaited<ReturnType<typeof createBackupDevice>>;

@@ -8,8 +8,8 @@ import { ToolProvider } from './ToolProvider';
 
 /** The providers of state that outlives a screen, outermost first. */
 const PROVIDERS: ComponentType<{ children: ReactNode }>[] = [
-  BackupProvider,
   DocumentRegistryProvider,
+  BackupProvider,
   PalmRejectionProvider,
   TextIndexerProvider,
   ToolProvider,

@@ -15,6 +15,8 @@ type EventPayloads = {
   documentEdited: DocumentEdit;
   /** A document's rows changed without an edit (backup, flattening), so an open copy must reload. */
   documentReplaced: { documentId: string };
+  /** No pane displays the document any longer, and its edits are saved. */
+  documentClosed: { documentId: string };
   /** Backup added a conflict copy to the library. */
   conflictCopyReceived: { title: string };
   /** The user picked files to import. */

@@ -7,6 +7,7 @@ import { runSync, type SyncProgress } from '../services/backup/runSync';
 import { RecordChangedError } from '../services/backup/syncErrors';
 import { classifySyncError, type SyncFailure } from '../services/backup/syncFailure';
 import type { Services } from '../services/services';
+import type { DocumentRegistry } from './documentRegistry';
 import type { SettingsStore } from './settingsStore';
 
 const EDIT_SYNC_DELAY_MS = 3000;
@@ -32,7 +33,11 @@ export interface BackupState {
 
 export type BackupStore = StoreApi<BackupState>;
 
-export function createBackupStore(services: Services, settingsStore: SettingsStore): BackupStore {
+export function createBackupStore(
+  services: Services,
+  settingsStore: SettingsStore,
+  { isDocumentOpen }: DocumentRegistry,
+): BackupStore {
   const { database, sessionStore } = services;
   const enqueue = pLimit(1);
   const scheduleSync = debounce(syncNow, EDIT_SYNC_DELAY_MS, { maxWait: MAX_EDIT_SYNC_DELAY_MS });
@@ -62,7 +67,7 @@ export function createBackupStore(services: Services, settingsStore: SettingsSto
       return;
     }
     const onProgress = (progress: SyncProgress): void => store.setState({ progress });
-    const { recordErrors, ...usage } = await runSync(services, { accountId, signal, onProgress });
+    const { recordErrors, ...usage } = await runSync(services, { accountId, signal, isDocumentOpen, onProgress });
     store.setState({ usage, failure: null });
     const failures = recordErrors.filter((error) => !(error instanceof RecordChangedError));
     failures.forEach(recordFailure);

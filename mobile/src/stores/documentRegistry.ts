@@ -8,6 +8,7 @@ export interface DocumentRegistry {
   getStore(documentId: string): DocumentStore;
   /** Loads `store` and keeps it current until the returned function is called. */
   retainStore(store: DocumentStore): () => void;
+  isDocumentOpen(documentId: string): boolean;
   /** Resolves with the error of an edit that is still unsaved, or with null. */
   flushAllEdits(): Promise<Error | null>;
 }
@@ -45,6 +46,7 @@ export function createDocumentRegistry(services: DocumentServices): DocumentRegi
     entry.unsubscribe();
     openStores.delete(store);
     stores.delete(store.documentId);
+    events.emit('documentClosed', { documentId: store.documentId });
   }
 
   return {
@@ -65,6 +67,7 @@ export function createDocumentRegistry(services: DocumentServices): DocumentRegi
         closeIfUnused(store);
       };
     },
+    isDocumentOpen: (documentId) => [...openStores.keys()].some((store) => store.documentId === documentId),
     async flushAllEdits() {
       await Promise.all([...openStores.keys()].map((store) => store.flushEdits()));
       return [...openStores.keys()].find((store) => store.hasUnsavedEdits())?.getState().saveError ?? null;

@@ -46,6 +46,11 @@ export const recordContentSchema = z.object({
 
 export type RecordContent = z.infer<typeof recordContentSchema>;
 
+/** Returns whether the record is permanently deleted or in Trash. */
+export function isDeletion({ metadata }: RecordContent): boolean {
+  return metadata === null || typeof metadata.deletedAt === 'number';
+}
+
 /** A record as the server lists it. A newer app can add kinds, which this one stores and leaves alone. */
 export const remoteRecordSchema = recordContentSchema.extend({
   kind: z.string(),

@@ -8,7 +8,7 @@ import {
 } from '../../db/repositories/remoteChangeRepository';
 import { replaceSingleRowRecord } from '../../db/repositories/singleRowRecordRepository';
 import { getSyncState, updateSyncState } from '../../db/repositories/syncedRecordRepository';
-import type { RecordContent, RecordKey } from '../../domain/backup/backupRecord';
+import { isDeletion, type RecordContent, type RecordKey } from '../../domain/backup/backupRecord';
 import { documentMetadataSchema } from '../../domain/entities/document';
 import { downloadDocument } from './downloadDocument';
 import { replaceDocument, stageDocument } from './replaceDocument';
@@ -34,6 +34,11 @@ async function prepareWrite(
 async function assertUnchanged(database: Queryable, key: RecordKey, syncedVersion: number): Promise<void> {
   if ((await getVersion(database, key.kind, key.recordId)) !== syncedVersion)
     throw new RecordChangedError(key.recordId);
+}
+
+/** An open document can hold a stroke that the database lacks, and that stroke must beat the deletion. */
+function deletesOpenDocument(context: SyncContext, { kind, recordId }: RecordKey, content: RecordContent): boolean {
+  return kind === 'document' && isDeletion(content) && context.isDocumentOpen(recordId);
 }
 
 function emitChangeEvents(
@@ -70,13 +75,15 @@ export async function pullRecord(context: SyncContext, key: RecordKey): Promise<
 
   const writeRecord = await prepareWrite(context, key, change.content);
   await context.yieldToInput();
-  await database.runTransaction(async (transaction) => {
+  const isApplied = await database.runTransaction(async (transaction) => {
+    if (deletesOpenDocument(context, key, change.content)) return false;
     await assertUnchanged(transaction, key, syncedVersion);
     await writeRecord(transaction);
     await incrementVersions(transaction, key.kind, [key.recordId]);
     await updateSyncState(transaction, key, { baseRevision: change.revision, syncedVersion: syncedVersion + 1 });
     await deleteRemoteChange(transaction, key);
+    return true;
   });
 
-  emitChangeEvents(context, key, change.content, syncedVersion === 0);
+  if (isApplied) emitChangeEvents(context, key, change.content, syncedVersion === 0);
 }

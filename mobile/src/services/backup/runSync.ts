@@ -25,7 +25,8 @@ export interface SyncProgress {
 export interface SyncOptions {
   accountId: string;
   signal: AbortSignal;
-  onProgress?(progress: SyncProgress): void;
+  isDocumentOpen(documentId: string): boolean;
+  onProgress(progress: SyncProgress): void;
 }
 
 export interface SyncResult {
@@ -47,12 +48,16 @@ async function listIdsToPush(database: Queryable, kind: BackupKind): Promise<str
 }
 
 /** Uploads local changes, then applies the server's. One record's failure does not stop the others. */
-export async function runSync(services: Services, { accountId, signal, onProgress }: SyncOptions): Promise<SyncResult> {
+export async function runSync(
+  services: Services,
+  { accountId, signal, isDocumentOpen, onProgress }: SyncOptions,
+): Promise<SyncResult> {
   const { database } = services;
   const recordErrors: unknown[] = [];
   const context: SyncContext = {
     ...services,
     backupApi: createBackupApi(services.apiClient, signal),
+    isDocumentOpen,
     reportFraction: () => undefined,
     async yieldToInput() {
       await services.inputActivity.waitUntilIdle();
@@ -74,7 +79,7 @@ export async function runSync(services: Services, { accountId, signal, onProgres
   ): Promise<void> {
     for (const [index, key] of keys.entries()) {
       const reportFraction = (fraction: number): void =>
-        onProgress?.({ direction, fraction: (index + fraction) / keys.length });
+        onProgress({ direction, fraction: (index + fraction) / keys.length });
       await context.yieldToInput();
       reportFraction(0);
       await transferRecord({ ...context, reportFraction }, key).catch(handleRecordError);

@@ -7,6 +7,8 @@ export interface SyncContext extends Pick<
   'database' | 'fileStorage' | 'events' | 'clock' | 'createId' | 'hashBytes'
 > {
   backupApi: BackupApi;
+  /** Returns whether a pane displays the document, or it has unsaved edits. */
+  isDocumentOpen(documentId: string): boolean;
   /** Waits until the user stops writing, and throws when the run has been cancelled. */
   yieldToInput(): Promise<void>;
   /** Reports the 0–1 progress of the record that is being transferred. */
