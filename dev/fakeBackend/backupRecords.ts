@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { EMPTY_MANIFEST, type PendingMutation } from '@galpi/mobile/src/domain/backup/backupRecord';
 import type { Schemas } from './responses';
 
 type BackupRecord = Schemas['BackupRecord'];
 type RecordVersion = Omit<BackupRecord, 'revision'>;
+type CommitFields = Pick<PendingMutation, 'baseRevision' | 'mutationId' | 'supersededMutationId'>;
 
 export interface AccountBackup {
   syncEpoch: string;
@@ -46,19 +48,33 @@ function isOutranked(version: RecordVersion, otherVersion: RecordVersion): boole
   return (differences.find((difference) => difference !== 0) ?? 0) < 0;
 }
 
-function saveConflictCopy(backup: AccountBackup, winner: RecordVersion, loser: RecordVersion): void {
+/** `conflictMutationId` is the commit that sent `loser`. The app omits it when it commits an edit of the copy. */
+function saveConflictCopy(
+  backup: AccountBackup,
+  winner: RecordVersion,
+  loser: RecordVersion,
+  conflictMutationId?: string,
+): void {
   if (loser.kind !== 'document' || !loser.metadata || isDeepStrictEqual(loser.manifest, winner.manifest)) return;
   const title = `${loser.metadata.title} (conflict copy)`;
-  const metadata = { ...loser.metadata, title, conflictSourceId: loser.id, sourcePaperId: null };
+  const metadata = { ...loser.metadata, title, conflictSourceId: loser.id, conflictMutationId, sourcePaperId: null };
   saveVersion(backup, { ...loser, id: randomUUID(), metadata });
+}
+
+function deleteConflictCopy(backup: AccountBackup, sourceId: string, mutationId: string): void {
+  const copy = [...backup.recordsByKey.values()].find(
+    ({ metadata }) => metadata?.conflictSourceId === sourceId && metadata.conflictMutationId === mutationId,
+  );
+  if (copy) saveVersion(backup, { ...copy, metadata: null, manifest: EMPTY_MANIFEST });
 }
 
 /** Applies the commit rules of docs/backup.md. */
 export function commitVersion(
   backup: AccountBackup,
   version: RecordVersion,
-  baseRevision: number,
+  { baseRevision, mutationId, supersededMutationId }: CommitFields,
 ): Schemas['BackupCommitResult'] {
+  if (supersededMutationId) deleteConflictCopy(backup, version.id, supersededMutationId);
   const stored = backup.recordsByKey.get(`${version.kind}/${version.id}`);
   if (
     stored &&
@@ -72,7 +88,7 @@ export function commitVersion(
   }
   if (stored && stored.revision !== baseRevision) {
     if (isOutranked(version, stored)) {
-      saveConflictCopy(backup, stored, version);
+      saveConflictCopy(backup, stored, version, mutationId);
       return { isApplied: false, revision: stored.revision };
     }
     saveConflictCopy(backup, version, stored);

@@ -13,6 +13,7 @@ const RECORDS_PER_PAGE = 200;
 const commitSchema = recordContentSchema.extend({
   syncEpoch: z.string(),
   mutationId: z.string(),
+  supersededMutationId: z.string().optional(),
   baseRevision: z.number().int(),
 });
 
@@ -76,16 +77,17 @@ export function createBackupRoutes(state: BackendState): Hono {
     routes.put(RECORD_PATHS[kind].replace('{id}', ':id'), async (context) => {
       const { account } = requireSession(state, context);
       const backup = getAccountBackup(state, account.id);
-      const { syncEpoch, mutationId, baseRevision, ...content } = await parseJsonBody(context, commitSchema);
+      const commit = await parseJsonBody(context, commitSchema);
+      const { syncEpoch, mutationId, metadata, manifest } = commit;
       if (syncEpoch !== backup.syncEpoch) throw createHttpError(409, 'sync_epoch_mismatch');
       const knownResult = backup.resultsByMutationId.get(mutationId);
       if (knownResult) return context.json(knownResult);
-      const hashes = Object.values(content.manifest.entries).flat();
+      const hashes = Object.values(manifest.entries).flat();
       if (!hashes.every((hash) => backup.chunksByHash.has(hash))) throw createHttpError(409, 'missing_chunks');
 
-      const updatedAt = Math.min(content.updatedAt, state.clock.getTime());
+      const updatedAt = Math.min(commit.updatedAt, state.clock.getTime());
       const id = parseInput(z.string(), context.req.param('id'));
-      const result = commitVersion(backup, { ...content, kind, id, updatedAt }, baseRevision);
+      const result = commitVersion(backup, { kind, id, updatedAt, metadata, manifest }, commit);
       backup.resultsByMutationId.set(mutationId, result);
       state.revisionEvents.emit(account.id, backup.revision);
       return context.json(result);

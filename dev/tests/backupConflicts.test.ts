@@ -13,6 +13,7 @@ import { buildPage } from '@galpi/mobile/test/fixtures';
 import {
   countStrokesByTitle,
   countSyncRequests,
+  drawDuringRequest,
   drawStroke,
   dropRequest,
   getServerBackup,
@@ -67,6 +68,63 @@ describe('two offline edits', () => {
       document: { title: 'Note (conflict copy)' },
       page: { index: 2 },
     });
+  });
+});
+
+describe('a device with a slow clock that keeps writing after it has lost', () => {
+  /** The tablet's stroke during the download keeps the phone's version from replacing its own. */
+  async function loseConflict() {
+    const setup = await setUpOfflineEdits();
+    const syncWhileDrawing = () =>
+      setup.tablet.syncNow(drawDuringRequest('GET /backup/chunks', setup.tablet, setup.pages[0]));
+    await setup.phone.syncNow();
+    await syncWhileDrawing();
+    return { ...setup, syncWhileDrawing };
+  }
+
+  async function countStrokesOfCopies(device) {
+    const { documents } = await readLibrary(device);
+    const copies = documents.filter(({ conflictSourceId, deletedAt }) => conflictSourceId && deletedAt === null);
+    return copies.map(({ strokes }) => strokes.length).sort();
+  }
+
+  test('gets one copy, with every stroke', async () => {
+    const { tablet, syncWhileDrawing } = await loseConflict();
+    await syncWhileDrawing();
+    await tablet.syncNow();
+    expect(await countStrokesOfCopies(tablet)).toEqual([3]);
+  });
+
+  test('keeps only the copy of the other device once its own edit is the later one', async () => {
+    const { tablet, pages } = await loseConflict();
+    tablet.clock.advanceTime(2 * TEN_MINUTES_MS);
+    await drawStroke(tablet, pages[0]);
+    await tablet.syncNow();
+    expect(await countStrokesOfCopies(tablet)).toEqual([2]);
+  });
+
+  test('keeps an earlier copy that another device has edited', async () => {
+    const { tablet, phone } = await loseConflict();
+    await phone.syncNow();
+    const [copy] = await listConflictCopies(phone.database);
+    for (const page of await listPages(phone.database, copy.id)) await drawStroke(phone, page);
+    await syncInOrder(phone, tablet);
+    expect(await countStrokesOfCopies(tablet)).toEqual([2, 3]);
+  });
+
+  test('keeps the copy when it moves the original to Trash', async () => {
+    const { tablet, document } = await loseConflict();
+    await moveToTrash(tablet, { folderIds: [], documentIds: [document.id] });
+    await tablet.syncNow();
+    expect(await countStrokesOfCopies(tablet)).toEqual([1]);
+  });
+
+  test('keeps the copy when it edits the winner', async () => {
+    const { tablet, pages } = await loseConflict();
+    await tablet.syncNow();
+    await drawStroke(tablet, pages[0]);
+    await tablet.syncNow();
+    expect(await countStrokesOfCopies(tablet)).toEqual([2]);
   });
 });
 

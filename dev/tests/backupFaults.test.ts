@@ -8,6 +8,7 @@ import {
   countSyncRequests,
   createBackupDevice,
   createLargeDocument,
+  drawDuringRequest,
   drawStroke,
   dropRequest,
   dropResponse,
@@ -17,15 +18,6 @@ import {
   setUpSharedNote,
   syncInOrder,
 } from './support/backupDevice';
-
-function drawDuring(route, device, page) {
-  let hasDrawn = false;
-  return interceptRoute(route, async (_request, forwardRequest) => {
-    if (!hasDrawn) await drawStroke(device, page);
-    hasDrawn = true;
-    return forwardRequest();
-  });
-}
 
 describe('an upload that is cut halfway', () => {
   async function cutUpload() {
@@ -94,7 +86,7 @@ test.each(['POST /backup/chunks/missing', 'PUT /backup/documents'])(
   async (route) => {
     const { tablet, phone, pages } = await setUpSharedNote();
     await drawStroke(tablet, pages[0]);
-    await tablet.syncNow(drawDuring(route, tablet, pages[0]));
+    await tablet.syncNow(drawDuringRequest(route, tablet, pages[0]));
     await syncInOrder(tablet, phone);
     expect(await countStrokesByTitle(phone)).toEqual({ Note: 2 });
   },
@@ -104,7 +96,7 @@ test('a stroke drawn during a download is backed up next', async () => {
   const { tablet, phone, pages } = await setUpSharedNote();
   await drawStroke(tablet, pages[0]);
   await tablet.syncNow();
-  await phone.syncNow(drawDuring('GET /backup/chunks', phone, pages[0]));
+  await phone.syncNow(drawDuringRequest('GET /backup/chunks', phone, pages[0]));
   await syncInOrder(phone, tablet);
   expect(await countStrokesByTitle(tablet)).toEqual({ Note: 1, 'Note (conflict copy)': 1 });
 });

@@ -124,6 +124,16 @@ export function interceptRoute(route: string, interceptor: Interceptor): Interce
       : forwardRequest();
 }
 
+/** Draws one stroke before the first request that starts with `route` is forwarded. */
+export function drawDuringRequest(route: string, device: Services, page: Page): Interceptor {
+  let hasDrawn = false;
+  return interceptRoute(route, async (_request, forwardRequest) => {
+    if (!hasDrawn) await drawStroke(device, page);
+    hasDrawn = true;
+    return forwardRequest();
+  });
+}
+
 export const dropRequest: Interceptor = () => Promise.reject(new TypeError('the request was dropped'));
 
 export const dropResponse: Interceptor = async (_request, forwardRequest) => {

@@ -62,8 +62,9 @@ export function createBackupApi({ sendRequest }: ApiClient, signal: AbortSignal)
       const { data } = await sendRequest((api) => api.GET('/backup/chunks/{sha256}', request), chunkOptions);
       return new Uint8Array(data);
     },
-    async commitRecord({ kind, recordId }, syncEpoch, { mutationId, baseRevision, content }) {
-      const request = { params: { path: { id: recordId } }, body: { syncEpoch, mutationId, baseRevision, ...content } };
+    async commitRecord({ kind, recordId }, syncEpoch, { mutationId, supersededMutationId, baseRevision, content }) {
+      const body = { syncEpoch, mutationId, supersededMutationId, baseRevision, ...content };
+      const request = { params: { path: { id: recordId } }, body };
       const { data } = await sendRequest((api) => api.PUT(RECORD_PATHS[kind], request), { signal });
       return data;
     },

@@ -60,10 +60,15 @@ export const remoteRecordSchema = recordContentSchema.extend({
 
 export type RemoteRecord = z.infer<typeof remoteRecordSchema>;
 
-/** A commit that is stored before it is sent, and repeated unchanged until the server answers it. */
+/**
+ * A commit that is stored before it is sent, and repeated unchanged until the server answers it. One that lost a
+ * conflict stays stored until the winner or the next commit replaces it.
+ */
 export interface PendingMutation {
   mutationId: string;
   baseRevision: number;
+  /** The losing commit that `content` was edited from. The server deletes the conflict copy of that commit. */
+  supersededMutationId?: string;
   /** The local version that `content` was read at. */
   localVersion: number;
   content: RecordContent;

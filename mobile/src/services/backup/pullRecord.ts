@@ -80,7 +80,11 @@ export async function pullRecord(context: SyncContext, key: RecordKey): Promise<
     await assertUnchanged(transaction, key, syncedVersion);
     await writeRecord(transaction);
     await incrementVersions(transaction, key.kind, [key.recordId]);
-    await updateSyncState(transaction, key, { baseRevision: change.revision, syncedVersion: syncedVersion + 1 });
+    await updateSyncState(transaction, key, {
+      baseRevision: change.revision,
+      syncedVersion: syncedVersion + 1,
+      pendingMutation: null,
+    });
     await deleteRemoteChange(transaction, key);
     return true;
   });

@@ -6,6 +6,7 @@ import { findSingleRowRecord } from '../../db/repositories/singleRowRecordReposi
 import { getSyncState, updateSyncState } from '../../db/repositories/syncedRecordRepository';
 import {
   EMPTY_MANIFEST,
+  isDeletion,
   MANIFEST_VERSION,
   type PendingMutation,
   type RecordContent,
@@ -53,9 +54,12 @@ async function sendMutation(
 ): Promise<void> {
   try {
     const { isApplied, revision } = await backupApi.commitRecord(key, syncEpoch, mutation);
-    // A version that lost keeps its base revision, so that the winner is pulled over it.
-    const baseRevision = isApplied ? revision : mutation.baseRevision;
-    await updateSyncState(database, key, { baseRevision, syncedVersion: mutation.localVersion, pendingMutation: null });
+    await updateSyncState(database, key, {
+      // A version that lost keeps its base revision, so that the winner is pulled over it.
+      baseRevision: isApplied ? revision : mutation.baseRevision,
+      syncedVersion: mutation.localVersion,
+      pendingMutation: isApplied ? null : mutation,
+    });
   } catch (error) {
     const isRefused = isApiError(error, 'missing_chunks', 'quota_exceeded', 'invalid_request');
     if (isRefused) await updateSyncState(database, key, { pendingMutation: null });
@@ -65,8 +69,8 @@ async function sendMutation(
 
 /** Repeats a commit whose response never arrived. */
 async function replayPendingMutation(context: PushContext, key: RecordKey): Promise<void> {
-  const { pendingMutation } = await getSyncState(context.database, key);
-  if (!pendingMutation) return;
+  const { pendingMutation, syncedVersion } = await getSyncState(context.database, key);
+  if (!pendingMutation || pendingMutation.localVersion === syncedVersion) return;
   try {
     await sendMutation(context, key, pendingMutation);
   } catch (error) {
@@ -93,7 +97,7 @@ async function isUneditedCopy(
 export async function pushRecord(context: PushContext, key: RecordKey): Promise<void> {
   const { database } = context;
   await replayPendingMutation(context, key);
-  const { baseRevision, syncedVersion } = await getSyncState(database, key);
+  const { baseRevision, syncedVersion, pendingMutation: losingMutation } = await getSyncState(database, key);
   const localVersion = await getVersion(database, key.kind, key.recordId);
   if (localVersion === syncedVersion) return;
   const change = await findRemoteChange(database, key);
@@ -107,7 +111,8 @@ export async function pushRecord(context: PushContext, key: RecordKey): Promise<
   if (snapshot?.entries.length) await uploadMissingChunks(context, key.recordId, snapshot.entries);
 
   const content = snapshot?.content ?? { updatedAt: context.clock.getTime(), metadata: null, manifest: EMPTY_MANIFEST };
-  const pendingMutation = { mutationId: context.createId(), baseRevision, localVersion, content };
+  const supersededMutationId = isDeletion(content) ? undefined : losingMutation?.mutationId;
+  const pendingMutation = { mutationId: context.createId(), supersededMutationId, baseRevision, localVersion, content };
   await updateSyncState(database, key, { pendingMutation });
   await sendMutation(context, key, pendingMutation);
 }
