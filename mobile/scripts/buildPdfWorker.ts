@@ -2,6 +2,7 @@
 import { buildSync } from 'esbuild';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
+import { deflateSync } from 'node:zlib';
 
 const OUTPUT_PATH = 'assets/generated/pdfWorker.html';
 
@@ -37,18 +38,21 @@ function listPdfjsFiles(directory: string, namePattern: RegExp): string[] {
   return fileNames.map((name) => join(PDFJS_DIRECTORY, directory, name));
 }
 
-function embedFile(path: string): string {
-  return `<script type="application/octet-stream" id="${basename(path)}">${readFileSync(path, 'base64')}</script>`;
+function embedFile(path: string, bytes: Buffer): string {
+  return `<script type="application/octet-stream" id="${basename(path)}">${bytes.toString('base64')}</script>`;
 }
 
-const embeddedPaths = [
+const pdfjsPaths = [
   // Without CMaps, Korean text in fonts that a file does not embed disappears.
   ...listPdfjsFiles('cmaps', /\.bcmap$/),
   ...listPdfjsFiles('standard_fonts', /\.(pfb|ttf)$/),
   ...listPdfjsFiles('wasm', /^(jbig2|openjpeg)\.wasm$/),
-  // The smallest format that fontkit can subset: a WOFF2 subset has no glyphs.
-  require.resolve('pretendard/dist/web/static/woff/Pretendard-Regular.woff'),
-  require.resolve('pretendard/dist/web/static/woff/Pretendard-SemiBold.woff'),
+];
+
+// Not WOFF, whose whole glyph table fontkit decompresses for each glyph, nor WOFF2, whose subsets have no glyphs.
+const fontPaths = [
+  require.resolve('pretendard/dist/public/static/alternative/Pretendard-Regular.ttf'),
+  require.resolve('pretendard/dist/public/static/alternative/Pretendard-SemiBold.ttf'),
 ];
 
 const script = bundleScript('pdf-worker/main.ts', {
@@ -62,7 +66,8 @@ const html = `<!doctype html>
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 </head>
 <body>
-${embeddedPaths.map(embedFile).join('\n')}
+${pdfjsPaths.map((path) => embedFile(path, readFileSync(path))).join('\n')}
+${fontPaths.map((path) => embedFile(path, deflateSync(readFileSync(path)))).join('\n')}
 <script>${script}</script>
 </body>
 </html>

@@ -1,6 +1,7 @@
 // Builds PDF content operators in page points. An inked page has tens of thousands of vertices, so these are plain
 // strings instead of pdf-lib's operator objects.
 import { decodeBase64 } from '../../src/domain/base64';
+import { getItemAt } from '../../src/domain/collections';
 import type { InkShape } from '../../src/domain/export/pageGraphics';
 import type { Rect, Size } from '../../src/domain/geometry';
 import { decodePoints } from '../../src/domain/ink/strokeCodec';
@@ -9,6 +10,9 @@ import type { TemplateBox, TemplateLine } from '../../src/domain/templates/templ
 
 /** The distance from a corner to the control points of a cubic quarter circle, as a fraction of the radius. */
 const CORNER_CONTROL_RATIO = 0.4477;
+
+/** Rounding to this grid moves an ink vertex by less than the 0.089 pt that storing its stroke did. */
+const INK_UNITS_PER_POINT = 20;
 
 export function formatOperator(name: string, ...operands: number[]): string {
   return `${operands.map((operand) => Math.round(operand * 100) / 100).join(' ')} ${name}`;
@@ -53,11 +57,22 @@ export function formatLine({ start, end, color, width }: TemplateLine): string {
   return `${formatColor('RG', color)} ${width} w ${path} S`;
 }
 
-/** A stroke is one filled path, so a highlight that crosses itself covers each point once. */
+function convertToInkUnits(lengthPt: number): number {
+  return Math.round(lengthPt * INK_UNITS_PER_POINT);
+}
+
+/**
+ * A stroke is one filled path, so a highlight that crosses itself covers each point once. Its vertices are small
+ * integers relative to the first one, which are much faster to format and compress than decimal page points.
+ */
 export function formatInk({ tool, width, color, encodedPoints }: InkShape, pageSize: Size): string {
   const outline = getInkOutline({ tool, width, points: decodePoints(decodeBase64(encodedPoints), pageSize) });
-  const path = outline.map(({ x, y }, index) => formatOperator(index === 0 ? 'm' : 'l', x, y));
-  return `${formatColor('rg', color)} ${path.join(' ')} f`;
+  const origin = getItemAt(outline, 0);
+  const transform = formatOperator('cm', 1 / INK_UNITS_PER_POINT, 0, 0, 1 / INK_UNITS_PER_POINT, origin.x, origin.y);
+  const lines = outline
+    .slice(1)
+    .map(({ x, y }) => `${convertToInkUnits(x - origin.x)} ${convertToInkUnits(y - origin.y)} l`);
+  return `q ${transform} ${formatColor('rg', color)} 0 0 m ${lines.join(' ')} f Q`;
 }
 
 /** Draws the image XObject `resourceName` into `rect`. */

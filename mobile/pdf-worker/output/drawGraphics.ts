@@ -1,5 +1,6 @@
 import type { PDFPage } from 'pdf-lib';
 import type { InkShape, PageGraphics } from '../../src/domain/export/pageGraphics';
+import { compressData } from './compression';
 import { formatBackground, formatBox, formatImage, formatInk, formatLine } from './contentOperators';
 import type { Matrix } from './extractPages';
 import type { PageResources } from './pageResources';
@@ -40,8 +41,8 @@ export async function drawGraphics(
   // pdf-lib wraps the existing content in one q and Q, which restores the initial state only when it is balanced.
   const saves = 'q '.repeat(MAX_UNMATCHED_SAVE_COUNT);
   const restores = 'Q '.repeat(MAX_UNMATCHED_SAVE_COUNT);
-  const stream = context.flateStream([restores, 'q', transform, ...operators, 'Q'].join('\n'));
-  page.node.addContentStream(context.register(stream));
+  const content = await compressData([restores, 'q', transform, ...operators, 'Q'].join('\n'));
+  page.node.addContentStream(context.register(context.stream(content, { Filter: 'FlateDecode' })));
   page.node.normalizedEntries().Contents?.insert(0, context.register(context.stream(saves)));
-  return stream.getContentsSize();
+  return content.length;
 }

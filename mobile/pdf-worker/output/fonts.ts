@@ -2,10 +2,11 @@ import { create as parseFont, type Font } from 'fontkit';
 import type { PDFDocument, PDFFont } from 'pdf-lib';
 import type { FontWeight } from '../../src/domain/export/pageGraphics';
 import { readEmbeddedFile } from '../embeddedFiles';
+import { decompressData } from './compression';
 
 const FONT_FILE_NAMES: Record<FontWeight, string> = {
-  regular: 'Pretendard-Regular.woff',
-  semiBold: 'Pretendard-SemiBold.woff',
+  regular: 'Pretendard-Regular.ttf',
+  semiBold: 'Pretendard-SemiBold.ttf',
 };
 
 type PdfLibFont = ReturnType<Parameters<PDFDocument['registerFontkit']>[0]['create']>;
@@ -31,7 +32,7 @@ function adaptFont(font: Font): PdfLibFont {
 
 /** Embeds the app's typeface. Only the glyphs that are drawn are saved. */
 export async function embedFont(pdf: PDFDocument, fontWeight: FontWeight): Promise<EmbeddedFont> {
-  const bytes = readEmbeddedFile(FONT_FILE_NAMES[fontWeight]);
+  const bytes = await decompressData(readEmbeddedFile(FONT_FILE_NAMES[fontWeight]));
   const font = parseFont(bytes as Parameters<typeof parseFont>[0]) as Font;
   pdf.registerFontkit({ create: () => adaptFont(font) });
   return {

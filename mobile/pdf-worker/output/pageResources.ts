@@ -1,16 +1,15 @@
-import { type PDFDict, type PDFDocument, type PDFImage, PDFName, type PDFPage, type PDFRef } from 'pdf-lib';
+import { type PDFDict, type PDFDocument, PDFName, type PDFPage, type PDFRef } from 'pdf-lib';
 import { decodeBase64 } from '../../src/domain/base64';
 import type { FontWeight } from '../../src/domain/export/pageGraphics';
 import { type AppFunctions, MAX_TRANSFER_BYTE_COUNT } from '../../src/pdf/protocol';
+import { type EmbeddedImage, embedImage } from './embedImage';
 import { type EmbeddedFont, embedFont } from './fonts';
-
-const PNG_FIRST_BYTE = 0x89;
 
 /** Each method adds a resource to one page, and returns the name that the page's operators use for it. */
 export interface PageResources {
   addFont(fontWeight: FontWeight): Promise<EmbeddedFont & { name: string }>;
   addStoredImage(imagePath: string): Promise<string>;
-  /** `loadBytes` supplies a PNG or JPEG file, and runs once for each `key`. */
+  /** `loadBytes` supplies an image file, and runs once for each `key`. */
   addImage(key: string, loadBytes: () => Promise<Uint8Array>): Promise<string>;
   addMultiplyBlend(opacity: number): string;
 }
@@ -38,24 +37,15 @@ function addEntry(dictionary: PDFDict, resource: PDFRef): string {
 /** Embeds each font and image once, however many pages use it. */
 export function createDocumentResources(pdf: PDFDocument, readFile: AppFunctions['readFile']): DocumentResources {
   const fonts = new Map<FontWeight, EmbeddedFont>();
-  const images = new Map<string, PDFImage>();
-  let imageByteCount = 0;
-
-  async function embedImage(bytes: Uint8Array): Promise<PDFImage> {
-    imageByteCount += bytes.length;
-    const image = await (bytes[0] === PNG_FIRST_BYTE ? pdf.embedPng(bytes) : pdf.embedJpg(bytes));
-    // pdf-lib otherwise keeps every decoded PNG in memory until the document is saved.
-    await image.embed();
-    return image;
-  }
+  const images = new Map<string, EmbeddedImage>();
 
   function getPageResources({ node }: PDFPage): PageResources {
     const { Font, XObject, ExtGState } = node.normalizedEntries();
 
     async function addImage(key: string, loadBytes: () => Promise<Uint8Array>): Promise<string> {
-      const image = images.get(key) ?? (await embedImage(await loadBytes()));
+      const image = images.get(key) ?? (await embedImage(pdf, await loadBytes()));
       images.set(key, image);
-      return addEntry(XObject, image.ref);
+      return addEntry(XObject, image.reference);
     }
 
     return {
@@ -74,5 +64,8 @@ export function createDocumentResources(pdf: PDFDocument, readFile: AppFunctions
     };
   }
 
-  return { getPageResources, getImageByteCount: () => imageByteCount };
+  return {
+    getPageResources,
+    getImageByteCount: () => [...images.values()].reduce((sum, image) => sum + image.byteCount, 0),
+  };
 }
