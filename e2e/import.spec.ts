@@ -26,10 +26,19 @@ test('judges each file by its content, and says why any was refused', async ({ p
   await expect(sheet.getByRole('alert')).toHaveText(['Only PDF files can be imported', /^This file is damaged/]);
 });
 
-test('imports 5,000 pages with progress', async ({ page }) => {
-  await startImport(page, [await createPdfFile('Atlas.pdf', { pageCount: 5000, drawPage: () => {} })]);
+test('shows progress while a file is read', async ({ page }) => {
+  // The PDF worker's page never loads, so the import stays in progress.
+  await page.route('**/pdfWorker*.html', () => undefined);
+  await openApp(page);
+
+  await startImport(page, [await createPdfFile('Atlas.pdf')]);
 
   await expect(page.getByRole('progressbar', { name: 'Importing Atlas' })).toBeVisible();
+});
+
+test('imports 5,000 pages', async ({ page }) => {
+  await startImport(page, [await createPdfFile('Atlas.pdf', { pageCount: 5000, drawPage: () => {} })]);
+
   await expect(getDocumentTile(page, 'Atlas')).toHaveAccessibleName(/5,?000 pages/);
 });
 

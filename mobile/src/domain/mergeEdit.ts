@@ -3,6 +3,7 @@ import { type Annotations, buildAnnotations, flattenAnnotations } from './docume
 import type { DocumentEdit } from './documentEdit';
 import type { Document, OutlineEntry } from './entities/document';
 import type { Page } from './entities/page';
+import { filterByOmrSession } from './pageAnnotations';
 import { remapIds } from './remapIds';
 
 export interface MergeSource {
@@ -40,10 +41,7 @@ function nestOutline(source: MergeSource, headingDepth: number): Omit<OutlineEnt
 /** Returns the edit that inserts the source's pages. The new page rows point at the source's files. */
 export function createMergeEdit(source: MergeSource, target: MergeTarget, createId: () => string): DocumentEdit {
   const documentId = target.document.id;
-  const sourceAnnotations: Annotations = {
-    ...source.annotations,
-    strokes: source.annotations.strokes.filter((stroke) => stroke.omrSessionId === null),
-  };
+  const sourceAnnotations = filterByOmrSession(source.annotations, null);
   const newIds = new Map([...source.pages, ...flattenAnnotations(sourceAnnotations)].map(({ id }) => [id, createId()]));
 
   const pages = source.pages.map((page, offset) => ({

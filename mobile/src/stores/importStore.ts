@@ -59,7 +59,7 @@ function getErrorStatus(error: unknown): ImportStatus {
 
 /** Imports one file at a time. */
 export function createImportStore(services: Services): StoreApi<ImportState> {
-  const enqueue = pLimit(1);
+  const enqueueImport = pLimit(1);
   let batchController = new AbortController();
 
   return createStore<ImportState>((set, get) => {
@@ -124,7 +124,7 @@ export function createImportStore(services: Services): StoreApi<ImportState> {
           const title = getTitleFromFileName(file.name ?? '') || defaultTitle;
           const item: ImportItem = { id: services.createId(), title, status: { state: 'waiting' } };
           set({ items: [...get().items, item] });
-          return enqueue(runImport, item, file, folderId, batchController.signal);
+          return enqueueImport(runImport, item, file, folderId, batchController.signal);
         });
         await Promise.all(imports);
         return finishBatch();

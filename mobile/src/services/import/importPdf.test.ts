@@ -5,6 +5,7 @@ import { listPages } from '../../db/repositories/pageRepository';
 import { outlineEntries } from '../../db/schema/attachments';
 import { documents } from '../../db/schema/library';
 import { MAX_IMPORT_BYTE_COUNT } from '../../domain/importRules';
+import { PdfError } from '../../domain/pdfError';
 import type { Services } from '../services';
 import { importExternalFile, type ImportOptions } from './importPdf';
 import { isPdfLocked } from './unlockPdf';
@@ -49,6 +50,12 @@ test('points outline entries at page ids', async () => {
   expect(await services.database.select().from(outlineEntries)).toMatchObject([
     { title: 'Chapter 2', targetPageId: secondPage!.id },
   ]);
+});
+
+test('imports a PDF whose outline is damaged', async () => {
+  jest.spyOn(services.pdfClient, 'getOutline').mockRejectedValue(new PdfError('damaged', 'invalid name tree'));
+
+  expect(await importBytes(ONE_PAGE_PDF)).toMatchObject({ pageCount: 1 });
 });
 
 test('stores one file for a PDF that is imported twice', async () => {

@@ -12,8 +12,9 @@ import {
   TRAILER_SEARCH_BYTE_COUNT,
 } from '../../domain/importRules';
 import { normalizeName } from '../../domain/library/itemNames';
-import { PdfError, throwIfCancelled } from '../../domain/pdfError';
+import { isPdfError, PdfError, throwIfCancelled } from '../../domain/pdfError';
 import type { PdfOutlineItem } from '../../domain/pdfFile';
+import type { PdfRequestOptions } from '../../pdf/pdfClient';
 import { savePassword } from '../../pdf/pdfPasswords';
 import type { ExternalFile } from '../../platform/fileExchange';
 import { createDocument, type NewDocument } from '../documents/createDocument';
@@ -67,6 +68,20 @@ async function promptForPassword(services: Services, path: string, options: Impo
   throw new ImportError('wrongPassword', `no supplied password opens the file at ${path}`);
 }
 
+/** A file whose pages can be read is usable without its outline. */
+async function readOutline(
+  { pdfClient }: Services,
+  path: string,
+  options: PdfRequestOptions,
+): Promise<PdfOutlineItem[]> {
+  try {
+    return await pdfClient.getOutline(path, options);
+  } catch (error) {
+    if (isPdfError(error, 'damaged')) return [];
+    throw error;
+  }
+}
+
 async function readStructure(services: Services, path: string, options: ImportOptions): Promise<PdfStructure> {
   const { pdfClient } = services;
   const { signal, onProgress } = options;
@@ -82,7 +97,7 @@ async function readStructure(services: Services, path: string, options: ImportOp
     password,
     onProgress: (fraction) => onProgress?.(COPIED_FRACTION + fraction * (INSPECTED_FRACTION - COPIED_FRACTION)),
   });
-  return { password, pageSizes, outline: await pdfClient.getOutline(path, { signal, password }) };
+  return { password, pageSizes, outline: await readOutline(services, path, { signal, password }) };
 }
 
 function createPdfDocument(
