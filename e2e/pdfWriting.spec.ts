@@ -1,21 +1,26 @@
 import { expect } from '@playwright/test';
-import { randomBytes } from 'node:crypto';
-import { degrees, type PDFDocument, PDFHexString, PDFName } from 'pdf-lib';
+import { degrees, PDFHexString, PDFName } from 'pdf-lib';
 import { encodeBase64 } from '../mobile/src/domain/base64';
 import { PAPER_DIMENSIONS } from '../mobile/src/domain/entities/page';
 import type { InkShape, TextLine } from '../mobile/src/domain/export/pageGraphics';
 import { getDistance, type Point, type Size } from '../mobile/src/domain/geometry';
 import { encodePoints } from '../mobile/src/domain/ink/strokeCodec';
 import { buildLinePoints } from '../mobile/test/strokeFixtures';
-import { buildPdf, encryptPdf } from './support/pdfFiles';
+import { buildPdf, drawImageObject, encryptPdf, registerNoiseImage } from './support/pdfFiles';
 import { findInkCenter, getBrightness, listDarkPoints, test } from './support/pdfWorker';
 
 const { A4 } = PAPER_DIMENSIONS;
+const DASH_CENTER = { x: 80, y: 300 };
 
 function buildInk(corners: Point[], pageSize: Size, fields: Partial<InkShape> = {}): InkShape {
   const points = corners.slice(1).flatMap((corner, index) => buildLinePoints(corners[index]!, corner));
   const encodedPoints = encodeBase64(encodePoints(points, pageSize));
   return { tool: 'pen', color: '#000000', width: 2, opacity: 1, encodedPoints, ...fields };
+}
+
+function buildDash(pageSize: Size = A4): InkShape {
+  const endPoints = [-20, 20].map((offsetX) => ({ x: DASH_CENTER.x + offsetX, y: DASH_CENTER.y }));
+  return buildInk(endPoints, pageSize);
 }
 
 function buildTextLine(text: string): TextLine {
@@ -33,18 +38,6 @@ async function buildPdfWithContent(operators: string) {
   });
 }
 
-/** Registers an image that does not compress. */
-function registerNoiseImage({ context }: PDFDocument, byteCount: number) {
-  const dictionary = {
-    Subtype: 'Image',
-    Width: 1000,
-    Height: byteCount / 1000,
-    ColorSpace: 'DeviceGray',
-    BitsPerComponent: 8,
-  };
-  return context.register(context.stream(randomBytes(byteCount), dictionary));
-}
-
 test('places ink within 1 pt on an asymmetric crop box at every rotation', async ({ pdfTools }) => {
   const pdf = await buildPdf({
     pageCount: 4,
@@ -56,22 +49,14 @@ test('places ink within 1 pt on an asymmetric crop box at every rotation', async
   const sourcePath = await pdfTools.addFile(await pdf.save());
   const graphics = (await pdfTools.client.getPageSizes(sourcePath)).map((pageSize) => ({
     pageSize,
-    inkShapes: [
-      buildInk(
-        [
-          { x: 60, y: 120 },
-          { x: 100, y: 120 },
-        ],
-        pageSize,
-      ),
-    ],
+    inkShapes: [buildDash(pageSize)],
   }));
 
   const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0, 1, 2, 3]), graphics);
 
   for (const pageIndex of graphics.keys()) {
     const inkCenter = findInkCenter(await pdfTools.renderPage(outputPath, pageIndex));
-    expect(getDistance(inkCenter, { x: 80, y: 120 })).toBeLessThan(1);
+    expect(getDistance(inkCenter, DASH_CENTER)).toBeLessThan(1);
   }
 });
 
@@ -118,6 +103,12 @@ test('draws a character that the typeface lacks with a system font', async ({ pd
   expect(await pdfTools.readTexts(outputPath)).toEqual(['']);
 });
 
+test('shows the page around a character that is drawn as an image', async ({ pdfTools }) => {
+  const outputPath = await pdfTools.writeFile([A4], [{ pageSize: A4, memoLines: [buildTextLine('א')] }]);
+
+  expect(getBrightness(await pdfTools.renderPage(outputPath), { x: 10, y: 26 })).toBe(255);
+});
+
 test('orders repeated, blank and encrypted pages from several files as requested', async ({ pdfTools }) => {
   const encryptedPath = await pdfTools.addFile(await encryptPdf(await buildPdf({ pageCount: 3 }), 'secret'), 'secret');
   const plainPath = await pdfTools.addFile(await (await buildPdf({ pageCount: 9 })).save());
@@ -142,33 +133,23 @@ test('orders repeated, blank and encrypted pages from several files as requested
 
 test('draws on only one of two copies of a page', async ({ pdfTools }) => {
   const sourcePath = await pdfTools.addFile(await (await buildPdf()).save());
-  const ink = buildInk(
-    [
-      { x: 60, y: 300 },
-      { x: 100, y: 300 },
-    ],
-    A4,
-  );
 
-  const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0, 0]), [{ pageSize: A4, inkShapes: [ink] }]);
+  const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0, 0]), [
+    { pageSize: A4, inkShapes: [buildDash()] },
+  ]);
 
-  expect(getBrightness(await pdfTools.renderPage(outputPath, 0), { x: 80, y: 300 })).toBe(0);
-  expect(getBrightness(await pdfTools.renderPage(outputPath, 1), { x: 80, y: 300 })).toBe(255);
+  expect(getBrightness(await pdfTools.renderPage(outputPath, 0), DASH_CENTER)).toBe(0);
+  expect(getBrightness(await pdfTools.renderPage(outputPath, 1), DASH_CENTER)).toBe(255);
 });
 
 test('places ink on a page whose content never restores its graphics state', async ({ pdfTools }) => {
   const sourcePath = await pdfTools.addFile(await (await buildPdfWithContent('0.5 0 0 0.5 0 0 cm q q')).save());
-  const ink = buildInk(
-    [
-      { x: 60, y: 300 },
-      { x: 100, y: 300 },
-    ],
-    A4,
-  );
 
-  const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0]), [{ pageSize: A4, inkShapes: [ink] }]);
+  const outputPath = await pdfTools.writeFile(selectPages(sourcePath, [0]), [
+    { pageSize: A4, inkShapes: [buildDash()] },
+  ]);
 
-  expect(getBrightness(await pdfTools.renderPage(outputPath), { x: 80, y: 300 })).toBe(0);
+  expect(getBrightness(await pdfTools.renderPage(outputPath), DASH_CENTER)).toBe(0);
 });
 
 test('keeps the visibility of each layer', async ({ pdfTools }) => {
@@ -189,9 +170,22 @@ test('keeps the visibility of each layer', async ({ pdfTools }) => {
   expect([50, 250].map((x) => getBrightness(raster, { x, y: 300 }))).toEqual([0, 255]);
 });
 
+test('writes a nested outline', async ({ pdfTools }) => {
+  const outline = [
+    { title: '생명과학', depth: 0, sourcePageIndex: 0 },
+    { title: '세포', depth: 1, sourcePageIndex: 0 },
+    { title: '효소', depth: 1, sourcePageIndex: 1 },
+    { title: 'Summary', depth: 0, sourcePageIndex: 2 },
+  ];
+
+  await pdfTools.client.writePdf([A4, A4, A4], 'temporary/output', { outline });
+
+  expect(await pdfTools.client.getOutline('temporary/output')).toEqual(outline);
+});
+
 test('reports progress while it copies pages', async ({ pdfTools }) => {
   const pdf = await buildPdf({ pageCount: 4 });
-  for (const page of pdf.getPages()) page.node.setXObject(PDFName.of('Figure'), registerNoiseImage(pdf, 100_000));
+  for (const page of pdf.getPages()) drawImageObject(page, registerNoiseImage(pdf, 100_000));
   const pages = selectPages(await pdfTools.addFile(await pdf.save()), pdf.getPageIndices());
   const fractions: number[] = [];
 
@@ -203,7 +197,7 @@ test('reports progress while it copies pages', async ({ pdfTools }) => {
 test('keeps one copy of an image that 50 pages share', async ({ pdfTools }) => {
   const pdf = await buildPdf({ pageCount: 50 });
   const image = registerNoiseImage(pdf, 500_000);
-  for (const page of pdf.getPages()) page.node.setXObject(PDFName.of('Figure'), image);
+  for (const page of pdf.getPages()) drawImageObject(page, image);
   const sourceBytes = await pdf.save();
 
   const outputPath = await pdfTools.writeFile(selectPages(await pdfTools.addFile(sourceBytes), pdf.getPageIndices()));

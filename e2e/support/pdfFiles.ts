@@ -1,6 +1,18 @@
 import { PDFDocument as EncryptingDocument } from '@cantoo/pdf-lib';
 import type { Locator } from '@playwright/test';
-import { PDFDocument, type PDFFont, type PDFPage, PageSizes, StandardFonts } from 'pdf-lib';
+import { randomBytes } from 'node:crypto';
+import {
+  drawObject,
+  PDFDocument,
+  type PDFFont,
+  type PDFPage,
+  PageSizes,
+  type PDFRef,
+  popGraphicsState,
+  pushGraphicsState,
+  scale,
+  StandardFonts,
+} from 'pdf-lib';
 
 export interface InputFile {
   name: string;
@@ -23,6 +35,19 @@ export async function buildPdf({ pageCount = 1, drawPage = drawPageNumber }: Pdf
   const font = await pdf.embedFont(StandardFonts.Helvetica);
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) drawPage(pdf.addPage(PageSizes.A4), pageIndex, font);
   return pdf;
+}
+
+/** Registers an image that does not compress. `byteCount` is a multiple of 1,000. */
+export function registerNoiseImage({ context }: PDFDocument, byteCount: number) {
+  const size = { Width: 1000, Height: byteCount / 1000 };
+  const dictionary = { Subtype: 'Image', ...size, ColorSpace: 'DeviceGray', BitsPerComponent: 8 };
+  return context.register(context.stream(randomBytes(byteCount), dictionary));
+}
+
+/** Draws `image` 100 pt wide and tall, at the bottom left of `page`. */
+export function drawImageObject(page: PDFPage, image: PDFRef) {
+  const name = page.node.newXObject('Image', image);
+  page.pushOperators(pushGraphicsState(), scale(100, 100), drawObject(name), popGraphicsState());
 }
 
 export function createInputFile(name: string, bytes: Uint8Array): InputFile {

@@ -27,9 +27,9 @@ export function createWorkerFunctions(environment: OutputEnvironment): WorkerFun
     getText: async (file, pageIndex) => extractPositionedText(await getPage(file, pageIndex)),
     renderGrayscale: async (file, pageIndex, size) => renderGrayscale(await getPage(file, pageIndex), size),
     renderImage: async (file, pageIndex, image) => renderImage(await getPage(file, pageIndex), image),
-    async writePdf(files, pages) {
+    async writePdf(files, pages, outline) {
       await closeDocuments();
-      return writePdf(environment, files, pages);
+      return writePdf(environment, files, pages, outline);
     },
   };
 }

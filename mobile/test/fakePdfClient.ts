@@ -91,7 +91,7 @@ export function createFakePdfClient({
         const content = isCopiedPage(page) ? await openPage(page, options) : page;
         pages.push({ ...content, graphics: await options?.loadGraphics?.(pageIndex) });
       }
-      const bytes = encodeFakePdf({ pages });
+      const bytes = encodeFakePdf({ pages, outline: options?.outline?.slice() });
       await fileStorage.writeBytes(outputPath, bytes);
       return bytes.length;
     },

@@ -1,12 +1,13 @@
 import { encodeBase64 } from '../../src/domain/base64';
 import { getItemAt } from '../../src/domain/collections';
-import type { OutputPage } from '../../src/domain/pdfFile';
+import type { OutputPage, PdfOutlineItem } from '../../src/domain/pdfFile';
 import { MAX_TRANSFER_BYTE_COUNT, type OutputFunctions, type SourceFile } from '../../src/pdf/protocol';
 import type { DocumentEnvironment } from '../rangeDocument';
 import { assemblePages, SAVE_OPTIONS } from './assemblePages';
 import { drawGraphics } from './drawGraphics';
 import { assertWithinOutputLimit } from './outputLimit';
 import { createDocumentResources } from './pageResources';
+import { replaceOutline } from './replaceOutline';
 
 export type OutputEnvironment = DocumentEnvironment & OutputFunctions;
 
@@ -25,6 +26,7 @@ export async function writePdf(
   environment: OutputEnvironment,
   files: readonly SourceFile[],
   pages: readonly OutputPage[],
+  outline: readonly PdfOutlineItem[],
 ): Promise<number> {
   const countCopiedPages = createCopyCounter(environment, pages.length);
   const { pdf, pageMatrices, byteCount } = await assemblePages(environment, files, pages, countCopiedPages);
@@ -39,6 +41,7 @@ export async function writePdf(
     assertWithinOutputLimit(contentByteCount + resources.getImageByteCount());
   }
 
+  if (outline.length > 0) replaceOutline(pdf, outline);
   pdf.setCreator('Galpi');
   pdf.setProducer('Galpi');
   const bytes = await pdf.save(SAVE_OPTIONS);

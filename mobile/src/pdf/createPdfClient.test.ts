@@ -201,6 +201,19 @@ describe('writePdf', () => {
     expect(await fileStorage.listFiles('temporary')).toEqual([]);
   });
 
+  test('leaves no file when it is aborted during the last chunk', async () => {
+    const { client, fileStorage, terminate } = await createWritingClient(0);
+    const termination = new Promise<void>((resolve) => terminate.mockImplementation(resolve));
+    const controller = new AbortController();
+    const onProgress = (fraction: number) => fraction === 1 && controller.abort();
+
+    const request = client.writePdf([getPage(0)], 'temporary/output', { signal: controller.signal, onProgress });
+
+    await expect(request).rejects.toMatchObject({ code: 'cancelled' });
+    await termination;
+    expect(await fileStorage.listFiles('temporary')).toEqual([]);
+  });
+
   test('terminates the worker afterwards', async () => {
     const { client, terminate } = await createWritingClient(0);
 

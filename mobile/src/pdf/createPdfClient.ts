@@ -90,12 +90,15 @@ export function createPdfClient({
     const filePaths = [...new Set(pages.filter(isCopiedPage).map((page) => page.filePath))];
     const files = await Promise.all(filePaths.map((filePath) => loadSourceFile(filePath)));
     try {
-      return await runWithReplay({
+      const byteCount = await runWithReplay({
         filePaths,
         signal: options.signal,
         output: createOutputFunctions(fileStorage, outputPath, pages.length, options),
-        invoke: (worker) => worker.writePdf(files, pages),
+        invoke: (worker) => worker.writePdf(files, pages, options.outline ?? []),
       });
+      // An abort during the last chunk has already rejected the request, so its caller will not delete the file.
+      throwIfCancelled(options.signal);
+      return byteCount;
     } catch (error) {
       await fileStorage.deleteFile(outputPath);
       throw error;

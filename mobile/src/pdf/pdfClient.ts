@@ -25,6 +25,8 @@ export interface PdfRequestOptions {
 }
 
 export interface PdfWriteOptions extends Omit<PdfRequestOptions, 'password'> {
+  /** Replaces the outlines of the source files, unless it is empty. Its page indexes are those of the output. */
+  outline?: readonly PdfOutlineItem[];
   /** Supplies what to draw on each page of the output. */
   loadGraphics?(pageIndex: number): Promise<PageGraphics>;
 }

@@ -24,7 +24,11 @@ export interface WorkerFunctions {
   renderGrayscale(file: SourceFile, pageIndex: number, size: Size): Promise<Base64>;
   renderImage(file: SourceFile, pageIndex: number, image: PdfImageOptions): Promise<Base64>;
   /** Returns the size of the output in bytes. `files` lists each file that `pages` names. */
-  writePdf(files: readonly SourceFile[], pages: readonly OutputPage[]): Promise<number>;
+  writePdf(
+    files: readonly SourceFile[],
+    pages: readonly OutputPage[],
+    outline: readonly PdfOutlineItem[],
+  ): Promise<number>;
 }
 
 /** What the worker calls during `writePdf`. */

@@ -35,7 +35,7 @@ function ExportSteps({ source, onClose }: { source: ExportSource; onClose(): voi
     mutationFn: ({ path, fileName }: ExportedFile) => fileExchange.sharePdf(path, fileName),
     onError: showError,
   });
-  const { step, startExport, cancelExport } = useExport(([firstFile, ...otherFiles]) => {
+  const { step, startExport, cancelExport } = useExport(source, ([firstFile, ...otherFiles]) => {
     if (firstFile && otherFiles.length === 0) sharing.mutate(firstFile);
   });
   const form = useExportForm(source, startExport);

@@ -3,18 +3,22 @@ import type { TFunction } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { countReviews } from '../../db/repositories/reviewRepository';
-import { getItemAt } from '../../domain/collections';
 import type { Page } from '../../domain/entities/page';
-import { PdfError } from '../../domain/pdfError';
+import { isPdfError } from '../../domain/pdfError';
 import { isStorageFullError } from '../../domain/storageErrors';
 import { describePageGraphics } from '../../rendering/describePageGraphics';
-import { deleteExportedFiles, type ExportedFile, exportPages, planExport } from '../../services/export/exportPages';
+import {
+  deleteExportedFiles,
+  type ExportedFile,
+  exportPages,
+  PageTooLargeError,
+  planExport,
+} from '../../services/export/exportPages';
+import type { ExportSource } from '../../services/export/loadExportSource';
 import { pageFontsQuery } from '../../stores/pageFontsQuery';
 
 export interface ExportRequest {
   pages: readonly Page[];
-  title: string;
   includesAnnotations: boolean;
   /** Whether the user has agreed to an unencrypted copy of a protected file. */
   allowsDecryption?: boolean;
@@ -33,13 +37,22 @@ export interface ExportController {
   cancelExport(): void;
 }
 
+const DESCRIBED_ERROR_CODES = ['passwordRequired', 'damaged', 'workerFailed'] as const;
+
 function describeError(error: unknown, t: TFunction): string {
-  if (error instanceof PdfError && error.code !== 'cancelled') return t(`pdfExport.failures.${error.code}`);
+  if (error instanceof PageTooLargeError) {
+    return t('pdfExport.failures.pageTooLarge', { pageNumber: error.pageIndex + 1 });
+  }
+  const errorCode = DESCRIBED_ERROR_CODES.find((code) => isPdfError(error, code));
+  if (errorCode) return t(`pdfExport.failures.${errorCode}`);
   return t(isStorageFullError(error) ? 'common.storageFull' : 'common.actionFailed');
 }
 
 /** Runs an export. Unmounting cancels it, and deletes its files. */
-export function useExport(onReady: (files: readonly ExportedFile[]) => void): ExportController {
+export function useExport(
+  { title, outline, reviewCounts }: ExportSource,
+  onReady: (files: readonly ExportedFile[]) => void,
+): ExportController {
   const { t } = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
@@ -63,9 +76,9 @@ export function useExport(onReady: (files: readonly ExportedFile[]) => void): Ex
       if (plan.hasEncryptedSource && !request.allowsDecryption) return setStep({ kind: 'confirmDecryption', request });
       const fonts = await queryClient.fetchQuery(pageFontsQuery);
       const labels = t('templateLabels', { returnObjects: true });
-      const reviewCounts = await countReviews(services.database, getItemAt(request.pages, 0).documentId);
       const files = await exportPages(services, plan, {
-        title: request.title,
+        title,
+        outline,
         includesAnnotations: request.includesAnnotations,
         describePage: (page, annotations) => describePageGraphics(page, annotations, { fonts, labels, reviewCounts }),
         signal,

@@ -22,7 +22,7 @@ export interface ExportForm {
 }
 
 export function useExportForm(
-  { title, pages, annotatedPages }: ExportSource,
+  { pages, annotatedPages }: ExportSource,
   onSubmit: (request: ExportRequest) => void,
 ): ExportForm {
   const { t } = useTranslation();
@@ -42,8 +42,7 @@ export function useExportForm(
     },
     submitForm() {
       setIsSubmitted(true);
-      if (selectedPages.length > 0)
-        onSubmit({ title, pages: selectedPages, includesAnnotations: fields.includesAnnotations });
+      if (selectedPages.length > 0) onSubmit({ pages: selectedPages, includesAnnotations: fields.includesAnnotations });
     },
   };
 }

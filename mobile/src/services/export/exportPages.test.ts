@@ -6,8 +6,9 @@ import type { Page } from '../../domain/entities/page';
 import { PdfError } from '../../domain/pdfError';
 import { savePassword } from '../../pdf/pdfPasswords';
 import { applyDocumentEdit } from '../documents/applyDocumentEdit';
+import { prepareMerge } from '../merge/prepareMerge';
 import type { Services } from '../services';
-import { type ExportOptions, exportPages, planExport } from './exportPages';
+import { type ExportOptions, exportPages, PageTooLargeError, planExport } from './exportPages';
 import { loadExportSource } from './loadExportSource';
 
 let services: Services;
@@ -17,7 +18,7 @@ beforeEach(async () => {
 });
 
 function exportParts(parts: Page[][], options: Partial<ExportOptions> = {}) {
-  const defaults = { title: 'Notes', includesAnnotations: true, describePage: jest.fn() };
+  const defaults = { title: 'Notes', outline: [], includesAnnotations: true, describePage: jest.fn() };
   return exportPages(services, { parts, hasEncryptedSource: false }, { ...defaults, ...options });
 }
 
@@ -74,14 +75,28 @@ test('draws no ink when annotations are excluded', async () => {
   expect(describePage.mock.calls.map(([, annotations]) => annotations.strokes)).toEqual([[], [], []]);
 });
 
+test("writes the heading of a merged source to the file's outline", async () => {
+  const sourceDocumentId = (await createTestPdfDocument(services, { pages: [{}] })).document.id;
+  const targetDocumentId = (await createTestNote(services)).document.id;
+  const mergeEdit = await prepareMerge(services, { sourceDocumentId, targetDocumentId, insertionIndex: 1 });
+  await applyDocumentEdit(services, mergeEdit);
+  const { pages, outline } = await loadExportSource(services, targetDocumentId);
+
+  const [file] = await exportParts([pages], { outline });
+
+  expect(await services.pdfClient.getOutline(file!.path)).toEqual([
+    { title: 'Workbook', depth: 0, sourcePageIndex: 1 },
+  ]);
+});
+
 test('splits a part that exceeds the output limit into numbered parts', async () => {
   const { pages } = await createTestNote(services, { pageCount: 5 });
   limitOutputPageCount(2);
 
   expect(await exportParts([pages])).toMatchObject([
-    { fileName: 'Notes (1-3).pdf', pageCount: 2 },
-    { fileName: 'Notes (2-3).pdf', pageCount: 1 },
-    { fileName: 'Notes (3-3).pdf', pageCount: 2 },
+    { fileName: 'Notes (1-3).pdf', pages: pages.slice(0, 2) },
+    { fileName: 'Notes (2-3).pdf', pages: pages.slice(2, 3) },
+    { fileName: 'Notes (3-3).pdf', pages: pages.slice(3) },
   ]);
 });
 
@@ -100,11 +115,11 @@ test('does not move progress back when a part is split', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5], [0.75]]);
 });
 
-test('fails when a single page exceeds the output limit', async () => {
+test('names a page that exceeds the output limit alone', async () => {
   const { pages } = await createTestNote(services, { pageCount: 2 });
   limitOutputPageCount(0);
 
-  await expect(exportParts([pages])).rejects.toMatchObject({ code: 'outputTooLarge' });
+  await expect(exportParts([pages.slice(1)])).rejects.toEqual(new PageTooLargeError(1));
 });
 
 test('deletes the earlier parts when the disk fills up', async () => {

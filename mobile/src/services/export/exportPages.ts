@@ -2,8 +2,10 @@ import { listDisplayedAnnotations } from '../../db/repositories/annotationReposi
 import { getItemAt, splitIntoBatches } from '../../domain/collections';
 import { type Annotations, NO_ANNOTATIONS } from '../../domain/documentContent';
 import { isPdfPage, type Page } from '../../domain/entities/page';
+import { selectOutline } from '../../domain/export/exportOutline';
 import { getExportFileName, splitIntoParts } from '../../domain/export/exportParts';
 import type { PageGraphics } from '../../domain/export/pageGraphics';
+import type { OutlineItem } from '../../domain/outline';
 import { isPdfError } from '../../domain/pdfError';
 import type { OutputPage } from '../../domain/pdfFile';
 import type { Services } from '../services';
@@ -18,6 +20,7 @@ export interface ExportPlan {
 
 export interface ExportOptions {
   title: string;
+  outline: readonly OutlineItem[];
   includesAnnotations: boolean;
   describePage(page: Page, annotations: Annotations): PageGraphics;
   signal?: AbortSignal;
@@ -29,8 +32,15 @@ export interface ExportedFile {
   /** A temporary path. The caller deletes the file. */
   path: string;
   fileName: string;
-  pageCount: number;
+  pages: readonly Page[];
   byteCount: number;
+}
+
+/** One page exceeds the output limit, so splitting the export cannot help. */
+export class PageTooLargeError extends Error {
+  constructor(readonly pageIndex: number) {
+    super(`page at pageIndex ${pageIndex} exceeds the output limit`);
+  }
 }
 
 export async function planExport(
@@ -89,13 +99,15 @@ export async function exportPages(
     try {
       const byteCount = await services.pdfClient.writePdf(pages.map(getOutputPage), path, {
         signal: options.signal,
+        outline: selectOutline(options.outline, pages),
         loadGraphics: (pageIndex) => loadPageGraphics(services, getItemAt(pages, pageIndex), options),
         onProgress: (fraction) => reportProgress(writtenPageCount + fraction * pages.length),
       });
-      files.push({ path, byteCount, pageCount: pages.length });
+      files.push({ path, byteCount, pages });
       writtenPageCount += pages.length;
     } catch (error) {
-      if (!isPdfError(error, 'outputTooLarge') || pages.length === 1) throw error;
+      if (!isPdfError(error, 'outputTooLarge')) throw error;
+      if (pages.length === 1) throw new PageTooLargeError(getItemAt(pages, 0).index);
       for (const half of splitIntoBatches(pages, Math.ceil(pages.length / 2))) await writePart(half);
     }
   }
