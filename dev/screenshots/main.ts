@@ -6,6 +6,7 @@ import { exportPreview, servePreview } from '../../e2e/support/preview';
 import { assertPortsAreFree, PrerequisiteError, runScript } from '../runner/prerequisites';
 import { createSampleProfile, runScene } from './runScene';
 import { accountScenes } from './scenes/accountScenes';
+import { exportScenes } from './scenes/exportScenes';
 import { libraryScenes } from './scenes/libraryScenes';
 import { practiceScenes } from './scenes/practiceScenes';
 import { readerScenes } from './scenes/readerScenes';
@@ -13,7 +14,14 @@ import { transientScenes } from './scenes/transientScenes';
 import { VARIANTS } from './variants';
 
 const EXPORT_DIRECTORY = resolve(__dirname, '../.data/screenshots/preview');
-const SCENES = [...libraryScenes, ...readerScenes, ...practiceScenes, ...accountScenes, ...transientScenes];
+const SCENES = [
+  ...libraryScenes,
+  ...readerScenes,
+  ...exportScenes,
+  ...practiceScenes,
+  ...accountScenes,
+  ...transientScenes,
+];
 
 const { values: options } = parseArgs({
   options: {
