@@ -25,5 +25,8 @@ export function createBrowserPlatform(): AppPlatform {
     // Pages have a worker of their own, because on a device they never wait for the app's worker.
     PdfPageView: createBrowserPdfPageView(createPdfClient({ pdfWorkerHost, fileStorage, secureStorage })),
     WebPageView: BrowserWebPageView,
+    applyAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+    },
   };
 }

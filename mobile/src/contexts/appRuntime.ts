@@ -24,6 +24,10 @@ async function createAppRuntime(platform: AppPlatform): Promise<AppRuntime> {
     loadSettingsStore(AsyncStorage),
     loadFonts({ ...fontAssets, ...MaterialCommunityIcons.font }),
   ]);
+  platform.applyAppearance(settingsStore.getState().appearance);
+  settingsStore.subscribe(({ appearance }, previousSettings) => {
+    if (appearance !== previousSettings.appearance) platform.applyAppearance(appearance);
+  });
   await deleteUnusedFiles(services).catch(services.reportError);
   return { platform, services, settingsStore, queryClient: createQueryClient(services) };
 }
@@ -32,11 +36,16 @@ async function createAppRuntime(platform: AppPlatform): Promise<AppRuntime> {
  * Android mounts the app again in the same process when it recreates the activity, such as for a new font size. A second
  * runtime would interleave transactions on the first one's connection, and delete the files of a running import.
  */
-const runtimesByPlatform = new WeakMap<AppPlatform, AppRuntime>();
+const runtimesByPlatform = new WeakMap<AppPlatform, Promise<AppRuntime>>();
 
 /** Loads everything that the first screen needs, while the splash screen is visible. */
 export async function loadAppRuntime(platform: AppPlatform): Promise<AppRuntime> {
-  const runtime = runtimesByPlatform.get(platform) ?? (await createAppRuntime(platform));
-  runtimesByPlatform.set(platform, runtime);
-  return runtime;
+  const runtimePromise = runtimesByPlatform.get(platform) ?? createAppRuntime(platform);
+  runtimesByPlatform.set(platform, runtimePromise);
+  try {
+    return await runtimePromise;
+  } catch (error) {
+    runtimesByPlatform.delete(platform);
+    throw error;
+  }
 }

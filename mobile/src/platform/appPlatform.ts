@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Settings } from '../domain/settings';
 import type { FileExchange } from './fileExchange';
 import type { FileStorage } from './fileStorage';
 import type { FileTransfer } from './fileTransfer';
@@ -20,4 +21,6 @@ export interface AppPlatform {
   captureView: ViewCapture;
   PdfPageView: ComponentType<PdfPageViewProps>;
   WebPageView: ComponentType<WebPageViewProps>;
+  /** Themes what the system draws for the app, such as the keyboard, pickers and Android's navigation bar. */
+  applyAppearance(appearance: Settings['appearance']): void;
 }

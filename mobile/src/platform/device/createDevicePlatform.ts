@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { AppPlatform } from '../appPlatform';
 import { captureDeviceView } from './captureDeviceView';
 import { createDeviceFileExchange } from './deviceFileExchange';
@@ -21,5 +22,6 @@ export function createDevicePlatform(): AppPlatform {
     captureView: captureDeviceView,
     PdfPageView: createDevicePdfPageView({ fileStorage, secureStorage }),
     WebPageView: DeviceWebPageView,
+    applyAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   };
 }
