@@ -7,6 +7,7 @@ export const FileMode = { ReadOnly: 'r', Append: 'wa', Truncate: 'wt' };
 export function resetFileSystem() {
   files.clear();
   directories.clear();
+  Object.assign(Paths, INITIAL_PATHS);
 }
 
 class Entry {
@@ -95,4 +96,10 @@ export class File extends Entry {
   }
 }
 
-export const Paths = { document: new Directory('file:///documents'), cache: new Directory('file:///cache') };
+const INITIAL_PATHS = {
+  document: new Directory('file:///documents'),
+  cache: new Directory('file:///cache'),
+  availableDiskSpace: Infinity,
+};
+
+export const Paths = { ...INITIAL_PATHS };

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { copyAsync } from 'expo-file-system/legacy';
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -8,6 +9,7 @@ import { createDeviceFileExchange } from './deviceFileExchange';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/mockFileSystem'));
+jest.mock('expo-file-system/legacy', () => ({ copyAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(),
   clearInitialURL: jest.fn(),
@@ -68,6 +70,15 @@ test("leaves the user's own file in place on Android", async () => {
   file!.releaseCopy();
 
   expect([...files.keys()]).toEqual([CONTENT_URL, 'file:///documents/temporary/a']);
+});
+
+test('copies a content URI as a stream when its descriptor has no size', async () => {
+  const [file] = launchApp('android', CONTENT_URL);
+  files.set(CONTENT_URL, new Uint8Array());
+
+  await file!.saveTo('temporary/a');
+
+  expect(copyAsync).toHaveBeenCalledWith({ from: CONTENT_URL, to: 'file:///documents/temporary/a' });
 });
 
 test('moves the inbox copy on iOS', async () => {

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -11,6 +12,12 @@ const PICKER_MIME_TYPES = ['application/pdf', 'application/octet-stream'];
 /** In the cache directory. It holds shared files under the names that their recipients see. */
 const SHARED_FILES_DIRECTORY = 'shared';
 
+async function copyContentUri(uri: string, destination: File): Promise<void> {
+  await new File(uri).copy(destination);
+  // `copy` transfers the size of the descriptor, which is 0 when the provider streams through a pipe.
+  if (destination.size === 0) await copyAsync({ from: uri, to: destination.uri });
+}
+
 function createExternalFile(uri: string, name: string | null, byteCount: number | null): ExternalFile {
   // iOS hands over a copy in the app's inbox. Android hands over a content URI of the user's own file.
   const isCopy = Platform.OS === 'ios';
@@ -21,7 +28,7 @@ function createExternalFile(uri: string, name: string | null, byteCount: number 
       const destination = new File(Paths.document, path);
       destination.parentDirectory.create({ intermediates: true, idempotent: true });
       if (isCopy) await new File(uri).move(destination);
-      else await new File(uri).copy(destination);
+      else await copyContentUri(uri, destination);
     },
     releaseCopy() {
       if (!isCopy) return;

@@ -1,4 +1,5 @@
-import { resetFileSystem } from '../../../test/mockFileSystem';
+import { File, Paths, resetFileSystem } from '../../../test/mockFileSystem';
+import { isStorageFullError } from '../../domain/storageErrors';
 import { createDeviceFileStorage } from './deviceFileStorage';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/mockFileSystem'));
@@ -36,4 +37,18 @@ test('ignores the deletion of a missing file', async () => {
 
 test('hashes by decoded path', async () => {
   expect(await storage.hashFile('files/a b')).toBe('hash of /documents/files/a b');
+});
+
+test.each([
+  [0, true],
+  [1024 ** 3, false],
+])('with %i free bytes, a localised write error counts as a full disk: %s', async (freeBytes, expectedResult) => {
+  Paths.availableDiskSpace = freeBytes;
+  jest.spyOn(File.prototype, 'open').mockImplementationOnce(() => {
+    throw new Error('파일을 저장할 수 없습니다.');
+  });
+
+  const error = await storage.writeBytes('files/a', Uint8Array.of(1)).catch((reason) => reason);
+
+  expect(isStorageFullError(error)).toBe(expectedResult);
 });

@@ -2,22 +2,34 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { ByteRange, FileStorage } from '../fileStorage';
 
+/** A file system refuses writes before its free space reaches zero. */
+const MIN_FREE_BYTES = 64 * 1024 * 1024;
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
 /**
- * Writes through a handle, which throws when the disk is full. `File.write` can then drop bytes on Android, and its
+ * A handle throws when the disk is full. `File.write` can then drop bytes on Android, and its
  * append mode raises an uncatchable exception on iOS.
  */
-function writeFile(path: string, bytes: Uint8Array, mode: FileMode): void {
-  const file = getFile(path);
+function writeThroughHandle(file: File, bytes: Uint8Array, mode: FileMode): void {
   if (!file.exists) file.create({ intermediates: true });
   const handle = file.open(mode);
   try {
     handle.writeBytes(bytes);
   } finally {
     handle.close();
+  }
+}
+
+function writeFile(path: string, bytes: Uint8Array, mode: FileMode): void {
+  try {
+    writeThroughHandle(getFile(path), bytes, mode);
+  } catch (error) {
+    // iOS reports only a localised message, in which `isStorageFullError` cannot recognise a full disk.
+    if (Paths.availableDiskSpace >= bytes.length + MIN_FREE_BYTES) throw error;
+    throw new Error(`ENOSPC: cannot write ${bytes.length} bytes to ${path}`, { cause: error });
   }
 }
 

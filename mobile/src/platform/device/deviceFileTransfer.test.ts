@@ -3,10 +3,7 @@ import { createDeviceFileTransfer } from './deviceFileTransfer';
 
 const mockTask = { downloadAsync: jest.fn(), cancelAsync: jest.fn() };
 
-jest.mock('expo-file-system', () => ({
-  Paths: { document: 'file:///documents' },
-  File: jest.fn((directory, path) => ({ uri: `${directory}/${path}`, parentDirectory: { create: jest.fn() } })),
-}));
+jest.mock('expo-file-system', () => jest.requireActual('../../../test/mockFileSystem'));
 jest.mock('expo-file-system/legacy', () => ({
   FileSystemSessionType: { FOREGROUND: 1 },
   createDownloadResumable: jest.fn(() => mockTask),
@@ -25,7 +22,10 @@ function downloadFile(signal = new AbortController().signal) {
   });
 }
 
-beforeEach(() => mockTask.downloadAsync.mockResolvedValue({ status: 206, headers: { Etag: '"v1"' } }));
+beforeEach(() => {
+  mockTask.cancelAsync.mockReset();
+  mockTask.downloadAsync.mockResolvedValue({ status: 206, headers: { Etag: '"v1"' } });
+});
 
 test('downloads into the document directory in a foreground session', async () => {
   await downloadFile();
@@ -50,4 +50,10 @@ test('cancels the native task when the signal aborts', async () => {
   controller.abort();
 
   await expect(download).rejects.toThrow('was cancelled');
+});
+
+test('removes the progress listener of a finished download', async () => {
+  await downloadFile();
+
+  expect(mockTask.cancelAsync).toHaveBeenCalledTimes(1);
 });

@@ -16,7 +16,8 @@ export function createDeviceFileTransfer(): FileTransfer {
         ({ totalBytesWritten }) => onProgress(totalBytesWritten),
       );
       signal.addEventListener('abort', () => void task.cancelAsync());
-      const result = await task.downloadAsync();
+      // Only `cancelAsync` removes the task's progress listener. On a finished task it does nothing else.
+      const result = await task.downloadAsync().finally(() => task.cancelAsync());
       if (!result) throw new Error(`the download of ${url} was cancelled`);
       return { status: result.status, headers: new Headers(result.headers) };
     },

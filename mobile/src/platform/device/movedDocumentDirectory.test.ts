@@ -1,4 +1,5 @@
 import { createTextPdf } from '../../../test/libraryFixtures';
+import { Directory, File, files, Paths, resetFileSystem } from '../../../test/mockFileSystem';
 import { createTestServices } from '../../../test/testServices';
 import { listPages } from '../../db/repositories/pageRepository';
 import { getItemAt } from '../../domain/collections';
@@ -7,54 +8,12 @@ import { deleteUnusedFiles } from '../../services/deleteUnusedFiles';
 import { createThumbnailCache } from '../../services/thumbnails/thumbnailCache';
 import { createDeviceFileStorage } from './deviceFileStorage';
 
-const mockDisk = { documentDirectory: '', filesByUri: new Map<string, Uint8Array>() };
-
 jest.mock('react-native-blob-util', () => ({ fs: { hash: async () => 'a'.repeat(64) } }));
-
-jest.mock('expo-file-system', () => {
-  class File {
-    uri: string;
-    parentDirectory = { create: jest.fn() };
-    constructor(...segments: string[]) {
-      this.uri = segments.join('/');
-    }
-    get name() {
-      return this.uri.split('/').at(-1);
-    }
-    get exists() {
-      return mockDisk.filesByUri.has(this.uri);
-    }
-    get size() {
-      return mockDisk.filesByUri.get(this.uri)?.length;
-    }
-    create = jest.fn();
-    bytes = () => mockDisk.filesByUri.get(this.uri);
-    delete = () => mockDisk.filesByUri.delete(this.uri);
-    open = () => ({ writeBytes: (bytes: Uint8Array) => mockDisk.filesByUri.set(this.uri, bytes), close: jest.fn() });
-    move(destination: File) {
-      mockDisk.filesByUri.set(destination.uri, this.bytes()!);
-      this.delete();
-    }
-  }
-  class Directory {
-    exists = true;
-    list: () => File[];
-    constructor(...segments: string[]) {
-      this.list = () =>
-        [...mockDisk.filesByUri.keys()].filter((uri) => uri.startsWith(segments.join('/'))).map((uri) => new File(uri));
-    }
-  }
-  const Paths = {
-    get document() {
-      return mockDisk.documentDirectory;
-    },
-  };
-  return { File, Directory, Paths, FileMode: {} };
-});
+jest.mock('expo-file-system', () => jest.requireActual('../../../test/mockFileSystem'));
 
 /** Stores a PDF and its thumbnail, then moves the app's container as an iOS update does, and launches again. */
 async function launchAfterMove() {
-  Object.assign(mockDisk, { documentDirectory: 'file:///old/Documents', filesByUri: new Map() });
+  resetFileSystem();
   const oldServices = await createTestServices({ fileStorage: createDeviceFileStorage() });
   const { document, pages } = await createTextPdf(oldServices, ['enzyme']);
   await createThumbnailCache(oldServices).loadThumbnail({
@@ -63,8 +22,12 @@ async function launchAfterMove() {
     renderImage: async () => Uint8Array.of(7),
   });
 
-  mockDisk.documentDirectory = 'file:///new/Documents';
-  mockDisk.filesByUri = new Map([...mockDisk.filesByUri].map(([uri, bytes]) => [uri.replace('/old/', '/new/'), bytes]));
+  Paths.document = new Directory('file:///moved');
+  for (const uri of [...files.keys()]) {
+    const destination = new File(uri.replace('/documents/', '/moved/'));
+    destination.parentDirectory.create({ idempotent: true });
+    await new File(uri).move(destination);
+  }
   const services = await createTestServices({ database: oldServices.database, fileStorage: createDeviceFileStorage() });
   await deleteUnusedFiles(services);
   return { services, page: getItemAt((await listPages(services.database, document.id)).filter(isPdfPage), 0) };
@@ -78,5 +41,5 @@ test('a PDF opens after the document directory moves', async () => {
 test('a cached thumbnail loads after the document directory moves', async () => {
   const { services, page } = await launchAfterMove();
   const path = await createThumbnailCache(services).loadThumbnail({ page, language: 'en', renderImage: jest.fn() });
-  expect(mockDisk.filesByUri.get(await services.fileStorage.getUri(path))).toEqual(Uint8Array.of(7));
+  expect(files.get(await services.fileStorage.getUri(path))).toEqual(Uint8Array.of(7));
 });
