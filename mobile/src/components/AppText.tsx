@@ -5,6 +5,8 @@ import { useAppTheme } from '../theme/appTheme';
 import type { ColorName } from '../theme/palettes';
 import { fontFamilies, textStyles, type TextVariant } from '../theme/typography';
 
+const HANGUL_PATTERN = /[ㄱ-ㅣ가-힣]/;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -20,8 +22,9 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors } = useAppTheme();
   const { i18n } = useTranslation();
-  // The serif typeface has no Hangul.
-  const isKoreanHeading = i18n.language === 'ko' && (variant === 'display' || variant === 'heading');
+  const isHeading = variant === 'display' || variant === 'heading';
+  // The serif typeface has no Hangul, which a document's title can contain in either language.
+  const isKoreanHeading = isHeading && (i18n.language === 'ko' || HANGUL_PATTERN.test(String(textProps.children)));
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"

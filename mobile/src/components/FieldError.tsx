@@ -1,9 +1,14 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View role="alert" aria-live="polite" style={styles.error}>
       <AppIcon name="alert-circle-outline" size={18} color="danger" />

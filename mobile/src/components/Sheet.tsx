@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -19,11 +19,14 @@ const ENTER_ANIMATION = {
   animationDuration: TRANSITION_DURATION_MS,
 };
 
+/** In a shorter window the title and actions scroll too: pinned, they and the keyboard would cover the content. */
+const MIN_PINNED_LAYOUT_HEIGHT_DP = 500;
+
 export interface SheetProps {
   title: string;
   onClose(): void;
   children?: ReactNode;
-  /** Buttons that stay visible below the content, with the main action last. */
+  /** Buttons below the content, with the main action last. */
   actions?: ReactNode;
   /** The dialog's width on a tablet, in dp. */
   maxWidth?: number;
@@ -52,7 +55,21 @@ export function Sheet({
   const isCompact = useIsCompact();
   const isMotionReduced = useReducedMotion();
   const revealProps = useFocusedInputReveal();
-  const frameStyle = isCompact ? [styles.bottomSheet, { paddingBottom: insets.bottom }] : [styles.dialog, { maxWidth }];
+  const isWindowShort = useWindowDimensions().height < MIN_PINNED_LAYOUT_HEIGHT_DP;
+  const isPinned = !isScrollable || !isWindowShort;
+  const frameStyle = isCompact
+    ? [styles.bottomSheet, { paddingBottom: insets.bottom }]
+    : [styles.dialog, { maxWidth, marginBottom: insets.bottom + spacing.lg }];
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+  const footer = actions && <View style={[styles.actions, isCompact && styles.stackedActions]}>{actions}</View>;
 
   return (
     <TransparentModal aria-label={title} onRequestClose={onClose}>
@@ -72,25 +89,17 @@ export function Sheet({
             onAccessibilityEscape={onClose}
             style={[styles.frame, frameStyle, !isMotionReduced && ENTER_ANIMATION]}
           >
-            <View style={styles.header}>
-              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
+            {isPinned && header}
             {isScrollable ? (
-              <ScrollView
-                {...revealProps}
-                keyboardShouldPersistTaps="handled"
-                style={styles.body}
-                contentContainerStyle={styles.content}
-              >
-                {children}
+              <ScrollView {...revealProps} keyboardShouldPersistTaps="handled" style={styles.body}>
+                {!isPinned && header}
+                <View style={styles.content}>{children}</View>
+                {!isPinned && footer}
               </ScrollView>
             ) : (
               <View style={[styles.body, styles.content]}>{children}</View>
             )}
-            {actions && <View style={[styles.actions, isCompact && styles.stackedActions]}>{actions}</View>}
+            {isPinned && footer}
           </Animated.View>
         </KeyboardAvoidingView>
         <ToastHost position="top" />
@@ -118,11 +127,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
-  stackedActions: { flexDirection: 'column-reverse' },
+  stackedActions: { flexDirection: 'column-reverse', flexWrap: 'nowrap' },
 }));

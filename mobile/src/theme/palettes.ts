@@ -13,7 +13,7 @@ export const lightPalette = {
   link: '#4A6212',
   danger: '#C42B30',
   dangerContainer: '#FDEBEC',
-  success: '#1F7A33',
+  success: '#1D7530',
   successContainer: '#E6F6EA',
   warning: '#8F5600',
   warningContainer: '#FDF3E3',
