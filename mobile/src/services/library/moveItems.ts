@@ -16,6 +16,14 @@ export class FolderCycleError extends Error {
   }
 }
 
+/** Stores the parent that the Library displays for each folder in a cycle, which would otherwise block or follow a move. */
+async function breakFolderCycles({ transaction, writeFolders }: LibraryChange): Promise<void> {
+  const folders = await listFolders(transaction);
+  const foldersById = indexFoldersById(folders);
+  const cycleMembers = folders.filter((folder) => getFolderChain(foldersById, folder.parentId).includes(folder));
+  await writeFolders(cycleMembers.map((folder) => ({ ...folder, parentId: null })));
+}
+
 async function writeMove(
   change: LibraryChange,
   { folderIds, documentIds, destinationId }: ItemMove,
@@ -44,6 +52,7 @@ async function writeMove(
 /** Applies `moves` atomically, and returns the moves that undo them. */
 export function moveItems(services: LibraryServices, moves: readonly ItemMove[]): Promise<ItemMove[]> {
   return runLibraryChange(services, async (change) => {
+    if (moves.some((move) => move.folderIds.length > 0)) await breakFolderCycles(change);
     const inverseMoves: ItemMove[] = [];
     for (const move of moves) inverseMoves.unshift(...(await writeMove(change, move)));
     return inverseMoves;

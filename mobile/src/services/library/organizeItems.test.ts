@@ -2,10 +2,11 @@ import { createTestNote } from '../../../test/fixtures';
 import { buildItemIds } from '../../../test/libraryFixtures';
 import { createTestServices } from '../../../test/testServices';
 import { findDocument } from '../../db/repositories/documentRepository';
-import { findFolder } from '../../db/repositories/folderRepository';
+import { findFolder, saveFolders } from '../../db/repositories/folderRepository';
 import { listDocumentsByIds } from '../../db/repositories/libraryRepository';
 import { getVersion } from '../../db/repositories/recordVersionRepository';
 import { createFolder } from './createFolder';
+import { loadLibraryOverview } from './loadLibraryOverview';
 import { FolderCycleError, moveItems } from './moveItems';
 import { renameDocument, renameFolder } from './renameItems';
 
@@ -49,6 +50,16 @@ test.each(['parent', 'child'] as const)('refuses to move the parent folder into 
   const library = await createLibrary();
   const move = { ...buildItemIds({ folders: [library.parent] }), destinationId: library[destination].id };
   await expect(moveItems(library.services, [move])).rejects.toThrow(FolderCycleError);
+});
+
+test('moves one folder of a cycle into the other, which the Library displays beside it', async () => {
+  const { services, database, parent, child } = await createLibrary();
+  await saveFolders(database, [{ ...parent, parentId: child.id }]);
+  await moveItems(services, [{ ...buildItemIds({ folders: [child] }), destinationId: parent.id }]);
+  expect((await loadLibraryOverview(services)).folderTree).toMatchObject([
+    { id: parent.id, parentId: null },
+    { id: child.id, parentId: parent.id },
+  ]);
 });
 
 test('undoing a move returns each document to its own folder', async () => {
