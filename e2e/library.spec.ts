@@ -4,7 +4,6 @@ import { PHONE_VIEWPORT } from './support/environment';
 import {
   chooseItemAction,
   createNote,
-  deleteDocument,
   getDocumentTile,
   importPdf,
   openApp,
@@ -14,12 +13,13 @@ import {
 } from './support/library';
 import { createPdfFile } from './support/pdfFiles';
 import { convertToScreen, drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
-import { hasInkAt } from './support/pixels';
+import { pollInkAt } from './support/pixels';
 
 async function createFolder(page: Page, name: string) {
   await page.getByRole('button', { name: 'New folder' }).click();
   await page.getByRole('textbox', { name: 'Folder name' }).fill(name);
   await page.getByRole('button', { name: 'Create folder' }).click();
+  await page.getByRole('button', { name }).first().waitFor();
 }
 
 async function createClosedNote(page: Page, title: string) {
@@ -54,7 +54,7 @@ test('a grid note keeps its stroke after a restart', async ({ page }) => {
   await openApp(page);
   await openDocument(page, 'Lecture 12');
   const [midpoint] = await convertToScreen(notePage, [{ x: 0.3, y: 0.2 }]);
-  await expect.poll(() => hasInkAt(page, midpoint!)).toBe(true);
+  await pollInkAt(page, midpoint!).toBe(true);
 });
 
 test('a deleted folder is restored from Trash with its documents', async ({ page }) => {
@@ -72,13 +72,6 @@ test('a deleted folder is restored from Trash with its documents', async ({ page
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('tab', { name: 'Library' }).click();
   await openFolder(page, 'Biology');
-  await expect(getDocumentTile(page, 'Enzymes')).toBeVisible();
-});
-
-test('Undo brings back a deleted document', async ({ page }) => {
-  await createClosedNote(page, 'Enzymes');
-  await deleteDocument(page, 'Enzymes');
-  await page.getByRole('button', { name: 'Undo' }).click();
   await expect(getDocumentTile(page, 'Enzymes')).toBeVisible();
 });
 

@@ -47,6 +47,8 @@ export async function openDocument(page: Page, title: string) {
 export async function returnToLibrary(page: Page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('heading', { name: 'Library', exact: true }).waitFor();
+  // The refreshed list moves its tiles, and a click that spans the move is lost.
+  await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
 }
 
 /** Opens a folder from the tablet's sidebar. */

@@ -12,7 +12,10 @@ async function captureFirstLaunch(context: SceneContext): Promise<void> {
   await pressControl(page, t('library.newFolder'));
   await pressControl(page, t('library.createFolder'));
   await captureState('folder-name-error');
+  await getControl(page, t('library.folderName'), 'textbox').fill('Biology');
   await closeSheet(context);
+  await captureState('discard-changes');
+  await pressControl(page, t('common.discard.confirmLabel'));
   await pressControl(page, t('common.tabs.omr'), 'tab');
   await captureState('omr');
   await pressControl(page, t('common.tabs.settings'), 'tab');

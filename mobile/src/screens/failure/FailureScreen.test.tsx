@@ -10,9 +10,10 @@ test('offers a retry', async () => {
   expect(onRetry).toHaveBeenCalledTimes(1);
 });
 
-test('asks for an update when the database is from a newer version', async () => {
+test('asks for an update instead of a retry when the database is from a newer version', async () => {
   await renderWithRuntime(<FailureScreen error={new DatabaseVersionError(2, 1)} onRetry={jest.fn()} />);
   expect(screen.getByText(/Update the app/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).toBeNull();
 });
 
 test('uses the chosen language', async () => {

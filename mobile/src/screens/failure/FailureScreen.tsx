@@ -8,24 +8,28 @@ import { DatabaseVersionError } from '../../db/migrateDatabase';
 import { isStorageFullError } from '../../domain/storageErrors';
 import { createThemedStyles } from '../../theme/appTheme';
 
-function getMessageKey(error: unknown): 'updateRequired' | 'storageFull' | 'loadFailedMessage' {
-  if (error instanceof DatabaseVersionError) return 'updateRequired';
-  return isStorageFullError(error) ? 'storageFull' : 'loadFailedMessage';
-}
-
 /** Replaces the whole app after a failed launch or an error during rendering. */
 export function FailureScreen({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const logo = <GalpiLogo size={72} />;
   return (
     <SafeAreaView style={styles.screen}>
-      <StatusMessage
-        illustration={<GalpiLogo size={72} />}
-        title={t('common.crashTitle')}
-        message={t(`common.${getMessageKey(error)}`)}
-      >
-        <ActionButton variant="primary" icon="refresh" label={t('common.retry')} onPress={() => onRetry()} />
-      </StatusMessage>
+      {error instanceof DatabaseVersionError ? (
+        <StatusMessage
+          illustration={logo}
+          title={t('common.updateRequiredTitle')}
+          message={t('common.updateRequired')}
+        />
+      ) : (
+        <StatusMessage
+          illustration={logo}
+          title={t('common.crashTitle')}
+          message={t(isStorageFullError(error) ? 'common.storageFull' : 'common.loadFailedMessage')}
+        >
+          <ActionButton variant="primary" icon="refresh" label={t('common.retry')} onPress={() => onRetry()} />
+        </StatusMessage>
+      )}
     </SafeAreaView>
   );
 }

@@ -56,6 +56,7 @@ export function DocumentGrid({ state, overview }: DocumentGridProps): ReactNode 
   return (
     <>
       <FlashList
+        aria-busy={query.isFetching}
         data={documents}
         numColumns={columnCount}
         keyExtractor={(document) => document.id}

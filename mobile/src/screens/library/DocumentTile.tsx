@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { DocumentThumbnail } from '../../components/DocumentThumbnail';
 import { Touchable } from '../../components/Touchable';
 import type { Document } from '../../domain/entities/document';
+import { useToday } from '../../hooks/useToday';
 import { formatDocumentSummary } from '../../i18n/formatDocumentSummary';
 import { createThemedStyles } from '../../theme/appTheme';
 import { lightPalette } from '../../theme/palettes';
@@ -31,6 +32,8 @@ export const DocumentTile = memo(function DocumentTile({
   const navigation = useNavigation();
   const { thumbnailSize, gutter } = useLibraryLayout();
   const isSelecting = isSelected !== undefined;
+  // The summary's "Today" and "Yesterday" expire at midnight.
+  useToday();
   const summary = formatDocumentSummary(document, i18n);
   const openMenu = (): void => setDialog({ kind: 'documentMenu', document });
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LoadFailure } from '../../components/LoadFailure';
 import { SearchField } from '../../components/SearchField';
 import { TabScreenFrame } from '../../components/TabScreenFrame';
@@ -65,13 +65,16 @@ export function LibraryScreen(): ReactNode {
     >
       {!isWide && searchField}
       <BackupNotices gutter={gutter} />
-      {renderContent()}
+      <View aria-busy={query.isFetching} style={styles.content}>
+        {renderContent()}
+      </View>
       <LibraryDialogs state={state} folderTree={folderTree} />
     </TabScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   inlineSearchField: { width: 250 },
   searchField: { marginBottom: spacing.md },
 });

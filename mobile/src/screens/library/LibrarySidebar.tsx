@@ -46,12 +46,7 @@ function SidebarRow({
         {...handlers}
         aria-label={documentCount > 0 ? `${label}, ${t('library.documentCount', { count: documentCount })}` : label}
         aria-selected={isSelected}
-        style={[
-          styles.rowButton,
-          {
-            paddingLeft: spacing.md + Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg,
-          },
-        ]}
+        style={[styles.rowButton, { paddingLeft: spacing.md + Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg }]}
       >
         <AppIcon name={icon} size={20} color={color} />
         <AppText variant={isSelected ? 'bodyStrong' : 'body'} color={color} numberOfLines={1} style={styles.label}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
+import { NoticeBanner } from '../../components/NoticeBanner';
 import { Sheet } from '../../components/Sheet';
 import { type FolderNode, isInSubtree } from '../../domain/library/folderTree';
 import type { ItemIds } from '../../domain/library/libraryItems';
@@ -36,14 +37,13 @@ export function MoveSheet({ items, originId, folderTree, onSelect, onClose }: Mo
                 label={folder?.name ?? t('library.move.root')}
                 value={isOrigin ? t('library.move.current') : undefined}
                 accessory={null}
-                disabled={isOrigin}
-                onPress={() => onSelect(folder)}
+                onPress={isOrigin ? undefined : () => onSelect(folder)}
               />
             </View>
           );
         })}
-        {folderTree.length === 0 && <ListRow icon="information-outline" label={t('library.move.noFolders')} />}
       </View>
+      {folderTree.length === 0 && <NoticeBanner message={t('library.move.noFolders')} />}
     </Sheet>
   );
 }

@@ -24,10 +24,10 @@ export function ShortcutCard({ icon, title, description, isEmphasized, onPress }
           <AppIcon name={icon} />
         </View>
         <View style={styles.labels}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="caption" color="tertiaryLabel" numberOfLines={1}>
+          <AppText variant="caption" color="tertiaryLabel" numberOfLines={2}>
             {description}
           </AppText>
         </View>
@@ -41,6 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // Two cards share a row when each can be this wide.
   card: { flexBasis: 300, flexGrow: 1, flexShrink: 1, marginBottom: spacing.md },
   panel: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

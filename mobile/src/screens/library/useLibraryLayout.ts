@@ -6,7 +6,7 @@ import { useScreenGutter } from '../../hooks/useScreenGutter';
 
 export const SIDEBAR_WIDTH_DP = 252;
 
-const MIN_CARD_WIDTH_DP = 136;
+const MIN_TILE_WIDTH_DP = 136;
 const MIN_COLUMN_COUNT = 2;
 const MIN_WIDE_CONTENT_WIDTH_DP = 720;
 
@@ -27,13 +27,13 @@ export function useLibraryLayout(): LibraryLayout {
   const gutter = useScreenGutter();
   const hasSidebar = !useIsCompact();
   const contentWidth = width - insets.left - insets.right - (hasSidebar ? SIDEBAR_WIDTH_DP : 0) - 2 * gutter;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor((contentWidth + gutter) / (MIN_CARD_WIDTH_DP + gutter)));
-  const cardWidth = Math.floor((contentWidth + gutter) / columnCount - gutter);
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor((contentWidth + gutter) / (MIN_TILE_WIDTH_DP + gutter)));
+  const tileWidth = Math.floor((contentWidth + gutter) / columnCount - gutter);
   return {
     hasSidebar,
     isWide: contentWidth >= MIN_WIDE_CONTENT_WIDTH_DP,
     gutter,
     columnCount,
-    thumbnailSize: { width: cardWidth, height: Math.ceil(cardWidth * Math.SQRT2) },
+    thumbnailSize: { width: tileWidth, height: Math.ceil(tileWidth * Math.SQRT2) },
   };
 }

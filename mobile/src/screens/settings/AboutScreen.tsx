@@ -9,8 +9,8 @@ import { GalpiLogo } from '../../components/GalpiLogo';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { StackScreenFrame } from '../../components/StackScreenFrame';
+import { useScreenGutter } from '../../hooks/useScreenGutter';
 import { MAX_COLUMN_WIDTH_DP, spacing } from '../../theme/tokens';
-import { useColumnPadding } from './useColumnPadding';
 
 type LicensedPackage = (typeof licenses.packages)[number];
 
@@ -37,7 +37,7 @@ function AboutHeader(): ReactNode {
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
-  const columnPadding = useColumnPadding();
+  const gutter = useScreenGutter(MAX_COLUMN_WIDTH_DP);
   const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
   return (
     <StackScreenFrame title={t('settings.about.title')}>
@@ -48,7 +48,7 @@ export function AboutScreen(): ReactNode {
           <ListRow label={item.name} value={item.license} onPress={() => setOpenPackage(item)} />
         )}
         ListHeaderComponent={AboutHeader}
-        contentContainerStyle={columnPadding}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: spacing.lg }}
       />
       {openPackage && (
         <Sheet title={openPackage.name} maxWidth={MAX_COLUMN_WIDTH_DP} onClose={() => setOpenPackage(null)}>

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,6 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsBackupActive } from '../../hooks/useIsBackupActive';
 import { getDateLocale } from '../../i18n/formatters';
 
-const MINUTE_MS = 60_000;
-
 function useLastSyncText(): string {
   const { t, i18n } = useTranslation();
   const { clock } = useServices();
@@ -23,10 +22,10 @@ function useLastSyncText(): string {
   const { data: currentTime = 0 } = useQuery({
     queryKey: ['currentMinute'],
     queryFn: () => clock.getTime(),
-    refetchInterval: MINUTE_MS,
+    refetchInterval: millisecondsInMinute,
   });
   if (lastSyncAt === null) return t('backup.neverSynced');
-  if (currentTime - lastSyncAt < MINUTE_MS) return t('backup.syncedJustNow');
+  if (currentTime - lastSyncAt < millisecondsInMinute) return t('backup.syncedJustNow');
   return t('backup.lastSynced', {
     timeAgo: formatDistanceStrict(lastSyncAt, currentTime, { addSuffix: true, locale: getDateLocale(i18n) }),
   });

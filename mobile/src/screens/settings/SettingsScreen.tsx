@@ -12,8 +12,8 @@ import { APPEARANCES, isFingerDrawingEnabled, LANGUAGES, PAGE_LAYOUTS } from '..
 import { useScreenGutter } from '../../hooks/useScreenGutter';
 import { spacing } from '../../theme/tokens';
 import { AccountGroup } from './AccountGroup';
-import { useTrashEntries } from './useTrashEntries';
 import { GestureSensitivityRow } from './GestureSensitivityRow';
+import { useTrashEntries } from './useTrashEntries';
 
 const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 

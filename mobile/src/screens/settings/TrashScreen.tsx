@@ -13,10 +13,11 @@ import { showToast } from '../../components/ToastHost';
 import { useServices } from '../../contexts/ServicesContext';
 import { TRASH_RETENTION_DAYS, type TrashEntry } from '../../domain/library/trashEntries';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useScreenGutter } from '../../hooks/useScreenGutter';
 import { deletePermanently } from '../../services/library/deletePermanently';
 import { restoreFromTrash } from '../../services/library/trash';
+import { MAX_COLUMN_WIDTH_DP, spacing } from '../../theme/tokens';
 import { TrashRow } from './TrashRow';
-import { useColumnPadding } from './useColumnPadding';
 import { useTrashEntries } from './useTrashEntries';
 
 interface DeletionRequest {
@@ -28,7 +29,7 @@ export function TrashScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const showError = useErrorToast();
-  const columnPadding = useColumnPadding();
+  const gutter = useScreenGutter(MAX_COLUMN_WIDTH_DP);
   const query = useTrashEntries();
   const entries = query.data ?? [];
   const [deletionRequest, setDeletionRequest] = useState<DeletionRequest | null>(null);
@@ -66,12 +67,12 @@ export function TrashScreen(): ReactNode {
           <NoticeBanner message={t('settings.trash.retention', { dayCount: TRASH_RETENTION_DAYS })} />
         }
         ListEmptyComponent={<ThumbnailRowSkeletons />}
-        contentContainerStyle={columnPadding}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: spacing.lg }}
       />
     );
   }
 
-  const emptyButton = entries.length > 0 && (
+  const deleteAllButton = entries.length > 0 && (
     <ActionButton
       variant="danger"
       label={t('settings.trash.deleteAll')}
@@ -79,7 +80,7 @@ export function TrashScreen(): ReactNode {
     />
   );
   return (
-    <StackScreenFrame title={t('settings.trash.title')} actions={emptyButton}>
+    <StackScreenFrame title={t('settings.trash.title')} actions={deleteAllButton}>
       {renderContent()}
       {deletionRequest && (
         <ConfirmationSheet
