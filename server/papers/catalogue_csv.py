@@ -39,7 +39,8 @@ def normalize_name(name: str) -> str:
 
 def parse_catalogue(text: str) -> CatalogueTable:
     """Returns the rows below the header. Title rows above it, empty rows and repeated headers are skipped."""
-    records, header_index = _split_records(text)
+    records = _split_records(text, _find_delimiter(text))
+    header_index = _find_header_index(records)
     columns = _parse_header(records[header_index])
     rows = []
     for number, record in enumerate(records[header_index:], start=header_index + 1):
@@ -50,17 +51,32 @@ def parse_catalogue(text: str) -> CatalogueTable:
     return CatalogueTable(rows, [column for column in columns if column and column not in COLUMNS])
 
 
-def _split_records(text: str) -> tuple[list[list[str]], int]:
-    """Returns the records and the index of the header, using the first delimiter that yields a header."""
-    for delimiter in DELIMITERS:
-        reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True)
-        try:
-            records = [[value.strip() for value in record] for record in reader]
-        except csv.Error as error:
-            raise CatalogueError(f"Line {reader.line_num}: {error}. Check for an unclosed quote.") from error
-        for index, record in enumerate(records):
-            if _is_header(record):
-                return records, index
+def _find_delimiter(text: str) -> str:
+    """Returns the first delimiter that splits a line into a header, or a comma if none does."""
+    for line in text.splitlines():
+        for delimiter in DELIMITERS:
+            if _is_header(line.split(delimiter)):
+                return delimiter
+    return ","
+
+
+def _split_records(text: str, delimiter: str) -> list[list[str]]:
+    # Without strict, the rows after an unclosed quote become part of its cell. Strict also refuses padding.
+    unpadded_text = re.sub(f'" +(?={delimiter}|$)', '"', text, flags=re.MULTILINE)
+    reader = csv.reader(io.StringIO(unpadded_text), delimiter=delimiter, skipinitialspace=True, strict=True)
+    records = []
+    try:
+        for record in reader:
+            records.append([value.strip() for value in record])
+    except csv.Error as error:
+        raise CatalogueError(f"Row {len(records) + 1}: {error}. Check for an unclosed quote.") from error
+    return records
+
+
+def _find_header_index(records: list[list[str]]) -> int:
+    for index, record in enumerate(records):
+        if _is_header(record):
+            return index
     raise CatalogueError(f"No header row found. It must name the columns {', '.join(REQUIRED_COLUMNS)}.")
 
 

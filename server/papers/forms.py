@@ -2,18 +2,20 @@ import unicodedata
 from typing import Any
 
 from django import forms
+from django.core.exceptions import ValidationError
 from django.core.files import File
+from django.db.models.fields.files import FieldFile
 
 from papers import notation, validation
 from papers.models import Paper
-from papers.storage import compute_storage_name
+from papers.storage import compute_storage_name, paper_storage
 
 
 def _create_list_field(help_text: str, row_count: int = 1) -> forms.CharField:
     return forms.CharField(required=False, help_text=help_text, widget=forms.Textarea({"rows": row_count, "cols": 80}))
 
 
-class PaperForm(forms.ModelForm[Paper]):
+class PaperForm(forms.ModelForm):  # type: ignore[type-arg]  # Generic only in the stubs.
     """Validates a paper for the admin and for import_papers.
 
     Fields are cleaned in the order of Meta.fields. A check is skipped when a field that it depends on is invalid.
@@ -65,7 +67,7 @@ class PaperForm(forms.ModelForm[Paper]):
 
     def clean_file(self) -> "File[bytes]":
         file: File[bytes] = self.cleaned_data["file"]
-        self.page_count = validation.count_pdf_pages(file)
+        self.page_count = _count_pages(file)
         return file
 
     def clean_page_ranges(self) -> list[list[int]]:
@@ -77,7 +79,7 @@ class PaperForm(forms.ModelForm[Paper]):
     def clean_explanation_file(self) -> object:
         file = self.cleaned_data["explanation_file"]
         if file:
-            validation.count_pdf_pages(file)
+            _count_pages(file)
         return file
 
     def clean_numeric_question_numbers(self) -> list[int]:
@@ -92,7 +94,7 @@ class PaperForm(forms.ModelForm[Paper]):
         choice_count = self.cleaned_data["choice_count"]
         numeric_numbers = self.cleaned_data["numeric_question_numbers"]
         answer_key = notation.parse_answer_key(
-            self.cleaned_data["answer_key"], choice_count=choice_count, has_numeric_questions=bool(numeric_numbers)
+            self.cleaned_data["answer_key"], choice_count=choice_count, numeric_question_numbers=numeric_numbers
         )
         validation.validate_item_count(len(answer_key), self.cleaned_data["question_count"])
         validation.validate_answers(answer_key, choice_count, numeric_numbers)
@@ -116,7 +118,7 @@ class PaperForm(forms.ModelForm[Paper]):
 
     def _mismatches_downloaded_copies(self) -> bool:
         """Returns whether the file changes together with a field that describes its content."""
-        if not self._are_valid("file", "answer_key", "page_ranges"):
+        if "file" not in self.files or not self._are_valid("file", "answer_key", "page_ranges"):
             return False
         if all(self.cleaned_data[name] == getattr(self.instance, name) for name in ("answer_key", "page_ranges")):
             return False
@@ -124,6 +126,17 @@ class PaperForm(forms.ModelForm[Paper]):
 
     def _are_valid(self, *field_names: str) -> bool:
         return all(field_name in self.cleaned_data for field_name in field_names)
+
+
+def _count_pages(file: "File[bytes]") -> int:
+    """Validates an upload or a stored file. A FieldFile would stay open, and a bulk import holds hundreds of them."""
+    if not isinstance(file, FieldFile):
+        return validation.count_pdf_pages(file)
+    try:
+        with paper_storage.open(str(file.name)) as stored_file:
+            return validation.count_pdf_pages(stored_file)
+    except FileNotFoundError as error:
+        raise ValidationError("The PDF is missing from the storage. Upload it again.") from error
 
 
 def _normalize_text(text: str) -> str:

@@ -9,13 +9,19 @@ ALL_CHOICES = "*"
 DASH_CHARACTERS = r"\-~\u2010-\u2015\u2212\u223c\u301c"
 
 
-def parse_answer_key(text: str, *, choice_count: int, has_numeric_questions: bool) -> list[list[int]]:
+def parse_answer_key(text: str, *, choice_count: int, numeric_question_numbers: list[int]) -> list[list[int]]:
     """Returns each question's accepted answers: "①③②", "1,3,2" and "1 3 2" are equal, and "2/4" accepts both."""
     answer_key: list[list[int]] = []
     for item in _split_items(text):
         if item == ALL_CHOICES:
+            question_number = len(answer_key) + 1
+            if question_number in numeric_question_numbers:
+                raise ValidationError(
+                    f"Question {question_number} is numeric, and * accepts only choices. "
+                    "Remove it from the numeric questions."
+                )
             answer_key.append(list(range(1, choice_count + 1)))
-        elif re.fullmatch(r"[0-9]+", item) and not has_numeric_questions:
+        elif re.fullmatch(r"[0-9]+", item) and not numeric_question_numbers:
             # Keys are often typed in runs such as "13254". With numeric questions, a run is one answer.
             answer_key.extend([int(digit)] for digit in item)
         elif re.fullmatch(r"[0-9]{1,3}(/[0-9]{1,3})*", item):

@@ -4,14 +4,13 @@ import pytest
 from django.core.files.base import ContentFile
 
 from papers.forms import PaperForm
-from papers.tests.factories import create_pdf, get_paper_fields
+from papers.tests.factories import create_paper, create_pdf, create_pdf_file, get_paper_fields
+
+pytestmark = pytest.mark.django_db
 
 
 def create_form(content: bytes | None = None, **fields: object) -> PaperForm:
     return PaperForm(get_paper_fields() | fields, {"file": ContentFile(content or create_pdf(), name="paper.pdf")})
-
-
-pytestmark = pytest.mark.django_db
 
 
 @pytest.mark.parametrize(
@@ -30,6 +29,12 @@ def test_numeric_answers_keep_their_digits_together() -> None:
     paper = create_form(answer_key="① 0 125", numeric_question_numbers="2~3").save()
 
     assert paper.answer_key == [[1], [0], [125]]
+
+
+def test_numeric_question_cannot_accept_all_choices() -> None:
+    form = create_form(answer_key="1 2 *", numeric_question_numbers="3")
+
+    assert "Question 3 is numeric" in form.errors["answer_key"][0]
 
 
 def test_points_can_be_fractions() -> None:
@@ -83,3 +88,17 @@ def test_file_that_the_app_cannot_open_is_refused(content: bytes, expected_messa
 
 def test_file_with_only_an_owner_password_is_accepted() -> None:
     assert create_form(create_pdf(user_password="")).is_valid()
+
+
+def test_validation_leaves_no_stored_file_open() -> None:
+    paper = create_paper(explanation_file=create_pdf_file(1))
+
+    assert PaperForm(get_paper_fields() | {"answer_key": "1 2 3"}, instance=paper).is_valid()
+    assert (paper.file.closed, paper.explanation_file.closed) == (True, True)
+
+
+def test_lost_stored_file_is_reported_on_its_field() -> None:
+    paper = create_paper()
+    paper.file.storage.delete(paper.file.name)
+
+    assert "missing from the storage" in PaperForm(get_paper_fields(), instance=paper).errors["file"][0]

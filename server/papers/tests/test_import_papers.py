@@ -40,6 +40,7 @@ def import_catalogue(text: str, *options: str, file_encoding: str = "utf-8") -> 
         pytest.param(f"Papers of 2023,,\n\n{HEADER},,\n,,,\n{ROW},,\n\n", id="title row and empty cells"),
         pytest.param(CATALOGUE.replace("answer_key", "Answer Key"), id="header spelling"),
         pytest.param(CATALOGUE.replace("①③②", '"1,3,2"'), id="quoted key"),
+        pytest.param(CATALOGUE.replace("①③②", ' "1,3,2" '), id="padded quoted key"),
         pytest.param(CATALOGUE.replace("csat", "수능"), id="Korean category"),
         pytest.param(CATALOGUE.replace("2023,3,5", "2023.0,3.0,5.0"), id="whole numbers with a point"),
     ],
@@ -140,6 +141,7 @@ def test_every_invalid_row_is_named() -> None:
         (CATALOGUE.replace("year,", ""), '"year" is missing'),
         (CATALOGUE.replace("answer_key", "title"), '"title" appears more than once'),
         (CATALOGUE.replace("①③②", "1,3,2"), "Quote cells that contain commas"),
+        (f'{HEADER},keywords\n{ROW},"unclosed\n{ROW.replace("kor", "eng")},\n', "Row 2: .* unclosed quote"),
         (CATALOGUE.replace("paper.pdf", ""), "file: This field is required"),
     ],
 )
