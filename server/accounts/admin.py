@@ -1,5 +1,3 @@
-from typing import Any
-
 from django.contrib import admin
 from django.contrib.auth import admin as auth_admin
 from django.contrib.auth.forms import AdminUserCreationForm
@@ -14,7 +12,7 @@ class StaffCreationForm(AdminUserCreationForm):
 
 
 @admin.register(User)
-class UserAdmin(auth_admin.UserAdmin[Any]):
+class UserAdmin(auth_admin.UserAdmin):  # type: ignore[type-arg]  # Generic only in the stubs.
     add_form = StaffCreationForm
     add_fieldsets = ((None, {"fields": ("email", "usable_password", "password1", "password2")}),)
     fieldsets = (

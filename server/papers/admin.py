@@ -9,7 +9,7 @@ from papers.models import Paper, Status
 
 
 @admin.register(Paper)
-class PaperAdmin(admin.ModelAdmin[Paper]):
+class PaperAdmin(admin.ModelAdmin):  # type: ignore[type-arg]  # Generic only in the stubs.
     form = PaperForm
     fieldsets = (
         (None, {"fields": ("id", "title", "category", "year", "keywords", "status")}),

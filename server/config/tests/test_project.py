@@ -2,6 +2,8 @@ import io
 import os
 import subprocess
 import sys
+import tomllib
+from importlib.metadata import packages_distributions
 
 import pytest
 from django.conf import settings
@@ -18,6 +20,24 @@ def run_deployment_check(**variables: str) -> subprocess.CompletedProcess[str]:
         capture_output=True,
         text=True,
     )
+
+
+def list_development_modules() -> list[str]:
+    """Returns the top-level modules that `poetry install --only main` does not install."""
+    packages = tomllib.loads((settings.BASE_DIR / "poetry.lock").read_text())["package"]
+    development_names = {package["name"] for package in packages if "main" not in package["groups"]}
+    return [
+        module_name
+        for module_name, package_names in packages_distributions().items()
+        if {name.lower().replace("_", "-") for name in package_names} <= development_names
+    ]
+
+
+def test_server_loads_without_the_development_packages() -> None:
+    # None in sys.modules makes the import of that module fail.
+    script = "import sys; sys.modules.update(dict.fromkeys(sys.argv[1:])); import config.asgi, config.urls"
+
+    subprocess.run([sys.executable, "-c", script, *list_development_modules()], cwd=settings.BASE_DIR, check=True)
 
 
 def test_production_settings_pass_the_deployment_check() -> None:
