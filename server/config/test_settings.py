@@ -17,8 +17,12 @@ os.environ.update(
 )
 
 from config.settings import *  # noqa: F403
-from config.settings import CACHES, CHANNEL_LAYERS
+from config.settings import CACHES, CHANNEL_LAYERS, DATABASES
 
+# Catalogue search needs UTF-8, which is not the default of a cluster that was created under the C locale.
+DATABASES["default"]["TEST"] = {"CHARSET": "UTF8", "TEMPLATE": "template0"}
+# Concurrency tests queue up to 50 threads for the pool, however slow the machine is.
+DATABASES["default"]["OPTIONS"]["pool"]["timeout"] = 120
 CACHES["default"] = {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}
 CHANNEL_LAYERS["default"] = {"BACKEND": "channels.layers.InMemoryChannelLayer"}
 CELERY_BROKER_URL = "memory://"

@@ -7,7 +7,7 @@ import subprocess
 import sys
 import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from urllib.parse import urlsplit
@@ -41,9 +41,11 @@ class Deployment:
     media_root: Path
 
 
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+def find_free_ports(port_count: int) -> list[int]:
+    """Holds every socket until the last is bound, so that the ports differ."""
+    with ExitStack() as stack:
+        servers = [stack.enter_context(socket.create_server(("127.0.0.1", 0))) for _ in range(port_count)]
+        return [server.getsockname()[1] for server in servers]
 
 
 def is_listening(port: int) -> bool:
@@ -73,11 +75,11 @@ def write_certificate(directory: Path) -> None:
     subprocess.run(command.split(), cwd=directory, check=True, capture_output=True)
 
 
-def write_nginx_config(directory: Path, *, daphne_port: int, https_port: int) -> None:
+def write_nginx_config(directory: Path, *, daphne_port: int, http_port: int, https_port: int) -> None:
     site_config = Path(__file__).with_name("nginx.conf").read_text()
     replacements = {
         "127.0.0.1:8000": f"127.0.0.1:{daphne_port}",
-        "listen 80": f"listen 127.0.0.1:{find_free_port()}",
+        "listen 80": f"listen 127.0.0.1:{http_port}",
         "listen 443": f"listen 127.0.0.1:{https_port}",
         "/etc/galpi": str(directory),
         "/var/lib/galpi": str(directory),
@@ -95,9 +97,9 @@ def get_test_database_url() -> str:
 @pytest.fixture(scope="session")
 def deployment(django_db_setup: None, tmp_path_factory: pytest.TempPathFactory) -> Iterator[Deployment]:
     directory = tmp_path_factory.mktemp("deployment")
-    daphne_port, https_port = find_free_port(), find_free_port()
+    daphne_port, http_port, https_port = find_free_ports(3)
     write_certificate(directory)
-    write_nginx_config(directory, daphne_port=daphne_port, https_port=https_port)
+    write_nginx_config(directory, daphne_port=daphne_port, http_port=http_port, https_port=https_port)
     environment = os.environ | {
         "DJANGO_SETTINGS_MODULE": "config.settings",
         "ALLOWED_HOSTS": "localhost",

@@ -16,6 +16,8 @@ from papers.tests.factories import create_paper, create_pdf, create_pdf_file
 pytestmark = pytest.mark.django_db(transaction=True)
 
 FILE_URL = "/files/paper-1.pdf"
+# The first request waits for daphne to import the views.
+REQUEST_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture(autouse=True)
@@ -30,6 +32,7 @@ def https_client(deployment: Deployment, user: User) -> Iterator[httpx.Client]:
         base_url=deployment.url,
         verify=ssl.create_default_context(cafile=deployment.certificate_path),
         headers={"Authorization": f"Token {issue_device_token(user)}"},
+        timeout=REQUEST_TIMEOUT_SECONDS,
         trust_env=False,
     ) as client:
         yield client

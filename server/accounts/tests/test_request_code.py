@@ -62,8 +62,7 @@ def test_resend_within_a_minute_reports_the_remaining_time() -> None:
     with advance_clock(seconds=45):
         body = request_code().json()
 
-    assert body["code"] == "throttled"
-    assert 0 < body["retryAfterSeconds"] <= 15
+    assert (body["code"], body["retryAfterSeconds"]) == ("throttled", 15)
 
 
 def test_second_device_need_not_wait_after_a_sign_in() -> None:
@@ -88,12 +87,12 @@ def test_hourly_limit_ends_an_hour_after_the_first_code() -> None:
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_requests_send_one_mail() -> None:
-    run_concurrently(request_code, thread_count=20)
+    run_concurrently([request_code] * 20)
 
     assert len(mail.outbox) == 1
 
 
-def test_class_behind_one_ip_address_is_not_throttled() -> None:
+def test_forty_students_behind_one_ip_address_are_not_throttled() -> None:
     assert {request_code(f"student{index}@example.com").status_code for index in range(40)} == {202}
 
 

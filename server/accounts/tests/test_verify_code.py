@@ -1,4 +1,5 @@
 from collections import Counter
+from unittest.mock import patch
 
 import pytest
 from pytest_django import Settings
@@ -54,9 +55,10 @@ def test_stored_code_depends_on_the_secret_key(settings: Settings) -> None:
 
 
 def test_resend_replaces_the_earlier_code() -> None:
-    first_code = receive_code()
+    with patch("secrets.randbelow", return_value=1):
+        first_code = receive_code()
 
-    with advance_clock(seconds=60):
+    with patch("secrets.randbelow", return_value=2), advance_clock(seconds=60):
         receive_code()
 
     assert verify_code(first_code).json()["code"] == "invalid_code"
@@ -87,7 +89,7 @@ def test_inactive_account_cannot_sign_in() -> None:
 def test_fifty_concurrent_wrong_codes_consume_five_attempts() -> None:
     wrong_code = get_wrong_code(receive_code())
 
-    error_codes = run_concurrently(lambda: verify_code(wrong_code).json()["code"], thread_count=50)
+    error_codes = run_concurrently([lambda: verify_code(wrong_code).json()["code"]] * 50)
 
     assert Counter(error_codes) == {"invalid_code": 5, "code_expired": 45}
     assert SignInCode.objects.get().attempt_count == 5
@@ -97,4 +99,4 @@ def test_fifty_concurrent_wrong_codes_consume_five_attempts() -> None:
 def test_concurrent_correct_codes_start_one_session() -> None:
     code = receive_code()
 
-    assert run_concurrently(lambda: verify_code(code).status_code, thread_count=5).count(200) == 1
+    assert run_concurrently([lambda: verify_code(code).status_code] * 5).count(200) == 1

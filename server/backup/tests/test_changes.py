@@ -1,13 +1,13 @@
 import shutil
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from django.core.management import call_command
-from django.db import connection
 
 from accounts.tests.helpers import create_api_client
 from accounts.tokens import issue_device_token
 from backup.tests.helpers import get_changes, put_document, put_record
+from common.tests.concurrency import run_concurrently
 
 
 def put_folders(client, *folder_ids):
@@ -33,13 +33,13 @@ def test_a_cursor_beyond_the_last_revision_rotates_the_sync_epoch(api_client):
     assert get_changes(api_client, since=5, syncEpoch=sync_epoch)["syncEpoch"] != sync_epoch
 
 
-def test_the_command_rotates_the_sync_epoch(api_client):
+def test_rotate_sync_epochs_changes_the_sync_epoch(api_client):
     sync_epoch = get_changes(api_client)["syncEpoch"]
     call_command("rotate_sync_epochs")
     assert get_changes(api_client)["syncEpoch"] != sync_epoch
 
 
-def test_the_command_deletes_only_the_records_whose_files_are_lost(api_client, media_root):
+def test_rotate_sync_epochs_deletes_only_the_records_whose_files_are_lost(api_client, media_root):
     put_document(api_client, b"purged since the database was saved")
     shutil.rmtree(media_root)
     put_document(api_client, b"intact", metadata={"title": "Intact"}, updatedAt=2000)
@@ -50,11 +50,5 @@ def test_the_command_deletes_only_the_records_whose_files_are_lost(api_client, m
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_commits_get_consecutive_revisions(api_client, user):
     token = issue_device_token(user)
-
-    def commit_folder(index):
-        put_folders(create_api_client(token), f"folder-{index}")
-        connection.close()
-
-    with ThreadPoolExecutor(max_workers=8) as executor:
-        list(executor.map(commit_folder, range(24)))
+    run_concurrently([partial(put_folders, create_api_client(token), f"folder-{index}") for index in range(24)])
     assert [record["revision"] for record in get_changes(api_client)["records"]] == list(range(1, 25))

@@ -1,9 +1,13 @@
-import time
 import uuid
+from datetime import UTC, datetime, timedelta
+from unittest.mock import patch
 
 import pytest
+from django.utils import timezone
 
+from backup.models import Mutation
 from backup.serializers import MAX_MANIFEST_CHUNKS
+from backup.tasks import purge_mutations
 from backup.tests.helpers import build_manifest, get_changes, get_manifests_by_title, put_document, put_record
 
 
@@ -60,8 +64,9 @@ def test_superseding_a_winning_commit_keeps_the_copy_of_the_other_version(api_cl
 
 
 def test_a_future_timestamp_is_clamped_to_server_time(api_client):
-    put_document(api_client, b"ink", updatedAt=2**50)
-    assert get_changes(api_client)["records"][0]["updatedAt"] <= time.time() * 1000
+    with patch("django.utils.timezone.now", return_value=datetime.fromtimestamp(5, UTC)):
+        put_document(api_client, b"ink", updatedAt=9000)
+    assert get_changes(api_client)["records"][0]["updatedAt"] == 5000
 
 
 def test_concurrent_renames_make_no_conflict_copy(api_client):
@@ -75,6 +80,14 @@ def test_a_replayed_mutation_returns_its_stored_result(api_client):
     first_result = put_document(api_client, b"first", mutationId=mutation_id).json()
     put_document(api_client, b"second", baseRevision=1)
     assert put_document(api_client, b"first", mutationId=mutation_id).json() == first_result
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (91, 0)])
+def test_purge_keeps_a_mutation_for_ninety_days(api_client, age_days, expected_count):
+    put_document(api_client, b"ink")
+    Mutation.objects.update(created_at=timezone.now() - timedelta(days=age_days))
+    purge_mutations()
+    assert Mutation.objects.count() == expected_count
 
 
 def test_a_deletion_leaves_a_tombstone(api_client):

@@ -1,4 +1,4 @@
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 from typing import TypeVar
@@ -8,16 +8,16 @@ from django.db import connection
 Result = TypeVar("Result")
 
 
-def run_concurrently(function: Callable[[], Result], thread_count: int) -> list[Result]:
-    """Calls `function` from `thread_count` threads at once, each with its own database connection."""
-    barrier = Barrier(thread_count)
+def run_concurrently(functions: Sequence[Callable[[], Result]]) -> list[Result]:
+    """Calls `functions` at once, each in a thread with its own database connection, and returns their results."""
+    barrier = Barrier(len(functions))
 
-    def run_thread(_index: int) -> Result:
+    def run_thread(function: Callable[[], Result]) -> Result:
         barrier.wait()
         try:
             return function()
         finally:
             connection.close()
 
-    with ThreadPoolExecutor(thread_count) as executor:
-        return list(executor.map(run_thread, range(thread_count)))
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run_thread, functions))
