@@ -14,3 +14,8 @@ class CodeExpiredError(ApiError):
 class AccountDisabledError(ApiError):
     status_code = status.HTTP_403_FORBIDDEN
     error_code = ErrorCode.PERMISSION_DENIED
+
+
+class AccountDeletedError(ApiError):
+    status_code = status.HTTP_401_UNAUTHORIZED
+    error_code = ErrorCode.NOT_AUTHENTICATED

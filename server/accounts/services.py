@@ -9,7 +9,7 @@ from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import Throttled
 
-from accounts.errors import AccountDisabledError, CodeExpiredError, InvalidCodeError
+from accounts.errors import AccountDeletedError, AccountDisabledError, CodeExpiredError, InvalidCodeError
 from accounts.models import (
     CODE_LENGTH,
     CODE_LIFETIME,
@@ -68,9 +68,16 @@ def verify_sign_in_code(*, email: str, code: str) -> Session:
         return Session(token=issue_device_token(user), account=user)
 
 
+def lock_account(user: User) -> None:
+    """Serialises writes to the data of `user`, and its deletion, until the end of the current transaction."""
+    if not User.objects.select_for_update(no_key=True).filter(pk=user.pk).exists():
+        raise AccountDeletedError
+
+
 @transaction.atomic
 def delete_account(user: User) -> None:
     """Deletes `user`, every row that references it, and the sign-in history of its address."""
+    lock_account(user)
     SignInCode.objects.filter(email=user.email).delete()
     user.delete()
 

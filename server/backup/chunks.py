@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from backup.errors import InvalidChunkError
-from backup.models import MAX_CHUNK_BYTES, Backup
+from backup.models import MAX_CHUNK_BYTES
 from backup.storage_usage import change_used_bytes, lock_backup
 from backup.versions import list_chunk_hashes
 
@@ -18,7 +18,7 @@ def find_missing_hashes(user: User, hashes: Collection[str]) -> list[str]:
     """Returns the hashes that have no chunk, and restarts the grace period of those that have one."""
     stored_chunks = lock_backup(user).chunks.filter(sha256__in=hashes)
     stored_chunks.update(last_used_at=timezone.now())
-    return sorted(set(hashes) - {chunk.sha256 for chunk in stored_chunks if chunk.has_file()})
+    return sorted(set(hashes) - {chunk.sha256 for chunk in stored_chunks if chunk.has_complete_file()})
 
 
 def store_chunk(user: User, sha256: str, content: bytes) -> None:
@@ -34,16 +34,15 @@ def store_chunk(user: User, sha256: str, content: bytes) -> None:
         )
         if is_new:
             change_used_bytes(backup, len(content))
-        if is_new or not chunk.has_file():
+        if is_new or not chunk.has_complete_file():
+            chunk.file.delete(save=False)
             chunk.file.save(sha256, ContentFile(content))
 
 
 @transaction.atomic
 def delete_unreferenced_chunks(user: User, unused_since: datetime) -> None:
     """Holds the backup's lock, so that a commit either references a chunk first or finds it missing."""
-    backup = Backup.objects.select_for_update().filter(user=user).first()
-    if backup is None:
-        return
+    backup = lock_backup(user)
     manifests = backup.records.values_list("manifest", flat=True).iterator(chunk_size=100)
     referenced_hashes = {sha256 for manifest in manifests for sha256 in list_chunk_hashes(manifest)}
     freed_bytes = 0

@@ -18,7 +18,7 @@ class RecordKind(models.TextChoices):
 
 
 class Backup(models.Model):
-    """One user's backup. Every write holds this row's lock, which makes revisions commit in order."""
+    """One user's backup. Every write follows lock_backup, which makes revisions commit in order."""
 
     user = models.OneToOneField(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, primary_key=True)
     sync_epoch = models.UUIDField(default=uuid.uuid4)
@@ -48,9 +48,9 @@ class Chunk(models.Model):
     def __str__(self) -> str:
         return self.sha256
 
-    def has_file(self) -> bool:
-        """A restored database can list a chunk whose file has since been purged."""
-        return bool(self.file.storage.exists(self.file.name))
+    def has_complete_file(self) -> bool:
+        """A restored database can list a chunk whose file has since been purged, and a crash can truncate a file."""
+        return bool(self.file.storage.exists(self.file.name) and self.file.size == self.size_bytes)
 
 
 @receiver(post_delete, sender=Chunk)

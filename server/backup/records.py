@@ -57,7 +57,7 @@ def commit_record(user: User, kind: RecordKind, record_id: str, commit: Commit) 
 def delete_incomplete_records(user: User) -> int:
     """Deletes the records that no device could download because a chunk's file is lost, and returns their count."""
     backup = lock_backup(user)
-    lost_hashes = {chunk.sha256 for chunk in backup.chunks.iterator() if not chunk.has_file()}
+    lost_hashes = {chunk.sha256 for chunk in backup.chunks.iterator() if not chunk.has_complete_file()}
     records = [record for record in backup.records.iterator() if list_chunk_hashes(record.manifest) & lost_hashes]
     for record in records:
         change_used_bytes(backup, -record.size_bytes)

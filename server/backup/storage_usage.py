@@ -1,13 +1,15 @@
 from django.conf import settings
 
 from accounts.models import User
+from accounts.services import lock_account
 from backup.errors import QuotaExceededError
 from backup.models import Backup
 
 
 def lock_backup(user: User) -> Backup:
     """Returns the backup of `user`, locked until the end of the current transaction."""
-    backup, _ = Backup.objects.select_for_update().get_or_create(user=user)
+    lock_account(user)
+    backup, _ = Backup.objects.get_or_create(user=user)
     return backup
 
 

@@ -1,8 +1,10 @@
+from contextlib import suppress
 from datetime import timedelta
 
 from celery import shared_task
 from django.utils import timezone
 
+from accounts.errors import AccountDeletedError
 from accounts.models import User
 from backup.chunks import delete_unreferenced_chunks
 from backup.models import Mutation
@@ -16,7 +18,8 @@ MUTATION_RETENTION = timedelta(days=90)
 @shared_task
 def purge_unreferenced_chunks() -> None:
     for user in User.objects.filter(backup__isnull=False).iterator():
-        delete_unreferenced_chunks(user, unused_since=timezone.now() - CHUNK_GRACE_PERIOD)
+        with suppress(AccountDeletedError):
+            delete_unreferenced_chunks(user, unused_since=timezone.now() - CHUNK_GRACE_PERIOD)
 
 
 @shared_task

@@ -49,7 +49,7 @@ class ChunkView(APIView):
         """Returns one of the user's own chunks."""
         chunk = get_object_or_404(Chunk, backup_id=get_device_token(request).user_id, sha256=sha256)
         # sendfile's own 404 would reveal the absolute path.
-        if not chunk.has_file():
+        if not chunk.has_complete_file():
             raise NotFound
         response: HttpResponse = sendfile(request, chunk.file.path, mimetype=CHUNK_MEDIA_TYPE)
         response["Cache-Control"] = "no-store"

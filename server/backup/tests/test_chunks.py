@@ -1,12 +1,16 @@
 import shutil
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.utils import timezone
 
+from accounts.tests.helpers import create_api_client
+from accounts.tokens import issue_device_token
 from backup.models import MAX_CHUNK_BYTES, Chunk
 from backup.tasks import purge_unreferenced_chunks
 from backup.tests.helpers import find_missing, get_changes, hash_content, put_chunk, put_document
+from common.tests.concurrency import run_concurrently
 
 
 def expire_grace_periods():
@@ -56,6 +60,13 @@ def test_a_repeated_upload_restores_a_lost_file(api_client, media_root):
     assert api_client.get(f"/backup/chunks/{hash_content(b'ink')}").status_code == 200
 
 
+def test_a_repeated_upload_replaces_a_truncated_file(api_client, media_root):
+    put_chunk(api_client, b"ink")
+    list_stored_files(media_root)[0].write_bytes(b"")
+    put_chunk(api_client, b"ink")
+    assert [path.read_bytes() for path in list_stored_files(media_root)] == [b"ink"]
+
+
 def test_refuses_a_chunk_over_the_quota(api_client, settings):
     settings.BACKUP_QUOTA_BYTES = 4
     assert put_chunk(api_client, b"12345").json()["code"] == "quota_exceeded"
@@ -95,4 +106,13 @@ def test_deleting_the_account_deletes_its_files(api_client, media_root, django_c
     put_document(api_client, b"ink")
     with django_capture_on_commit_callbacks(execute=True):
         api_client.delete("/account")
+    assert list_stored_files(media_root) == []
+
+
+@pytest.mark.django_db(transaction=True)
+def test_deleting_the_account_during_uploads_leaves_no_files(api_client, user, media_root):
+    put_chunk(api_client, b"ink")
+    token = issue_device_token(user)
+    uploads = [partial(put_chunk, create_api_client(token), bytes([index])) for index in range(8)]
+    run_concurrently([partial(api_client.delete, "/account"), *uploads])
     assert list_stored_files(media_root) == []
