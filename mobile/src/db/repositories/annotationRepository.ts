@@ -46,7 +46,10 @@ export async function listDisplayedAnnotations(database: Queryable, pageId: stri
   return omitDamagedStrokes(filterByOmrSession(await listAnnotations(database, [pageId]), null));
 }
 
-export async function writeAnnotationEdit(transaction: Queryable, { before, after }: DocumentEdit): Promise<void> {
+export async function writeAnnotationEdit(
+  transaction: Queryable,
+  { before, after }: Pick<DocumentEdit, 'before' | 'after'>,
+): Promise<void> {
   for (const kind of ANNOTATION_KINDS) {
     await deleteRows(transaction, annotationTables[kind], getRemovedIds(before[kind], after[kind]));
     await upsertRows(transaction, annotationTables[kind], after[kind] ?? []);

@@ -4,6 +4,7 @@ import type { Queryable } from '../database';
 import { fileChunks, pageChunks } from '../schema/backup';
 import { pages } from '../schema/library';
 import { recordVersions } from '../schema/recordVersions';
+import { incrementVersions, listVersions } from './recordVersionRepository';
 
 /** Returns the chunk hashes of each page's annotations by page id: empty for none, and null when they are unknown. */
 export async function listPageHashes(database: Queryable, documentId: string): Promise<Map<string, string[] | null>> {
@@ -22,6 +23,20 @@ export async function savePageHashes(
   entries: readonly (typeof pageChunks.$inferInsert)[],
 ): Promise<void> {
   await upsertRows(database, pageChunks, entries);
+}
+
+/** Increments the version of each downloaded page, and caches its hashes for that version where they are known. */
+export async function recordPageChanges(
+  transaction: Queryable,
+  changedPages: readonly { pageId: string; hashes: string[] | null }[],
+): Promise<void> {
+  const pageIds = changedPages.map((page) => page.pageId);
+  await incrementVersions(transaction, 'page', pageIds);
+  const versionsByPageId = await listVersions(transaction, 'page', pageIds);
+  const entries = changedPages.flatMap(({ pageId, hashes }) =>
+    hashes ? { id: pageId, pageVersion: versionsByPageId.get(pageId) ?? 0, hashes } : [],
+  );
+  await savePageHashes(transaction, entries);
 }
 
 export async function findFileHashes(database: Queryable, path: string): Promise<string[] | null> {

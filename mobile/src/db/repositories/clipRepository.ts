@@ -1,8 +1,9 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 import type { Clip } from '../../domain/entities/clip';
 import type { Queryable } from '../database';
 import { clips } from '../schema/annotations';
 import { pages } from '../schema/library';
+import { STAGING_DOCUMENT_ID } from './stagedPageRepository';
 
 export async function listDocumentClips(database: Queryable, documentId: string): Promise<Clip[]> {
   return database
@@ -22,7 +23,7 @@ export async function listClipsFromSource(
     .select({ ...getTableColumns(clips), noteId: pages.documentId })
     .from(clips)
     .innerJoin(pages, eq(pages.id, clips.pageId))
-    .where(eq(clips.fromDocId, fromDocId));
+    .where(and(eq(clips.fromDocId, fromDocId), ne(pages.documentId, STAGING_DOCUMENT_ID)));
   return rows.map(({ noteId, ...clip }) => ({ clip, noteId }));
 }
 

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import { splitIntoBatches } from '../../domain/collections';
 import type { Document } from '../../domain/entities/document';
 import type { Page } from '../../domain/entities/page';
@@ -8,6 +8,7 @@ import type { LibrarySortOrder } from '../../domain/settings';
 import { ROWS_PER_STATEMENT, selectInBatches } from '../batchStatements';
 import type { Queryable } from '../database';
 import { documents, pages } from '../schema/library';
+import { STAGING_DOCUMENT_ID } from './stagedPageRepository';
 
 const NO_LIMIT = -1;
 
@@ -92,7 +93,10 @@ export async function listDocumentIdsInFolders(database: Queryable, folderIds: r
 }
 
 export async function listTrashedDocuments(database: Queryable): Promise<Document[]> {
-  return database.select().from(documents).where(isNotNull(documents.deletedAt));
+  return database
+    .select()
+    .from(documents)
+    .where(and(isNotNull(documents.deletedAt), ne(documents.id, STAGING_DOCUMENT_ID)));
 }
 
 export async function updateDocuments(

@@ -2,12 +2,14 @@ import {
   getEntryHashes,
   getPageEntryName,
   type Manifest,
+  type RecordContent,
   STRUCTURE_ENTRY_NAME,
 } from '../../domain/backup/backupRecord';
 import { createDocumentAdapter } from '../../domain/backup/conflictCopy';
 import { decodeAnnotations, decodeStructure, type DocumentStructure } from '../../domain/backup/documentCodec';
 import { getItemAt } from '../../domain/collections';
 import { type Annotations, NO_ANNOTATIONS } from '../../domain/documentContent';
+import { type Document, type DocumentMetadata, documentMetadataSchema } from '../../domain/entities/document';
 import { storedFilePathSchema } from '../../domain/entities/fields';
 import { downloadEntry, storeDownloadedFile } from './downloadEntries';
 import { loadPageHashes, snapshotStructure } from './snapshotDocument';
@@ -22,6 +24,7 @@ export interface DownloadedPage {
 }
 
 export interface DownloadedDocument {
+  fields: DocumentMetadata & Pick<Document, 'updatedAt' | 'pageCount'>;
   structure: DocumentStructure;
   changedPages: DownloadedPage[];
 }
@@ -50,13 +53,14 @@ async function loadStructure(context: SyncContext, documentId: string, hashes: s
 export async function downloadDocument(
   context: SyncContext,
   documentId: string,
-  manifest: Manifest,
+  { metadata, updatedAt, manifest }: RecordContent,
 ): Promise<DownloadedDocument> {
   const { fileStorage } = context;
   const createEntryContext = divideProgress(context, manifest);
   const structureHashes = getEntryHashes(manifest, STRUCTURE_ENTRY_NAME);
   const remoteStructure = await loadStructure(createEntryContext(structureHashes), documentId, structureHashes);
   const { structure, adaptAnnotations } = createDocumentAdapter(documentId, remoteStructure);
+  const fields = { ...documentMetadataSchema.parse(metadata), updatedAt, pageCount: structure.pages.length };
 
   const downloadedPathsByName = new Map<string, string>();
   for (const [name, hashes] of Object.entries(manifest.entries)) {
@@ -85,5 +89,5 @@ export async function downloadDocument(
 
   // Files are stored last, because the next launch deletes a stored file that no row references.
   for (const [name, downloadedPath] of downloadedPathsByName) await storeDownloadedFile(context, downloadedPath, name);
-  return { structure, changedPages };
+  return { fields, structure, changedPages };
 }

@@ -7,15 +7,21 @@ import {
   listArrivingCopyIds,
 } from '../../db/repositories/remoteChangeRepository';
 import { replaceSingleRowRecord } from '../../db/repositories/singleRowRecordRepository';
+import { movePagesToStaging } from '../../db/repositories/stagedPageRepository';
 import { getSyncState, updateSyncState } from '../../db/repositories/syncedRecordRepository';
 import { isDeletion, type RecordContent, type RecordKey } from '../../domain/backup/backupRecord';
-import { documentMetadataSchema } from '../../domain/entities/document';
+import { prepareAddition } from './addDocument';
+import { discardStagedRows } from './discardStagedRows';
 import { downloadDocument } from './downloadDocument';
-import { replaceDocument, stageDocument } from './replaceDocument';
-import type { SyncContext } from './syncContext';
-import { assertSupportedChange, RecordChangedError } from './syncErrors';
+import { prepareReplacement } from './replaceDocument';
+import type { RecordWriter, SyncContext } from './syncContext';
+import { assertSupportedChange, InputStartedError, RecordChangedError } from './syncErrors';
 
-type RecordWriter = (transaction: Queryable) => Promise<void>;
+/** The pages are deleted later and in batches, by `discardStagedRows`. */
+async function deleteDocument(transaction: Queryable, documentId: string): Promise<void> {
+  await movePagesToStaging(transaction, documentId);
+  await deleteDocuments(transaction, [documentId]);
+}
 
 /** Downloads what `content` needs, and returns the function that then writes it. */
 async function prepareWrite(
@@ -25,10 +31,26 @@ async function prepareWrite(
 ): Promise<RecordWriter> {
   if (kind !== 'document')
     return (transaction) => replaceSingleRowRecord(transaction, kind, recordId, content.metadata);
-  if (content.metadata === null) return (transaction) => deleteDocuments(transaction, [recordId]);
-  const metadata = { ...documentMetadataSchema.parse(content.metadata), updatedAt: content.updatedAt };
-  const stagedDocument = await stageDocument(context, await downloadDocument(context, recordId, content.manifest));
-  return (transaction) => replaceDocument(transaction, metadata, stagedDocument);
+  if (content.metadata === null) return (transaction) => deleteDocument(transaction, recordId);
+  const download = await downloadDocument(context, recordId, content);
+  await discardStagedRows(context);
+  const localDocument = await findDocument(context.database, recordId);
+  return localDocument ? prepareReplacement(context, download) : prepareAddition(context, download);
+}
+
+/** Runs a transaction when input is idle, and again at the next pause if input interrupts it. */
+async function runIdleTransaction<Result>(
+  context: SyncContext,
+  operation: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  while (true) {
+    await context.yieldToInput();
+    try {
+      return await context.database.runTransaction(operation);
+    } catch (error) {
+      if (!(error instanceof InputStartedError)) throw error;
+    }
+  }
 }
 
 async function assertUnchanged(database: Queryable, key: RecordKey, syncedVersion: number): Promise<void> {
@@ -74,8 +96,7 @@ export async function pullRecord(context: SyncContext, key: RecordKey): Promise<
   if (key.kind === 'document') await pullConflictCopies(context, key.recordId);
 
   const writeRecord = await prepareWrite(context, key, change.content);
-  await context.yieldToInput();
-  const isApplied = await database.runTransaction(async (transaction) => {
+  const isApplied = await runIdleTransaction(context, async (transaction) => {
     if (deletesOpenDocument(context, key, change.content)) return false;
     await assertUnchanged(transaction, key, syncedVersion);
     await writeRecord(transaction);

@@ -2,26 +2,23 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Queryable } from '../../db/database';
 import { deletePageAnnotations, writeAnnotationEdit } from '../../db/repositories/annotationRepository';
 import { listAttachments, writeAttachmentEdit } from '../../db/repositories/attachmentRepository';
-import { savePageHashes } from '../../db/repositories/chunkCacheRepository';
-import { insertDocument, updateDocument } from '../../db/repositories/documentRepository';
+import { recordPageChanges } from '../../db/repositories/chunkCacheRepository';
+import { updateDocument } from '../../db/repositories/documentRepository';
 import { listPages, writePageEdit } from '../../db/repositories/pageRepository';
-import { incrementVersions, listVersions } from '../../db/repositories/recordVersionRepository';
-import {
-  deleteStagedStrokes,
-  insertStagedStrokes,
-  moveStagedStrokes,
-} from '../../db/repositories/stagedStrokeRepository';
+import { copyStagedStrokes, insertStagedStrokes, type StagedRange } from '../../db/repositories/stagedStrokeRepository';
 import type { DocumentStructure } from '../../domain/backup/documentCodec';
-import { type Annotations, type AnyAnnotation, buildAnnotations } from '../../domain/documentContent';
-import type { DocumentMetadata } from '../../domain/entities/document';
+import { splitIntoBatches } from '../../domain/collections';
+import type { Annotations } from '../../domain/documentContent';
 import type { Page } from '../../domain/entities/page';
+import { PAGES_PER_BATCH } from './discardStagedRows';
 import type { DownloadedDocument } from './downloadDocument';
-import type { SyncContext } from './syncContext';
+import type { RecordWriter, SyncContext } from './syncContext';
+import { InputStartedError } from './syncErrors';
 
-/** A downloaded document whose strokes are in the staging table. */
-interface StagedDocument extends DownloadedDocument {
-  /** The annotations of the changed pages, without the strokes. */
-  otherAnnotations: Annotations;
+interface StagedAnnotations {
+  pageId: string;
+  strokeRange: StagedRange;
+  otherAnnotations: Omit<Annotations, 'strokes'>;
 }
 
 /** Returns the pages of `pages` that differ from the page at the same index of `otherPages`. */
@@ -44,53 +41,49 @@ async function replaceStructure(
 }
 
 async function replaceAnnotations(
+  { inputActivity }: SyncContext,
   transaction: Queryable,
-  { structure: { documentId }, changedPages, otherAnnotations }: StagedDocument,
+  stagedPages: readonly StagedAnnotations[],
 ): Promise<void> {
-  const pageIds = changedPages.map((page) => page.pageId);
-  await deletePageAnnotations(transaction, pageIds);
-  await moveStagedStrokes(transaction);
-  await writeAnnotationEdit(transaction, { documentId, before: {}, after: otherAnnotations });
-  await incrementVersions(transaction, 'page', pageIds);
+  const batches = splitIntoBatches(stagedPages, PAGES_PER_BATCH);
 
-  const versionsByPageId = await listVersions(transaction, 'page', pageIds);
-  const cacheEntries = changedPages.flatMap(({ pageId, hashes }) =>
-    hashes ? { id: pageId, pageVersion: versionsByPageId.get(pageId) ?? 0, hashes } : [],
-  );
-  await savePageHashes(transaction, cacheEntries);
+  /** A single batch is short enough to finish. */
+  function assertInputIdle(): void {
+    if (batches.length > 1 && !inputActivity.isIdle()) throw new InputStartedError();
+  }
+
+  // Every deletion precedes the insertions, because an annotation that has moved to another page keeps its id.
+  for (const batch of batches) {
+    assertInputIdle();
+    const pageIds = batch.map((page) => page.pageId);
+    await deletePageAnnotations(transaction, pageIds);
+  }
+  for (const { strokeRange, otherAnnotations } of stagedPages) {
+    await copyStagedStrokes(transaction, strokeRange);
+    await writeAnnotationEdit(transaction, { before: {}, after: otherAnnotations });
+    assertInputIdle();
+  }
 }
 
 /**
- * Decodes the changed pages and stages their strokes, one page at a time. Saves queue behind an open transaction, so
- * this work must be done before the one that replaces the document.
+ * Decodes the changed pages of a document that this device has, and stages their strokes. The returned function makes
+ * the local document equal to the downloaded one; its reading position and other device-local fields stay.
  */
-export async function stageDocument(context: SyncContext, document: DownloadedDocument): Promise<StagedDocument> {
-  const annotationsByPage: Annotations[] = [];
-  await deleteStagedStrokes(context.database);
-  for (const page of document.changedPages) {
+export async function prepareReplacement(
+  context: SyncContext,
+  { fields, structure, changedPages }: DownloadedDocument,
+): Promise<RecordWriter> {
+  const stagedPages: StagedAnnotations[] = [];
+  for (const { pageId, readAnnotations } of changedPages) {
     await context.yieldToInput();
-    const annotations = await page.readAnnotations();
-    await insertStagedStrokes(context.database, annotations.strokes);
-    annotationsByPage.push({ ...annotations, strokes: [] });
+    const { strokes, ...otherAnnotations } = await readAnnotations();
+    stagedPages.push({ pageId, otherAnnotations, strokeRange: await insertStagedStrokes(context.database, strokes) });
   }
-  const otherAnnotations = buildAnnotations((kind) =>
-    annotationsByPage.flatMap<AnyAnnotation>((annotations) => annotations[kind]),
-  );
-  return { ...document, otherAnnotations };
-}
 
-/** Makes the local document equal to the downloaded one. Its reading position and other device-local fields stay. */
-export async function replaceDocument(
-  transaction: Queryable,
-  metadata: DocumentMetadata & { updatedAt: number },
-  stagedDocument: StagedDocument,
-): Promise<void> {
-  const { structure } = stagedDocument;
-  const id = structure.documentId;
-  const fields = { ...metadata, pageCount: structure.pages.length };
-  const documentExists = await updateDocument(transaction, id, fields);
-  if (!documentExists)
-    await insertDocument(transaction, { ...fields, id, thumbPath: null, lastOpenedAt: null, readingPosition: null });
-  await replaceStructure(transaction, structure);
-  await replaceAnnotations(transaction, stagedDocument);
+  return async (transaction) => {
+    await updateDocument(transaction, structure.documentId, fields);
+    await replaceStructure(transaction, structure);
+    await recordPageChanges(transaction, changedPages);
+    await replaceAnnotations(context, transaction, stagedPages);
+  };
 }

@@ -7,6 +7,7 @@ import { listUnsyncedIds } from '../../db/repositories/syncedRecordRepository';
 import { BACKUP_KINDS, type BackupKind, type RecordKey } from '../../domain/backup/backupRecord';
 import { sortParentsFirst } from '../../domain/backup/sortParentsFirst';
 import type { Services } from '../services';
+import { discardStagedRows } from './discardStagedRows';
 import { deleteUnusedEntries } from './downloadEntries';
 import { fetchChanges } from './fetchChanges';
 import { pullRecord } from './pullRecord';
@@ -95,6 +96,7 @@ export async function runSync(
   if (keysToPush.length > 0) page = await fetchChanges(context, accountId);
   await transferRecords('download', await listKeys((kind) => listRemoteChangeIds(database, kind)), pullRecord);
 
+  await discardStagedRows(context);
   await deleteUnusedEntries(context);
   return { recordErrors, usedBytes: page.usedBytes, quotaBytes: page.quotaBytes };
 }

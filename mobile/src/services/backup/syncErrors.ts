@@ -8,6 +8,13 @@ export class RecordChangedError extends Error {
   }
 }
 
+/** Rolls back a long transaction, which would delay the save of the stroke that has begun. */
+export class InputStartedError extends Error {
+  constructor() {
+    super('pointer input started during the transaction');
+  }
+}
+
 export class ManifestVersionError extends Error {
   constructor(recordId: string, version: number) {
     super(`record ${recordId} has manifest version ${version}, which needs a newer app`);
