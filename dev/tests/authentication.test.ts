@@ -10,7 +10,7 @@ async function setUpDevice() {
   const sendMail = jest.fn();
   const backend = createFakeBackend({ clock, sendMail });
   const fetch = jest.fn(backend.fetch);
-  return { backend, fetch, sendMail, device: await createTestDevice(fetch, { clock, reportError: jest.fn() }) };
+  return { backend, fetch, sendMail, device: await createTestDevice(fetch, { clock }) };
 }
 
 test('restores the session from secure storage at the next launch', async () => {
@@ -65,6 +65,16 @@ test('signs out while offline', async () => {
   backend.setFault('offline');
 
   await signOut(device);
+
+  expect((await loadSessionStore(device.secureStorage, device.reportError)).getState().session).toBeNull();
+});
+
+test('starts as a guest after a sign-out that failed to delete the stored session', async () => {
+  const { backend, device } = await setUpDevice();
+  await signInDevice(device, backend);
+  jest.spyOn(device.secureStorage, 'deleteItem').mockRejectedValueOnce(new Error('the keychain is locked'));
+
+  await expect(signOut(device)).rejects.toThrow('the keychain is locked');
 
   expect((await loadSessionStore(device.secureStorage, device.reportError)).getState().session).toBeNull();
 });

@@ -15,6 +15,8 @@ export interface RequestOptions {
   signal?: AbortSignal;
   /** Covers the whole exchange, including the response body. */
   timeoutMs?: number;
+  /** Is sent instead of the session's token. */
+  token?: string;
 }
 
 type RouteResult<Data> = { data?: Data; error?: unknown; response: Response };
@@ -111,7 +113,7 @@ export function createApiClient({
       options: RequestOptions = {},
     ) {
       const baseUrl = getBaseUrl();
-      const token = getToken();
+      const token = options.token ?? getToken();
       const headers = createAuthorizationHeader(token);
       const { data, error, response } = await runWithTimeout(
         ({ signal }) => callRoute(createClient<paths>({ baseUrl, headers, signal, fetch: fetchWithoutRedirects })),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useDownloadFailureToast } from '../hooks/useDownloadFailureToast';
 import { useConflictToast } from '../hooks/useConflictToast';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
+import { useTokenRevocation } from '../hooks/useTokenRevocation';
 import { ImportHost } from '../screens/import/ImportHost';
 import { OmrManualClipsScreen } from '../screens/omr/clipping/OmrManualClipsScreen';
 import { OmrExpiryHost } from '../screens/omr/OmrExpiryHost';
@@ -29,6 +30,7 @@ export function RootNavigator(): ReactNode {
   useSessionExpiryToast();
   useConflictToast();
   useDownloadFailureToast();
+  useTokenRevocation();
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

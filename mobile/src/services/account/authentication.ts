@@ -1,6 +1,7 @@
 import { ApiError } from '../../api/apiError';
 import { sessionSchema } from '../../domain/account/session';
 import type { Services } from '../services';
+import { revokeDiscardedTokens } from './tokenRevocation';
 
 type AccountServices = Pick<Services, 'apiClient' | 'sessionStore'>;
 
@@ -40,15 +41,10 @@ export async function verifyCode(
   await sessionStore.getState().startSession(sessionSchema.parse(data));
 }
 
-/** Signs out at once, also offline. A failure to revoke the discarded token is only reported. */
-export async function signOut({
-  apiClient,
-  sessionStore,
-  reportError,
-}: AccountServices & Pick<Services, 'reportError'>): Promise<void> {
-  const revocation = apiClient.sendRequest((api) => api.POST('/auth/signout')).catch(reportError);
-  await sessionStore.getState().endSession();
-  await revocation;
+/** Signs out at once, also offline. `startTokenRevocation` retries a revocation that fails. */
+export async function signOut(services: AccountServices): Promise<void> {
+  await services.sessionStore.getState().discardSession();
+  await revokeDiscardedTokens(services);
 }
 
 /** Deletes the account and its backup on the server. Local data is untouched. */
