@@ -46,6 +46,7 @@ test.beforeEach(({ page, otherDevice }) => Promise.all([openApp(page), openApp(o
 test('a new device restores a PDF with its ink', async ({ page, otherDevice }) => {
   await openDocument(page, await importPdf(page, await createPdfFile('Workbook.pdf')));
   await drawVerticalStroke(page, 0.8);
+  await expectRows(page, STROKE_COUNTS_SQL).toEqual([{ title: 'Workbook', strokeCount: 1 }]);
   await returnToLibrary(page);
 
   await linkDevices(page, otherDevice);
@@ -66,8 +67,10 @@ test('the older of two offline edits is kept as a conflict copy', async ({ page,
   await openSharedNote(page, otherDevice);
   for (const device of [page, otherDevice]) await device.context().setOffline(true);
   await drawVerticalStroke(page, 0.3);
+  await expectRows(page, STROKE_COUNTS_SQL).toEqual([{ title: 'Notes', strokeCount: 1 }]);
   await drawVerticalStroke(otherDevice, 0.5);
   await drawVerticalStroke(otherDevice, 0.7);
+  await expectRows(otherDevice, STROKE_COUNTS_SQL).toEqual([{ title: 'Notes', strokeCount: 2 }]);
   await returnToLibrary(page);
 
   for (const device of [page, otherDevice]) await device.context().setOffline(false);

@@ -21,13 +21,18 @@ interface CodeFormProps {
   onSignedIn(): void;
 }
 
+function classifyCodeError(error: unknown): 'incorrect' | 'expired' | null {
+  if (isApiError(error, 'invalid_code')) return 'incorrect';
+  return isApiError(error, 'code_expired') ? 'expired' : null;
+}
+
 export function CodeForm({ codeRequest, isResending, onResend, onChangeEmail, onSignedIn }: CodeFormProps): ReactNode {
   const { email, isThrottled, resendAt } = codeRequest;
   const { t } = useTranslation();
   const services = useServices();
   const showApiError = useApiErrorToast();
   const [code, setCode] = useState('');
-  const [codeError, setCodeError] = useState<'incomplete' | 'incorrect' | 'expired' | null>(null);
+  const [isIncomplete, setIsIncomplete] = useState(false);
 
   const verification = useMutation({
     mutationFn: (enteredCode: string) => verifyCode(services, email, enteredCode),
@@ -36,22 +41,22 @@ export function CodeForm({ codeRequest, isResending, onResend, onChangeEmail, on
       showToast({ tone: 'success', message: t('account.signedInAs', { email }) });
     },
     onError(error) {
-      if (isApiError(error, 'invalid_code')) setCodeError('incorrect');
-      else if (isApiError(error, 'code_expired')) setCodeError('expired');
-      else showApiError(error);
+      if (classifyCodeError(error) === null) showApiError(error);
     },
   });
+  const codeError = isIncomplete ? 'incomplete' : classifyCodeError(verification.error);
 
   function changeCode(enteredCode: string): void {
     if (verification.isPending) return;
     setCode(enteredCode);
-    setCodeError(null);
+    setIsIncomplete(false);
     if (enteredCode.length === CODE_LENGTH) verification.mutate(enteredCode);
+    else verification.reset();
   }
 
   function submitCode(): void {
     if (code.length === CODE_LENGTH) verification.mutate(code);
-    else setCodeError('incomplete');
+    else setIsIncomplete(true);
   }
 
   return (

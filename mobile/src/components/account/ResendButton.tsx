@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
+import { formatDuration } from '../../i18n/formatOmr';
 import { MIN_TOUCH_TARGET_DP } from '../../theme/tokens';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -27,11 +28,10 @@ export function ResendButton({ resendAt, isBusy, onPress }: ResendButtonProps): 
   if (remainingSeconds <= 0)
     return <ActionButton variant="plain" label={t('account.resend')} isBusy={isBusy} onPress={onPress} />;
 
-  const time = `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`;
   return (
     <View style={styles.countdown}>
       <AppText color="tertiaryLabel" isCentered style={styles.countdownText}>
-        {t('account.resendCountdown', { time })}
+        {t('account.resendCountdown', { time: formatDuration(remainingSeconds * 1000) })}
       </AppText>
     </View>
   );
