@@ -1,13 +1,16 @@
+import { MANIFEST_VERSION } from '@galpi/mobile/src/domain/backup/backupRecord';
 import { getItemAt } from '@galpi/mobile/src/domain/collections';
 import type { Route } from '@playwright/test';
 import { createWrongCode } from '../../../e2e/support/account';
-import { saveVersion } from '../../fakeBackend/backupRecords';
+import { type AccountBackup, saveVersion } from '../../fakeBackend/backupRecords';
+import { getAccountBackup } from '../../fakeBackend/backupRoutes';
 import { publishPaper } from '../../fakeBackend/paperRoutes';
 import { lifeScience } from '../../samplePapers/content/lifeScience';
 import { generateSamplePapers } from '../../samplePapers/generateSamplePapers';
 import { closeSheet, getControl, pressControl, type Scene, type SceneContext } from '../scene';
 
 const EMAIL = 'student@example.com';
+const RESTORED_TITLES = ['Cell Biology', '한국사 요약 노트', '생명과학 오답노트'];
 
 async function submitEmail({ page, t }: SceneContext): Promise<void> {
   await getControl(page, t('account.email'), 'textbox').fill(EMAIL);
@@ -18,6 +21,19 @@ async function submitEmail({ page, t }: SceneContext): Promise<void> {
 async function submitCode({ page, t, getSignInCode }: SceneContext): Promise<void> {
   await getControl(page, t('account.code'), 'textbox').fill(getSignInCode());
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+async function captureDownload({ page, t, captureState }: SceneContext): Promise<void> {
+  const getLabel = (action: 'download' | 'resume' | 'open'): string =>
+    t('papers.actionLabel', { action: t(`papers.actions.${action}`), title: lifeScience.title });
+  await page.route('**/files/*', (route) => route.abort());
+  await pressControl(page, getLabel('download'));
+  await captureState('downloading');
+  await getControl(page, getLabel('resume')).waitFor();
+  await captureState('download-paused');
+  await page.unroute('**/files/*');
+  await pressControl(page, getLabel('resume'));
+  await getControl(page, getLabel('open')).waitFor();
 }
 
 async function capturePapers(context: SceneContext): Promise<void> {
@@ -33,9 +49,7 @@ async function capturePapers(context: SceneContext): Promise<void> {
   await captureState('wrong-code');
   await submitCode(context);
 
-  const { title } = lifeScience;
-  await pressControl(page, t('papers.actionLabel', { action: t('papers.actions.download'), title }));
-  await getControl(page, t('papers.actionLabel', { action: t('papers.actions.open'), title })).waitFor();
+  await captureDownload(context);
   await captureState('catalogue');
   await page.getByRole('searchbox').last().fill('quasar');
   await captureState('no-matches');
@@ -45,12 +59,17 @@ async function capturePapers(context: SceneContext): Promise<void> {
   await captureState('offline');
 }
 
-async function enableBackup(context: SceneContext): Promise<void> {
+async function signIn(context: SceneContext): Promise<void> {
   const { page, t } = context;
   await pressControl(page, t('common.tabs.settings'), 'tab');
   await pressControl(page, t('account.signIn'));
   await submitEmail(context);
   await submitCode(context);
+}
+
+async function enableBackup(context: SceneContext): Promise<void> {
+  const { page, t } = context;
+  await signIn(context);
   await pressControl(page, t('backup.title'), 'switch');
   await page.getByText(t('backup.syncedJustNow')).waitFor();
 }
@@ -73,9 +92,28 @@ async function captureAccount(context: SceneContext): Promise<void> {
   await captureState('catalogue-failed');
 }
 
+function getBackup({ backend: { state } }: SceneContext): AccountBackup {
+  return getAccountBackup(state, getItemAt([...state.accountsByEmail.values()], 0).id);
+}
+
+/** The backup lists documents whose first chunk never arrives. */
+async function captureRestore(context: SceneContext): Promise<void> {
+  const { page, t, captureState } = context;
+  await signIn(context);
+  const manifest = { version: MANIFEST_VERSION, entries: { structure: ['0'.repeat(64)] } };
+  for (const [index, title] of RESTORED_TITLES.entries()) {
+    const metadata = { title, deletedAt: null };
+    saveVersion(getBackup(context), { kind: 'document', id: `document-${index}`, updatedAt: 1, metadata, manifest });
+  }
+  await page.route('**/backup/chunks/*', () => undefined);
+  await pressControl(page, t('backup.title'), 'switch');
+  await pressControl(page, t('common.tabs.library'), 'tab');
+  await page.getByText(t('backup.arriving.emptyTitle')).waitFor();
+  await captureState('restoring');
+}
+
 /** Stores a conflict copy of the first document, as a commit from another device would. */
-function addConflictCopy({ backend }: SceneContext): void {
-  const backup = getItemAt([...backend.state.backupsByAccountId.values()], 0);
+function addConflictCopy(backup: AccountBackup): void {
   const record = getItemAt(
     [...backup.recordsByKey.values()].filter(({ kind }) => kind === 'document'),
     0,
@@ -92,7 +130,7 @@ function addConflictCopy({ backend }: SceneContext): void {
 async function captureConflict(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
   await enableBackup(context);
-  addConflictCopy(context);
+  addConflictCopy(getBackup(context));
   const pausedRoutes: Route[] = [];
   await page.route('**/backup/chunks/*', (route) => void pausedRoutes.push(route), { times: 1 });
   await pressControl(page, t('backup.syncNow'));
@@ -107,5 +145,6 @@ async function captureConflict(context: SceneContext): Promise<void> {
 export const accountScenes: Scene[] = [
   { name: 'past-papers', library: 'empty', runSteps: capturePapers },
   { name: 'account', library: 'sample', runSteps: captureAccount },
+  { name: 'backup-restore', library: 'empty', runSteps: captureRestore },
   { name: 'backup-conflict', library: 'sample', runSteps: captureConflict },
 ];

@@ -6,6 +6,7 @@ export const papers = defineStrings({
     folderName: 'Past papers',
     explanationsTitle: '{{title}} – Explanations',
     search: 'Search by exam or subject',
+    compactSearch: 'Search',
     category: 'Category',
     categories: {
       all: 'All',
@@ -72,6 +73,7 @@ export const papers = defineStrings({
     folderName: '기출문제',
     explanationsTitle: '{{title}} 해설',
     search: '시험이나 과목 검색',
+    compactSearch: '검색',
     category: '시험 종류',
     categories: { all: '전체', csat: '수능', mock: '모의고사', koreanHistory: '한국사', psat: 'PSAT', other: '기타' },
     yearTitle: '연도',

@@ -30,7 +30,7 @@ export function PastPapersScreen(): ReactNode {
   const searchField = (
     <SearchField
       value={filter.query}
-      placeholder={t('papers.search')}
+      placeholder={t(isCompact ? 'papers.compactSearch' : 'papers.search')}
       onChangeText={(query) => setFilter({ ...filter, query })}
       style={isCompact ? styles.compactSearch : styles.search}
     />
