@@ -23,7 +23,7 @@ export function CardView({ card, session }: { card: ReviewCard; session: ReviewS
   const services = useServices();
   const { width, height } = useWindowDimensions();
   const [isRevealed, setIsRevealed] = useState(false);
-  // The scratch page is laid out once, so it must not start from content that an earlier session cached.
+  // The scratch page ignores a refetch, so it must not start from content that an earlier session cached.
   const viewId = useId();
   const query = useLocalQuery({
     queryKey: ['cardContent', card.id, viewId],
@@ -36,7 +36,7 @@ export function CardView({ card, session }: { card: ReviewCard; session: ReviewS
   if (content === undefined) return <CardSkeleton />;
   if (content === null) {
     return (
-      <StatusMessage icon="file-hidden" title={t('review.deletedTitle')}>
+      <StatusMessage icon="file-hidden" title={t('review.deletedTitle')} message={t('review.deletedMessage')}>
         <ActionButton variant="primary" label={t('review.skip')} onPress={session.skipCard} />
       </StatusMessage>
     );

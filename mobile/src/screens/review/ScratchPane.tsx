@@ -1,26 +1,20 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useServices } from '../../contexts/ServicesContext';
-import { createScratchPage, type QuestionClips } from '../../domain/review/scratchPage';
+import type { QuestionClips } from '../../domain/review/scratchPage';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { createScratchStore } from '../../stores/scratchStore';
 import { createThemedStyles } from '../../theme/appTheme';
 import { spacing } from '../../theme/tokens';
 import { InkTools } from '../omr/InkTools';
-import { createPaneController } from '../reader/pane/paneController';
 import { ReaderPane } from '../reader/pane/ReaderPane';
 import { useToolHost } from '../reader/tools/useToolHost';
+import { useScratchPane } from './useScratchPane';
 
-/** The question on a page that can be written on. It is laid out once, and its ink is discarded on unmount. */
+/** The question on a page that can be written on. Its ink is discarded on unmount. */
 export function ScratchPane({ question }: { question: QuestionClips }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { createId } = useServices();
-  const isWide = !useIsCompact();
-  const [pane] = useState(() =>
-    createPaneController(createScratchStore(createScratchPage(createId(), question, isWide)), {}),
-  );
+  const pane = useScratchPane(question, !useIsCompact());
   const { pointerHandler, liveLayer } = useToolHost(pane);
 
   return (
@@ -29,6 +23,7 @@ export function ScratchPane({ question }: { question: QuestionClips }): ReactNod
         <InkTools documentStore={pane.documentStore} />
       </View>
       <ReaderPane
+        key={pane.documentStore.documentId}
         pane={pane}
         layout={1}
         label={t('review.scratchPage')}
