@@ -50,7 +50,7 @@ export const omr = defineStrings({
   ko: {
     dayAndTime: '{{day}} {{time}}',
     question: '{{questionNumber}}번',
-    markedCount: '{{questionCount}}문항 중 {{markedCount}}개 마킹',
+    markedCount: '마킹 {{markedCount}} / {{questionCount}}',
     bestScore: '최고 {{score}}점',
     options: '{{title}} 메뉴',
     practise: 'OMR로 풀기',

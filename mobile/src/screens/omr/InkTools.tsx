@@ -16,7 +16,7 @@ export function InkTools({ documentStore }: { documentStore: DocumentStore }): R
     <>
       <ToolButtons toolIds={INK_TOOL_IDS} />
       <IconButton
-        icon="arrow-u-left-top"
+        icon="undo-variant"
         label={t('common.undo')}
         disabled={!canUndo}
         onPress={() => documentStore.undoEdit()}

@@ -26,7 +26,7 @@ async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
   const readSession = async () => (await findOmrSession(services.database, initialSession.id))!;
 
   /** Clips an area of the first page as question 4 of the session `sessionId`, and returns the id of the new note. */
-  async function clipManually(sessionId = initialSession.id) {
+  async function addManualClip(sessionId = initialSession.id) {
     const region = { pageId: pages[0]!.id, x: 0.1, y: 0.8, w: 0.4, h: 0.1 };
     const { noteId } = await clipSheetQuestions(services, {
       session: { ...initialSession, id: sessionId },
@@ -37,7 +37,7 @@ async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
     return noteId;
   }
 
-  async function clipInto(target: NoteTarget = { newNoteTitle: 'Errors' }, signal?: AbortSignal) {
+  async function runClipping(target: NoteTarget = { newNoteTitle: 'Errors' }, signal?: AbortSignal) {
     const session = await readSession();
     const sections = await services.questionFinder.listSections(await listSheetPages(services.database, session));
     const sheetQuestions = findSheetQuestions(sections!, session);
@@ -49,20 +49,20 @@ async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
     return { ...result, clips: await listDocumentClips(services.database, result.noteId) };
   }
 
-  return { services, pages, readSession, clipManually, clipInto };
+  return { services, pages, readSession, addManualClip, runClipping };
 }
 
 test('clips each wrong question with its correct answer', async () => {
-  const { clipInto } = await setUpAttempt([[1, 2, 3, 4]]);
+  const { runClipping } = await setUpAttempt([[1, 2, 3, 4]]);
 
-  expect((await clipInto()).clips).toMatchObject([
+  expect((await runClipping()).clips).toMatchObject([
     { role: 'question', questionNumber: 2, answer: '2' },
     { role: 'question', questionNumber: 4, answer: '4' },
   ]);
 });
 
 test('takes the questions from within the sheet’s page ranges', async () => {
-  const { clipInto, pages } = await setUpAttempt(
+  const { runClipping, pages } = await setUpAttempt(
     [
       [1, 2, 3, 4],
       [1, 2, 3, 4],
@@ -70,48 +70,51 @@ test('takes the questions from within the sheet’s page ranges', async () => {
     1,
   );
 
-  expect((await clipInto()).clips.map((clip) => clip.fromPageId)).toEqual([pages[1]!.id, pages[1]!.id]);
+  expect((await runClipping()).clips.map((clip) => clip.fromPageId)).toEqual([pages[1]!.id, pages[1]!.id]);
 });
 
 test('a second run adds no duplicate', async () => {
-  const { clipInto } = await setUpAttempt([[1, 2, 3, 4]]);
-  const { noteId, clips } = await clipInto();
+  const { runClipping } = await setUpAttempt([[1, 2, 3, 4]]);
+  const { noteId, clips } = await runClipping();
 
-  expect(await clipInto({ noteId })).toMatchObject({ addedCount: 0, clips });
+  expect(await runClipping({ noteId })).toMatchObject({ addedCount: 0, clips });
 });
 
 test('lists a question that the paper lacks instead of clipping another', async () => {
-  const { clipInto } = await setUpAttempt([[1, 2, 3]]);
+  const { runClipping } = await setUpAttempt([[1, 2, 3]]);
 
-  expect(await clipInto()).toMatchObject({ clips: [{ questionNumber: 2 }], missingQuestions: [{ questionNumber: 4 }] });
+  expect(await runClipping()).toMatchObject({
+    clips: [{ questionNumber: 2 }],
+    missingQuestions: [{ questionNumber: 4 }],
+  });
 });
 
 test('does not ask again for a question that was clipped manually', async () => {
-  const { clipManually, clipInto } = await setUpAttempt([[1, 2, 3]]);
-  const noteId = await clipManually();
+  const { addManualClip, runClipping } = await setUpAttempt([[1, 2, 3]]);
+  const noteId = await addManualClip();
 
-  expect((await clipInto({ noteId })).missingQuestions).toEqual([]);
+  expect((await runClipping({ noteId })).missingQuestions).toEqual([]);
 });
 
 test('asks for a question although another sheet clipped one with its number', async () => {
-  const { clipManually, clipInto } = await setUpAttempt([[1, 2, 3]]);
-  const noteId = await clipManually('other-session');
+  const { addManualClip, runClipping } = await setUpAttempt([[1, 2, 3]]);
+  const noteId = await addManualClip('other-session');
 
-  expect((await clipInto({ noteId })).missingQuestions).toMatchObject([{ questionNumber: 4 }]);
+  expect((await runClipping({ noteId })).missingQuestions).toMatchObject([{ questionNumber: 4 }]);
 });
 
 test('stores the locations of the correct questions too', async () => {
-  const { readSession, clipInto } = await setUpAttempt([[1, 2, 3, 4]]);
+  const { readSession, runClipping } = await setUpAttempt([[1, 2, 3, 4]]);
 
-  await clipInto();
+  await runClipping();
 
   expect((await readSession()).questionLocations).toHaveLength(4);
 });
 
 test('a cancelled run creates no note', async () => {
-  const { services, clipInto } = await setUpAttempt([[1, 2, 3, 4]]);
+  const { services, runClipping } = await setUpAttempt([[1, 2, 3, 4]]);
 
-  await expect(clipInto(undefined, AbortSignal.abort())).rejects.toThrow();
+  await expect(runClipping(undefined, AbortSignal.abort())).rejects.toThrow();
 
   expect(await listDocumentSummaries(services.database, { kind: 'all' })).toHaveLength(1);
 });

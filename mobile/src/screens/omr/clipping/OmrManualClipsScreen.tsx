@@ -9,6 +9,7 @@ import { NoticeBanner } from '../../../components/NoticeBanner';
 import { StackScreenFrame } from '../../../components/StackScreenFrame';
 import { useActiveToolId, useToolStore } from '../../../contexts/ToolProvider';
 import { getItemAt } from '../../../domain/collections';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { spacing } from '../../../theme/tokens';
 import { ClipNotice } from '../../reader/clips/ClipNotice';
@@ -53,6 +54,7 @@ function ManualClipSteps({ documentId, noteId, questions }: StackRoutes['OmrManu
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation<StackScreenProps<'OmrManualClips'>['navigation']>();
+  const isCompact = useIsCompact();
   const [stepIndex, setStepIndex] = useState(0);
   const { questionNumber, nearbyPageId } = getItemAt(questions, stepIndex);
   const initialPosition = nearbyPageId === undefined ? undefined : { pageId: nearbyPageId, offsetY: 0 };
@@ -66,24 +68,26 @@ function ManualClipSteps({ documentId, noteId, questions }: StackRoutes['OmrManu
     const nextQuestion = questions[stepIndex + 1];
     if (!nextQuestion) return openNote();
     setStepIndex(stepIndex + 1);
-    if (nextQuestion.nearbyPageId && nextQuestion.nearbyPageId !== nearbyPageId)
+    if (nextQuestion.nearbyPageId && nextQuestion.nearbyPageId !== nearbyPageId) {
       pane.scrollToPage(nextQuestion.nearbyPageId);
+    }
   }
 
+  const controls = (
+    <>
+      <ClipToolSwitch />
+      <ActionButton variant="plain" label={t('omrResult.clip.skip')} onPress={finishStep} style={styles.skipButton} />
+      <ActionButton label={t('common.done')} onPress={openNote} />
+    </>
+  );
   return (
     <StackScreenFrame
       title={t('omrResult.clip.manualTitle', { questionNumber })}
       subtitle={t('omrResult.clip.manualProgress', { position: stepIndex + 1, totalCount: questions.length })}
-      actions={
-        <>
-          <ActionButton variant="plain" label={t('omrResult.clip.skip')} onPress={finishStep} />
-          <ActionButton label={t('common.done')} onPress={openNote} />
-        </>
-      }
+      actions={!isCompact && controls}
     >
       <View style={styles.hintBar}>
-        <NoticeBanner icon="gesture" message={t('omrResult.clip.manualHint')} style={styles.hint} />
-        <ClipToolSwitch />
+        <NoticeBanner icon="gesture" message={t('omrResult.clip.manualHint')} />
       </View>
       <PaperPane pane={pane} extensions={[{ tools }]}>
         {isSearching && <ClipNotice isBusy message={t('clips.searching')} />}
@@ -99,6 +103,7 @@ function ManualClipSteps({ documentId, noteId, questions }: StackRoutes['OmrManu
           />
         )}
       </PaperPane>
+      {isCompact && <View style={styles.bottomBar}>{controls}</View>}
     </StackScreenFrame>
   );
 }
@@ -113,12 +118,14 @@ export function OmrManualClipsScreen({ route: { params } }: StackScreenProps<'Om
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  hintBar: {
+  hintBar: { padding: spacing.sm, backgroundColor: colors.card },
+  skipButton: { marginLeft: 'auto' },
+  bottomBar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.sm,
-    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
   },
-  hint: { flex: 1 },
 }));

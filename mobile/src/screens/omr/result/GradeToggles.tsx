@@ -41,6 +41,6 @@ export function GradeToggles({ question }: { question: GradedQuestion }): ReactN
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  toggles: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.lg },
+  toggles: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm, paddingRight: spacing.lg },
   activeWrongToggle: { borderWidth: 2, borderColor: colors.danger, backgroundColor: colors.dangerContainer },
 }));

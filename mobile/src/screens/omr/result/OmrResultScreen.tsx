@@ -97,13 +97,13 @@ function ResultContent(): ReactNode {
           </ScrollView>
         )}
         <QuestionList paper={paper}>
+          {paper.isPaperDeleted && <NoticeBanner tone="warning" message={t('omr.paperDeleted')} />}
           {!hasTwoColumns && scoreCards}
           {!hasTwoColumns && secondaryButtons}
-          {paper.isPaperDeleted && <NoticeBanner tone="warning" message={t('omr.paperDeleted')} />}
           {paper.sheetQuestions?.needsSectionChoice && (
             <NoticeBanner
-              message={t('omrResult.clip.sectionNotice')}
-              action={{ label: t('omrResult.clip.chooseSection'), onPress: () => setDialog('section') }}
+              message={t('omrResult.clip.sectionTitle')}
+              action={{ label: t('omrResult.clip.sectionNoticeAction'), onPress: () => setDialog('section') }}
             />
           )}
         </QuestionList>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Panel } from '../../../components/Panel';
@@ -12,10 +12,14 @@ import { spacing } from '../../../theme/tokens';
 import { fontFamilies } from '../../../theme/typography';
 
 const COUNTED_OUTCOMES = ['correct', 'incorrect', 'blank'] as const;
+/** In a narrower window, or with proportionally larger text, the four statistics form two rows. */
+const SINGLE_ROW_MIN_WIDTH_DP = 340;
 
 function Statistic({ label, value }: { label: string; value: number | string }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isHalfWidth = width < SINGLE_ROW_MIN_WIDTH_DP * fontScale;
   return (
-    <View accessible aria-label={`${label} ${value}`}>
+    <View accessible aria-label={`${label} ${value}`} style={isHalfWidth && styles.halfWidth}>
       <AppText variant="title">{value}</AppText>
       <AppText variant="caption" color="tertiaryLabel">
         {label}
@@ -83,5 +87,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.sm,
   },
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
 });

@@ -7,10 +7,12 @@ import { NoticeBanner } from '../../../components/NoticeBanner';
 import { ProgressTrack } from '../../../components/ProgressTrack';
 import { clampValue } from '../../../domain/geometry';
 import { countMarkedAnswers } from '../../../domain/omr/sessionChanges';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../theme/tokens';
 import { AnswerCard, QUESTIONS_PER_BLOCK } from '../card/AnswerCard';
 import { useSessionValue } from '../SessionContext';
+import { ExamTimer } from './ExamTimer';
 
 const CARD_WIDTH_DP = 360;
 
@@ -21,21 +23,34 @@ interface CardPanelProps {
   notice?: string;
 }
 
-function MarkProgress({ children }: { children: ReactNode }): ReactNode {
+/** On a phone, the count is the heading. That leaves room for the timer, which does not fit in the top bar. */
+function CardHeading({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const questionCount = useSessionValue((session) => session.questionCount);
   const markedCount = useSessionValue(countMarkedAnswers);
   const label = t('omr.markedCount', { markedCount, questionCount });
   return (
     <View>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
-          {t('omr.sheet.title')}
-        </AppText>
-        <AppText variant="caption" color="tertiaryLabel">
-          {label}
-        </AppText>
+        {isCompact ? (
+          <>
+            <AppText role="heading" variant="captionStrong" style={styles.title}>
+              {label}
+            </AppText>
+            <ExamTimer />
+          </>
+        ) : (
+          <>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {t('omr.sheet.title')}
+            </AppText>
+            <AppText variant="caption" color="tertiaryLabel">
+              {label}
+            </AppText>
+          </>
+        )}
         {children}
       </View>
       <ProgressTrack fraction={markedCount / questionCount} label={label} />
@@ -57,7 +72,7 @@ export function CardPanel({ position, initialIndex, notice }: CardPanelProps): R
   return (
     <View style={[styles[position], widthLimit, position !== 'beside' && !isCollapsed && styles.fill]}>
       <View style={styles.header}>
-        <MarkProgress>
+        <CardHeading>
           {position === 'below' && (
             <IconButton
               icon={isCollapsed ? 'chevron-up' : 'chevron-down'}
@@ -65,7 +80,7 @@ export function CardPanel({ position, initialIndex, notice }: CardPanelProps): R
               onPress={() => setPrefersCollapsed(!isCollapsed)}
             />
           )}
-        </MarkProgress>
+        </CardHeading>
         {notice !== undefined && <NoticeBanner tone="warning" message={notice} />}
         {submittedBy && <NoticeBanner icon="lock-outline" message={t(`omr.sheet.readOnly.${submittedBy}`)} />}
       </View>

@@ -6,13 +6,14 @@ import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { playHapticTick } from '../../../components/haptics';
 import { showToast } from '../../../components/ToastHost';
+import { getDeadline } from '../../../domain/omr/sessionChanges';
 import { formatDuration } from '../../../i18n/formatOmr';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { radius, spacing } from '../../../theme/tokens';
+import { useSessionValue } from '../SessionContext';
 import { useRemainingSeconds, WARNING_THRESHOLD_SEC } from '../useRemainingSeconds';
 
-/** Counts down to `deadline`, and keeps the screen awake meanwhile. `OmrExpiryHost` submits the sheet. */
-export function ExamTimer({ deadline }: { deadline: number }): ReactNode {
+function Countdown({ deadline }: { deadline: number }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const remainingSec = useRemainingSeconds(deadline);
@@ -43,6 +44,12 @@ export function ExamTimer({ deadline }: { deadline: number }): ReactNode {
       </AppText>
     </View>
   );
+}
+
+/** Counts down while a timed sheet is in progress, and keeps the screen awake. `OmrExpiryHost` submits the sheet. */
+export function ExamTimer(): ReactNode {
+  const deadline = useSessionValue((session) => (session.state === 'inProgress' ? getDeadline(session) : null));
+  return deadline !== null && <Countdown deadline={deadline} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StackScreenFrame } from '../../../components/StackScreenFrame';
-import { getDeadline } from '../../../domain/omr/sessionChanges';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { spacing } from '../../../theme/tokens';
 import { useSessionValue } from '../SessionContext';
@@ -11,18 +11,18 @@ import { SubmitButton } from './SubmitButton';
 const TOOLS_WIDTH_DP = 380;
 const SINGLE_ROW_MIN_WIDTH_DP = 940;
 
-/** The top bar of a sheet. In a narrow window, `tools` have a row of their own. */
+/** The top bar of a sheet. In a narrow window, `tools` have a row of their own; on a phone, `CardPanel` has the timer. */
 export function SheetFrame({ tools, children }: { tools?: ReactNode; children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_MIN_WIDTH_DP;
   const title = useSessionValue((session) => session.title);
-  const deadline = useSessionValue((session) => (session.state === 'inProgress' ? getDeadline(session) : null));
   const toolGroup = tools && <View style={styles.tools}>{tools}</View>;
   const actions = (
     <>
       {isSingleRow && toolGroup}
       <View style={[styles.actions, isSingleRow && styles.fill]}>
-        {deadline !== null && <ExamTimer deadline={deadline} />}
+        {!isCompact && <ExamTimer />}
         <SubmitButton />
       </View>
     </>
