@@ -1,3 +1,5 @@
+import { createWorkbookFile } from '../../../e2e/support/omr';
+import { pickFiles } from '../../../e2e/support/pdfFiles';
 import { drawOnPage, interpolateLine } from '../../../e2e/support/pen';
 import {
   closeSheet,
@@ -10,6 +12,18 @@ import {
   waitForImage,
   waitForPages,
 } from '../scene';
+
+declare function seedDatabase(sqlScript: string): Promise<void>;
+
+const SAMPLE_CARD_COUNT = 5;
+
+async function submitWithBlanks({ page, t }: SceneContext): Promise<void> {
+  await pressControl(page, t('omr.sheet.submit'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('omr.sheet.submit') })
+    .click();
+}
 
 async function captureClips(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
@@ -37,7 +51,8 @@ async function captureOmrSheet(context: SceneContext): Promise<void> {
   await captureState('confirm-submit');
 }
 
-async function captureOmrSetup({ page, t, captureState }: SceneContext): Promise<void> {
+async function captureOmrSetup(context: SceneContext): Promise<void> {
+  const { page, t, captureState } = context;
   await pressControl(page, t('common.tabs.omr'), 'tab');
   await pressControl(page, t('omr.list.newSheet'));
   await page.getByText(t('omrSetup.presets.csatMathematics')).click();
@@ -46,11 +61,7 @@ async function captureOmrSetup({ page, t, captureState }: SceneContext): Promise
   await getControl(page, t('omr.sheet.submit')).waitFor();
   await captureState('timed-sheet');
   await pressControl(page, t('omr.sheet.choice', { questionNumber: 1, choice: 3 }), 'radio');
-  await pressControl(page, t('omr.sheet.submit'));
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('omr.sheet.submit') })
-    .click();
+  await submitWithBlanks(context);
   await page.getByText(t('omrResult.noKey')).waitFor();
   await captureState('result-without-key');
   await pressControl(page, t('omrKey.add'));
@@ -74,13 +85,58 @@ async function captureOmrResult(context: SceneContext): Promise<void> {
   await captureState('new-error-note');
 }
 
+async function captureOmrWorkbook(context: SceneContext): Promise<void> {
+  const { page, t, captureState } = context;
+  await pickFiles(getControl(page, t('library.importPdf')), [await createWorkbookFile()]);
+  await pressControl(page, t('library.itemOptions', { name: 'Biology workbook' }));
+  await pressControl(page, t('omr.practise'), 'menuitem');
+  await page.getByText(t('omrSetup.presets.csatKorean')).click();
+  await pressControl(page, t('omrSetup.start'));
+  await waitForPages(page);
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await captureState('timed-sheet');
+  await submitWithBlanks(context);
+  await getControl(page, t('omrResult.clip.sectionNoticeAction')).waitFor();
+  const gridHeading = page.getByText(t('omrResult.allQuestions'));
+  await captureState('repeated-numbers', { setUp: () => gridHeading.scrollIntoViewIfNeeded() });
+  await pressControl(page, t('omrResult.clip.action'));
+  await pressControl(page, t('omrResult.clip.newNote'));
+  const firstSection = page.getByRole('dialog').getByRole('radio').first();
+  await waitForImage(firstSection);
+  await captureState('choose-section');
+  await firstSection.click();
+  await waitForPages(page);
+  await captureState('guided-clipping');
+  await drawOnPage(getDocumentPage(context, 1, 2), interpolateLine({ x: 0.2, y: 0.12 }, { x: 0.4, y: 0.16 }, 4));
+  await getControl(page, t('omrResult.clip.manualConfirm', { questionNumber: 5 })).waitFor();
+  await captureState('guided-selection');
+}
+
+async function captureDeletedPaper({ page, t, captureState }: SceneContext): Promise<void> {
+  const banner = page.getByText(t('omr.paperDeleted'));
+  await pressControl(page, t('library.itemOptions', { name: 'Practice paper 3' }));
+  await pressControl(page, t('common.delete'), 'menuitem');
+  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await pressControl(page, t('common.tabs.omr'), 'tab');
+  await page.getByText(t('omr.markedCount', { markedCount: 12, questionCount: 20 })).click();
+  await banner.waitFor();
+  await captureState('sheet');
+  await pressControl(page, t('common.back'));
+  await page.getByLabel(t('omr.list.score', { score: 75 })).click();
+  await banner.waitFor();
+  await captureState('result');
+  await pressControl(page, `${t('omr.question', { questionNumber: 1 })}:`);
+  await page.getByText(t('omr.sheet.readOnly.user')).waitFor();
+  await captureState('submitted-sheet');
+}
+
 async function captureReview({ page, t, captureState }: SceneContext): Promise<void> {
-  const cardCount = 5;
-  await pressControl(page, t('review.dueToday', { count: cardCount }));
+  await pressControl(page, t('review.dueToday', { count: SAMPLE_CARD_COUNT }));
   await page.getByRole('region', { name: t('review.scratchPage') }).waitFor();
   await captureState('question');
-  for (let cardNumber = 1; cardNumber <= cardCount; cardNumber += 1) {
-    await page.getByText(t('review.position', { cardNumber, cardCount })).waitFor();
+  for (let cardNumber = 1; cardNumber <= SAMPLE_CARD_COUNT; cardNumber += 1) {
+    await page.getByText(t('review.position', { cardNumber, cardCount: SAMPLE_CARD_COUNT })).waitFor();
     await pressControl(page, t('review.reveal'));
     if (cardNumber === 1) {
       await page
@@ -95,10 +151,29 @@ async function captureReview({ page, t, captureState }: SceneContext): Promise<v
   await captureState('finished');
 }
 
+async function captureDeletedCards({ page, t, captureState }: SceneContext): Promise<void> {
+  await pressControl(page, t('review.dueToday', { count: SAMPLE_CARD_COUNT }));
+  await pressControl(page, t('review.reveal'));
+  // Backup can delete questions during a review.
+  await page.evaluate(() => seedDatabase('DELETE FROM clips'));
+  await pressControl(page, `${t('review.grades.good')},`);
+  await page.getByText(t('review.deletedTitle')).waitFor();
+  await captureState('deleted-card');
+  for (let cardNumber = 2; cardNumber <= SAMPLE_CARD_COUNT; cardNumber += 1) {
+    await page.getByText(t('review.position', { cardNumber, cardCount: SAMPLE_CARD_COUNT })).waitFor();
+    await pressControl(page, t('review.skip'));
+  }
+  await page.getByText(t('review.emptyTitle')).waitFor();
+  await captureState('no-cards');
+}
+
 export const practiceScenes: Scene[] = [
   { name: 'clips', library: 'sample', runSteps: captureClips },
   { name: 'omr-setup', library: 'empty', runSteps: captureOmrSetup },
   { name: 'omr-sheet', library: 'sample', runSteps: captureOmrSheet },
   { name: 'omr-result', library: 'sample', runSteps: captureOmrResult },
+  { name: 'omr-workbook', library: 'empty', runSteps: captureOmrWorkbook },
+  { name: 'omr-deleted-paper', library: 'sample', runSteps: captureDeletedPaper },
   { name: 'review', library: 'sample', runSteps: captureReview },
+  { name: 'review-deleted-cards', library: 'sample', runSteps: captureDeletedCards },
 ];
