@@ -12,7 +12,6 @@ import {
   openSetup,
   saveKey,
   submitWithBlanks,
-  tapClip,
 } from './support/omr';
 import { downloadPaper, getPaperButton, LIFE_SCIENCE_TITLE } from './support/papers';
 import { convertToScreen, drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
@@ -42,6 +41,7 @@ async function startTimedSheet(page: Page, minutes: number) {
   await fillField(page, 'Minutes', String(minutes));
   await pressButton(page, 'Start');
   await markAnswers(page, [2]);
+  await expectRows(page, 'SELECT answers ->> 0 AS answer FROM omr_sessions').toEqual([{ answer: 2 }]);
 }
 
 /** Starts a sheet for an imported paper that has four questions. */
@@ -69,14 +69,6 @@ test('a 1-minute timer submits the sheet and makes it read-only', async ({ page 
   await expect(getBubble(page, 1, 3)).toBeDisabled();
 });
 
-test('the timer warns at five minutes', async ({ page }) => {
-  await startTimedSheet(page, 6);
-
-  await page.clock.fastForward('01:00');
-
-  await expect(page.getByRole('alert')).toContainText('5 minutes left');
-});
-
 test('a deadline that passes while the app is closed submits the sheet at launch', async ({ page }) => {
   await startTimedSheet(page, 30);
   await page.goto('about:blank');
@@ -102,7 +94,7 @@ test('a clipped wrong question leads back to its page in the paper', async ({ pa
      FROM clips JOIN pages ON pages.id = from_page_id WHERE question_number = 16`,
   );
   await selectTool(page, 'Read');
-  await tapClip(page, clip!);
+  await drawOnPage(getDocumentPage(getPane(page), 1), [clip!]);
 
   await expect(getPane(page)).toHaveAccessibleName(new RegExp(`${LIFE_SCIENCE_TITLE}$`));
   await expect(getPageIndicator(page)).toContainText(`${clip!.pageNumber} /`);

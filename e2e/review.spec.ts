@@ -2,8 +2,8 @@ import { expect, type Page, test } from '@playwright/test';
 import { openPaper, sendToNote, swipeQuestion } from './support/clips';
 import { expectRows } from './support/database';
 import { openApp, openDocument, returnToLibrary } from './support/library';
-import { convertToScreen, drawOnPage, drawWithPen, getDocumentPage, getPane, interpolateLine } from './support/pen';
-import { hasInkAt, readPixelLevels } from './support/pixels';
+import { convertToScreen, drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
+import { pollInkAt, readPixelLevels } from './support/pixels';
 import { pressButton } from './support/reader';
 
 /** The 0–1 position of the first "Reviewed" mark on an A4 error-note page. */
@@ -50,10 +50,10 @@ test('undoing a rating returns to its question', async ({ page }) => {
 
 test('the pen writes on the scratch page, and nothing is stored', async ({ page }) => {
   const scratchPage = getDocumentPage(page.getByRole('region', { name: 'Question and scratch space' }));
-  const points = await convertToScreen(scratchPage, interpolateLine({ x: 0.5, y: 0.35 }, { x: 0.6, y: 0.45 }, 4));
-  await drawWithPen(page, points);
+  await drawOnPage(scratchPage, interpolateLine({ x: 0.5, y: 0.35 }, { x: 0.6, y: 0.45 }, 4));
 
-  await expect.poll(() => hasInkAt(page, points[2]!)).toBe(true);
+  const [midpoint] = await convertToScreen(scratchPage, [{ x: 0.55, y: 0.4 }]);
+  await pollInkAt(page, midpoint!).toBe(true);
   await expectRows(page, 'SELECT id FROM strokes').toEqual([]);
 });
 

@@ -1,7 +1,17 @@
 import { expect, type Page } from '@playwright/test';
-import { convertToScreen, getDocumentPage, getPane, type ScreenPoint } from './pen';
-import { readPixelLevels } from './pixels';
+import { PDFDocument } from 'pdf-lib';
+import { createPaperFile } from './clips';
+import { createInputFile } from './pdfFiles';
 import { pickDocument, pressButton } from './reader';
+
+/** Returns a PDF of two pages, each with questions 1 to 4. */
+export async function createWorkbookFile() {
+  const { name, buffer } = await createPaperFile('Biology workbook.pdf', 1);
+  const pdf = await PDFDocument.load(buffer);
+  const [secondChapter] = await pdf.copyPages(pdf, [0]);
+  pdf.addPage(secondChapter);
+  return createInputFile(name, await pdf.save());
+}
 
 export function getBubble(page: Page, questionNumber: number, choice: number) {
   return page.getByRole('radio', { name: `Question ${questionNumber}, choice ${choice}`, exact: true });
@@ -42,12 +52,4 @@ export async function submitWithBlanks(page: Page) {
 export async function clipIntoNewNote(page: Page) {
   await pressButton(page, 'Clip wrong questions');
   await page.getByRole('button', { name: 'New error note' }).click();
-}
-
-/** Waits until the first page displays print around the 0–1 `point`, then taps there. */
-export async function tapClip(page: Page, point: ScreenPoint) {
-  const { x, y } = (await convertToScreen(getDocumentPage(getPane(page), 1), [point]))[0]!;
-  const area = { x: x - 150, y: y - 30, width: 300, height: 60 };
-  await expect.poll(async () => Math.min(...(await readPixelLevels(page, area)))).toBeLessThan(100);
-  await page.touchscreen.tap(x, y);
 }
