@@ -9,6 +9,7 @@ export const PAGE_SIZE = PAPER_DIMENSIONS.A4;
 export const LEFT_COLUMN_X = 60;
 export const RIGHT_COLUMN_X = 310;
 export const COLUMN_RULE = { x: 297, y: 80, w: 1, h: 700 };
+export const THREE_COLUMN_RULES = [210, 390].map((x) => ({ ...COLUMN_RULE, x }));
 export const FULL_WIDTH_LINE = 'This line of text runs across the whole width of the page, from side to side.';
 const FONT_SIZE = 10;
 const LINE_HEIGHT = 16;
@@ -28,6 +29,11 @@ export function typesetLines(lines: readonly string[], { x = LEFT_COLUMN_X, y = 
     const indent = (line.length - line.trimStart().length) * CHARACTER_WIDTH;
     return line === '' ? [] : [createRun(line.trimStart(), x + indent, y + index * LINE_HEIGHT)];
   });
+}
+
+/** Sets the lines of up to three columns, which `THREE_COLUMN_RULES` would separate. */
+export function typesetThreeColumns(...columnLines: (readonly string[])[]): TextRun[] {
+  return columnLines.flatMap((lines, index) => typesetLines(lines, { x: 40 + index * 180 }));
 }
 
 export function createQuestionLines(label: string, bodyLines: readonly string[] = []) {

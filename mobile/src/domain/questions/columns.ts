@@ -1,7 +1,7 @@
 import type { Rect, Size } from '../geometry';
 import type { TextRun } from '../pageText';
 import { findGutterCandidates, type Gutter, GUTTER_HALF_WIDTH_PX, TALL_RULE_HEIGHT_RATIO } from './gutters';
-import { findInkBands, type InkRows } from './inkRows';
+import { countInkedRows, findInkBands, type InkRows } from './inkRows';
 import { findLinesInArea, type TextLine } from './textLines';
 import { containsPrompt, parseLastChoice, parseNumberLabel } from './textPatterns';
 
@@ -10,8 +10,10 @@ const MIN_NUMBERED_INK_RATIO = 0.4;
 const MIN_UNNUMBERED_INK_RATIO = 0.8;
 /** The share of the page height that a right column without a question fills with ink. */
 const MIN_FILLED_HEIGHT_RATIO = 0.2;
+/** The centre of a title lies within this share of the page width from the centre of the page. */
+const MAX_TITLE_OFFSET_RATIO = 0.02;
 
-/** A `spanning` area lies above or below two columns. A `ruled` column is as tall as the line beside it. */
+/** A `spanning` area lies above or below the columns. A `ruled` column is as tall as the line beside it. */
 export type ColumnKind = 'plain' | 'ruled' | 'spanning';
 
 export interface ColumnArea extends Rect {
@@ -23,13 +25,19 @@ interface PageContent extends Size {
   runs: readonly TextRun[];
 }
 
-function getRightArea({ x, top, bottom }: Gutter, width: number): Rect {
+/** Returns the area between the gutter and the x coordinate `right`. */
+function getRightArea({ x, top, bottom }: Gutter, right: number): Rect {
   const left = x + GUTTER_HALF_WIDTH_PX + 1;
-  return { x: left, y: top, w: width - left, h: bottom - top };
+  return { x: left, y: top, w: right - left, h: bottom - top };
 }
 
 function measureInkHeight(rows: InkRows, area: Rect): number {
   return findInkBands(rows, area).reduce((total, band) => total + band.h, 0);
+}
+
+/** Returns the share of the page's inked rows that lie beside `gutter`. */
+function measureInkRatio({ rows }: PageContent, { top, bottom }: Gutter): number {
+  return countInkedRows(rows.slice(top, bottom)) / countInkedRows(rows);
 }
 
 function hasNumberAtLeftEdge(lines: readonly TextLine[]): boolean {
@@ -51,13 +59,13 @@ function isChoiceGrid(leftLines: readonly TextLine[], rightChoiceLines: readonly
 }
 
 /** Tells a second column from the right half of a table, or of choices that are set two to a line. */
-function hasRightColumn({ rows, runs, width, height }: PageContent, gutter: Gutter): boolean {
+function hasRightColumn(page: PageContent, gutter: Gutter): boolean {
+  const { rows, runs, width, height } = page;
   const area = getRightArea(gutter, width);
   if (gutter.isRuled && area.h >= TALL_RULE_HEIGHT_RATIO * height) return true;
 
   const lines = findLinesInArea(runs, area);
-  const pageInkHeight = measureInkHeight(rows, { x: 0, y: 0, w: width, h: height });
-  const inkRatio = measureInkHeight(rows, { ...area, x: 0, w: width }) / pageInkHeight;
+  const inkRatio = measureInkRatio(page, gutter);
   if (hasNumberAtLeftEdge(lines)) {
     const hasPrompt = lines.some((line) => containsPrompt(line.text));
     // A single line without a prompt is the label of a figure.
@@ -69,17 +77,62 @@ function hasRightColumn({ rows, runs, width, height }: PageContent, gutter: Gutt
   return !isChoiceGrid(findLinesInArea(runs, { ...area, x: 0, w: gutter.x }), choiceLines);
 }
 
-/** Returns the page as one area, or as two columns between two full-width areas, in reading order. */
+function findLongGutter(page: PageContent, xRatio: number): Gutter | undefined {
+  return findGutterCandidates(page.rows, page, xRatio).find(
+    (gutter) => measureInkRatio(page, gutter) > MIN_NUMBERED_INK_RATIO,
+  );
+}
+
+/** Returns the row at which three columns start. A short centred title above them crosses neither gutter. */
+function findColumnTop({ rows, width, height }: PageContent, left: Gutter, right: Gutter): number {
+  const top = Math.max(left.top, right.top);
+  const isTitle = ({ x, w }: Rect): boolean =>
+    x > left.x && x + w < right.x && Math.abs(x + w / 2 - width / 2) < MAX_TITLE_OFFSET_RATIO * width;
+  return findInkBands(rows, { x: 0, y: top, w: width, h: height - top }).find((band) => !isTitle(band))?.y ?? top;
+}
+
+/** Returns the two gutters of three columns, cut to the same rows, or null. The last column may be blank. */
+function findThreeColumnGutters(page: PageContent): [Gutter, Gutter] | null {
+  const left = findLongGutter(page, 1 / 3);
+  const right = left && findLongGutter(page, 2 / 3);
+  if (!left || !right) return null;
+  const sharedRows = { top: findColumnTop(page, left, right), bottom: Math.min(left.bottom, right.bottom) };
+  const first = { ...left, ...sharedRows };
+  const hasMiddleColumn = measureInkRatio(page, first) > MIN_NUMBERED_INK_RATIO && hasRightColumn(page, first);
+  return hasMiddleColumn ? [first, { ...right, ...sharedRows }] : null;
+}
+
+/** Decides between two and three columns, where short lines leave blank strips for both layouts. */
+function hasThirdColumn(page: PageContent, centerGutter: Gutter, lastGutter: Gutter): boolean {
+  const isLonger = measureInkRatio(page, lastGutter) > measureInkRatio(page, centerGutter);
+  const isSameStrip =
+    measureInkHeight(page.rows, getRightArea(centerGutter, lastGutter.x - GUTTER_HALF_WIDTH_PX)) === 0;
+  return (
+    isLonger || isSameStrip || hasNumberAtLeftEdge(findLinesInArea(page.runs, getRightArea(lastGutter, page.width)))
+  );
+}
+
+/** Returns the gutters of the page from left to right. They all have the same `top` and `bottom`. */
+function findGutters(page: PageContent): Gutter[] {
+  const centerGutter = findGutterCandidates(page.rows, page, 1 / 2).find((gutter) => hasRightColumn(page, gutter));
+  const gutterPair = findThreeColumnGutters(page);
+  if (!centerGutter) return gutterPair ?? [];
+  return gutterPair && hasThirdColumn(page, centerGutter, gutterPair[1]) ? gutterPair : [centerGutter];
+}
+
+/** Returns the page as one area, or as two or three columns between two full-width areas, in reading order. */
 export function findColumnAreas(page: PageContent): ColumnArea[] {
   const { width, height } = page;
-  const gutter = findGutterCandidates(page.rows, page).find((candidate) => hasRightColumn(page, candidate));
-  if (!gutter) return [{ x: 0, y: 0, w: width, h: height, kind: 'plain' }];
-  const { x, top, bottom } = gutter;
-  const kind = gutter.isRuled ? 'ruled' : 'plain';
+  const gutters = findGutters(page);
+  const [firstGutter] = gutters;
+  if (!firstGutter) return [{ x: 0, y: 0, w: width, h: height, kind: 'plain' }];
+  const { top, bottom, isRuled } = firstGutter;
+  const kind: ColumnKind = isRuled ? 'ruled' : 'plain';
+  const getColumnRight = (nextGutter?: Gutter): number => (nextGutter ? nextGutter.x - GUTTER_HALF_WIDTH_PX : width);
   return [
     { x: 0, y: 0, w: width, h: top, kind: 'spanning' },
-    { x: 0, y: top, w: x - GUTTER_HALF_WIDTH_PX, h: bottom - top, kind },
-    { ...getRightArea(gutter, width), kind },
+    { x: 0, y: top, w: getColumnRight(firstGutter), h: bottom - top, kind },
+    ...gutters.map((gutter, index) => ({ ...getRightArea(gutter, getColumnRight(gutters[index + 1])), kind })),
     { x: 0, y: bottom, w: width, h: height - bottom, kind: 'spanning' },
   ];
 }

@@ -8,7 +8,9 @@ import {
   PAGE_SIZE,
   type PageItem,
   RIGHT_COLUMN_X,
+  THREE_COLUMN_RULES,
   typesetLines,
+  typesetThreeColumns,
 } from '../../../test/examLayout';
 import { containsPoint } from '../geometry';
 import type { TextRun } from '../pageText';
@@ -83,6 +85,14 @@ test('reads both columns of a scan', () => {
   ];
   const isInRightColumn = detectQuestions([createScan(items)]).map(({ regions }) => regions.every(({ x }) => x > 0.5));
   expect(isInRightColumn).toEqual([false, false, true]);
+});
+
+test.each([
+  ['rules', THREE_COLUMN_RULES],
+  ['blank space', []],
+])('reads three columns of a scan with %s between them', (_, rules) => {
+  const lines = createNumberedLines(1, 2, 3, 4, 5, 6, 7, 8);
+  expect(detectQuestions([createScan([...typesetThreeColumns(lines, lines, lines), ...rules])])).toHaveLength(24);
 });
 
 test.each([-0.025, 0.025])('finds the questions of a page that is rotated by %d radians', (rotation) => {

@@ -1,9 +1,8 @@
 import type { Size } from '../geometry';
-import { countCoverage, type InkRows, type InkSpan } from './inkRows';
+import { countCoverage, countInkedRows, type InkRows, type InkSpan } from './inkRows';
 
-/** The gutter lies between these shares of the page width. */
-const SEARCH_START_RATIO = 0.4;
-const SEARCH_END_RATIO = 0.6;
+/** A gutter lies within this share of the page width from its expected position. */
+const SEARCH_RADIUS_RATIO = 0.1;
 export const GUTTER_HALF_WIDTH_PX = 3;
 const MAX_RULE_WIDTH_PX = 4;
 const MIN_BOX_WIDTH_PX = 40;
@@ -111,33 +110,47 @@ function extendToBlankRows(rows: InkRows, rule: Gutter): Gutter {
   return { ...rule, top, bottom };
 }
 
-function findBlankGutter(rows: InkRows, centerRows: InkRows, search: Interval, { width, height }: Size): Gutter {
-  const counts = countCoverage(centerRows, width);
-  function findValley(interval: Interval, tolerance: number): Interval {
-    const limit = Math.min(...counts.subarray(interval.start, interval.end)) + tolerance;
-    return findLongestInterval(interval, (x) => counts[x]! <= limit);
-  }
-  const valley = findValley(findValley(search, MAX_TITLE_HEIGHT_RATIO * height), 0);
-  const x = Math.floor((valley.start + valley.end) / 2);
-
+function findBlankStripAt(rows: InkRows, searchRows: InkRows, x: number): Gutter {
   // Only rows with ink count, or the blank end of a short page would be the longest gutter.
   const inkedYs = [...rows.keys()].filter((y) => rows[y]?.length);
-  const spans = findSpansAt(centerRows, x, GUTTER_HALF_WIDTH_PX);
+  const spans = findSpansAt(searchRows, x, GUTTER_HALF_WIDTH_PX);
   const { start, end } = findLongestInterval({ start: 0, end: inkedYs.length }, (index) => !spans[inkedYs[index]!]);
 
   // The rest of a full-width line that ends the gutter stays outside it.
   let top = (inkedYs[start - 1] ?? -1) + 1;
-  let bottom = inkedYs[end] ?? height;
+  let bottom = inkedYs[end] ?? rows.length;
   while (top < bottom && rows[top]?.length) top++;
   while (top < bottom && rows[bottom - 1]?.length) bottom--;
   return { x, top, bottom, isRuled: false };
 }
 
-/** Returns the longest vertical rule near the middle of the page, if there is one, then the longest blank strip. */
-export function findGutterCandidates(rows: InkRows, size: Size): Gutter[] {
-  const search = { start: Math.floor(size.width * SEARCH_START_RATIO), end: Math.ceil(size.width * SEARCH_END_RATIO) };
-  const centerRows = rows.map((spans) => spans.filter((span) => span.end > search.start && span.start < search.end));
-  const rule = findLongestRule(centerRows, search, size.width);
-  const blankGutter = findBlankGutter(rows, centerRows, search, size);
+function findBlankGutter(rows: InkRows, searchRows: InkRows, search: Interval, { width, height }: Size): Gutter {
+  const counts = countCoverage(searchRows, width);
+  const titleHeight = MAX_TITLE_HEIGHT_RATIO * height;
+  function findValley(interval: Interval, tolerance: number): Interval {
+    const limit = Math.min(...counts.subarray(interval.start, interval.end)) + tolerance;
+    return findLongestInterval(interval, (x) => counts[x]! <= limit);
+  }
+  function findStrip(interval: Interval): Gutter {
+    const { start, end } = findValley(interval, 0);
+    return findBlankStripAt(rows, searchRows, Math.floor((start + end) / 2));
+  }
+  const measureLength = ({ top, bottom }: Gutter): number => countInkedRows(rows.slice(top, bottom));
+
+  // The widest valley is usually the gutter, even under a title. Beside short lines it can be the inside of a box.
+  const widestStrip = findStrip(findValley(search, titleHeight));
+  const deepestStrip = findStrip(search);
+  return measureLength(deepestStrip) > measureLength(widestStrip) + titleHeight ? deepestStrip : widestStrip;
+}
+
+/** Returns the longest vertical rule near `xRatio` of the page width, if there is one, then the longest blank strip. */
+export function findGutterCandidates(rows: InkRows, size: Size, xRatio: number): Gutter[] {
+  const search = {
+    start: Math.floor(size.width * (xRatio - SEARCH_RADIUS_RATIO)),
+    end: Math.ceil(size.width * (xRatio + SEARCH_RADIUS_RATIO)),
+  };
+  const searchRows = rows.map((spans) => spans.filter((span) => span.end > search.start && span.start < search.end));
+  const rule = findLongestRule(searchRows, search, size.width);
+  const blankGutter = findBlankGutter(rows, searchRows, search, size);
   return rule ? [extendToBlankRows(rows, rule), blankGutter] : [blankGutter];
 }

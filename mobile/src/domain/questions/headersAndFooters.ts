@@ -75,7 +75,7 @@ function isTitleOrFooterArea({ kind, blocks }: Column, page: PageLayout): boolea
   );
 }
 
-/** Returns `pages` without titles above two columns, running headers, footers and page numbers. */
+/** Returns `pages` without titles above the columns, running headers, footers and page numbers. */
 export function removeHeadersAndFooters(pages: readonly PageLayout[]): PageLayout[] {
   const marginBlocks = pages.map((page) =>
     page.columns.flatMap(({ blocks }) => blocks.filter((block) => isWithinMargin(block, page, MARGIN_HEIGHT_RATIO))),

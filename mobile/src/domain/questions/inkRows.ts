@@ -88,6 +88,10 @@ export function findInkBands(rows: InkRows, area: Rect): Rect[] {
   return bands;
 }
 
+export function countInkedRows(rows: InkRows): number {
+  return rows.filter((spans) => spans.length > 0).length;
+}
+
 /** Returns, for each x, the number of rows whose spans cover it. */
 export function countCoverage(rows: InkRows, width: number): Int32Array {
   const counts = new Int32Array(width + 1);
