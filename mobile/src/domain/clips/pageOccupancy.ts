@@ -2,15 +2,15 @@ import type { Annotations } from '../documentContent';
 import type { Clip } from '../entities/clip';
 import type { Page } from '../entities/page';
 import { containsPoint, getUnionRect, type Point, type Rect } from '../geometry';
-import { canDecodePoints, decodeBounds } from '../ink/strokeCodec';
+import { decodeBounds } from '../ink/strokeCodec';
 import { findSlotClip, getCenterInPoints, getSlotAreas, getSlotFrames } from '../templates/errorNoteLayout';
 import type { FreeSlot } from './slotLayout';
 
-/** Returns the bounds of the page's displayed ink, memos and clips, in page points. */
+/** Returns the bounds of the page's ink, memos and clips, in page points. */
 function listContentRects(page: Page, { strokes, memos, clips }: Annotations): Rect[] {
   const { width, height } = page;
   return [
-    ...strokes.filter(({ points }) => canDecodePoints(points)).map(({ points }) => decodeBounds(points, page)),
+    ...strokes.map((stroke) => decodeBounds(stroke.points, page)),
     ...[...memos, ...clips].map(({ x, y, w, h }) => ({ x: x * width, y: y * height, w: w * width, h: h * height })),
   ];
 }
