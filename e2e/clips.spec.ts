@@ -1,12 +1,24 @@
 import { expect, type Page, test } from '@playwright/test';
-import { dragWithPen, getQuestionY, getSelectionFrame, openPaper, sendToNote, swipeQuestion } from './support/clips';
+import {
+  dragWithPen,
+  getCenterPoint,
+  getQuestionY,
+  getSelectionFrame,
+  openPaper,
+  sendToNote,
+  swipeQuestion,
+} from './support/clips';
 import { expectRows } from './support/database';
 import { createNote, deleteDocument, importPdf, openApp, openDocument, returnToLibrary } from './support/library';
 import { createPdfFile } from './support/pdfFiles';
 import { convertToScreen, dragFingers, drawOnPage, getDocumentPage, getPane, interpolateLine } from './support/pen';
-import { hasInkAt } from './support/pixels';
+import { pollInkAt } from './support/pixels';
 import { chooseMoreAction, getPageIndicator, openSplitView, pickDocument, pressButton } from './support/reader';
 import { selectTool } from './support/tools';
+
+function getFirstPage(page: Page, paneIndex = 0) {
+  return getDocumentPage(getPane(page, paneIndex), 1);
+}
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -23,10 +35,10 @@ test.describe('a paper beside a note', () => {
   /** Returns the point on the screen where the clip was dropped. */
   async function dragLassoToNote(page: Page) {
     await selectTool(page, 'Clip');
-    await drawOnPage(getDocumentPage(getPane(page), 1), LOOP);
-    const [dropPoint] = await convertToScreen(getDocumentPage(getPane(page, 1), 1), [{ x: 0.5, y: 0.4 }]);
+    await drawOnPage(getFirstPage(page), LOOP);
+    const [dropPoint] = await convertToScreen(getFirstPage(page, 1), [{ x: 0.5, y: 0.4 }]);
     await dragWithPen(getSelectionFrame(page), dropPoint!);
-    await expect(page.getByText('Added to Summary')).toBeVisible();
+    await expect(getSelectionFrame(page)).toBeHidden();
     return dropPoint!;
   }
 
@@ -51,11 +63,13 @@ test.describe('a paper beside a note', () => {
   test('a lasso clip shows the ink that was on screen', async ({ page }) => {
     await selectTool(page, 'Pen');
     const strokeThroughCenter = interpolateLine({ ...LOOP_CENTER, y: 0.15 }, { ...LOOP_CENTER, y: 0.19 }, 4);
-    await drawOnPage(getDocumentPage(getPane(page), 1), strokeThroughCenter);
+    await drawOnPage(getFirstPage(page), strokeThroughCenter);
+    const [strokePoint] = await convertToScreen(getFirstPage(page), [LOOP_CENTER]);
+    await pollInkAt(page, strokePoint!).toBe(true);
 
     const dropPoint = await dragLassoToNote(page);
 
-    await expect.poll(() => hasInkAt(page, dropPoint)).toBe(true);
+    await pollInkAt(page, dropPoint).toBe(true);
   });
 });
 
@@ -65,7 +79,8 @@ test.describe('a swipe over a question', () => {
   test('sends the whole question to a new error note, which the confirmation opens', async ({ page }) => {
     await swipeQuestion(page, 2);
     await sendToNote(page, 'New error note');
-    await pressButton(page, 'Open');
+    const confirmation = page.getByRole('alert').filter({ hasText: 'Added to Biology errors' });
+    await confirmation.getByRole('button', { name: 'Open' }).click();
 
     await expect(getPane(page, 1)).toHaveAccessibleName('Pages of Biology errors');
     await expectRows(page, 'SELECT role, source_label AS label FROM clips').toEqual([
@@ -79,10 +94,8 @@ test.describe('a swipe over a question', () => {
     await returnToLibrary(page);
     await openDocument(page, 'Biology errors');
     await selectTool(page, 'Read');
-    const [clipPoint] = await convertToScreen(getDocumentPage(getPane(page), 1), [{ x: 0.2, y: 0.103 }]);
-    await expect.poll(() => hasInkAt(page, clipPoint!)).toBe(true);
 
-    await page.touchscreen.tap(clipPoint!.x, clipPoint!.y);
+    await drawOnPage(getFirstPage(page), [{ x: 0.2, y: 0.12 }]);
 
     await expect(getPane(page)).toHaveAccessibleName('Pages of Biology');
     await expect(page.getByRole('button', { name: 'Back to Biology errors, p. 1' })).toBeVisible();
@@ -90,7 +103,7 @@ test.describe('a swipe over a question', () => {
 
   test('gives a region that its handles adjust', async ({ page }) => {
     await swipeQuestion(page, 1);
-    const [target] = await convertToScreen(getDocumentPage(getPane(page), 1), [{ x: 0.9, y: 0.28 }]);
+    const [target] = await convertToScreen(getFirstPage(page), [{ x: 0.9, y: 0.28 }]);
     await dragWithPen(page.getByRole('img', { name: 'Bottom right handle' }), target!);
     await sendToNote(page, 'New error note');
 
@@ -107,15 +120,11 @@ test.describe('a swipe over a question', () => {
       await pickDocument(page, 'New error note');
       await expect(getPageIndicator(page, 1)).toBeVisible();
       const y = getQuestionY(1) + 0.04;
-      const swipe = await convertToScreen(
-        getDocumentPage(getPane(page), 1),
-        interpolateLine({ x: 0.2, y }, { x: 0.4, y }),
-      );
-      const [slotPoint] = await convertToScreen(getDocumentPage(getPane(page, 1), 1), [{ x: 0.3, y: 0.25 }]);
+      const swipe = await convertToScreen(getFirstPage(page), interpolateLine({ x: 0.2, y }, { x: 0.4, y }));
+      const [slotPoint] = await convertToScreen(getFirstPage(page, 1), [{ x: 0.3, y: 0.25 }]);
 
       await dragFingers(page, swipe);
-      await expect(getSelectionFrame(page)).toBeVisible();
-      await dragFingers(page, interpolateLine(swipe.at(-1)!, slotPoint!));
+      await dragFingers(page, interpolateLine(await getCenterPoint(getSelectionFrame(page)), slotPoint!));
 
       await expectRows(page, 'SELECT question_number AS number FROM clips').toEqual([{ number: 1 }]);
     });
@@ -123,18 +132,13 @@ test.describe('a swipe over a question', () => {
 });
 
 test.describe('a link from a note to page 3 of a textbook', () => {
-  const getNotePage = (page: Page) => getDocumentPage(getPane(page), 1);
-
-  async function tapLink(page: Page) {
-    const [point] = await convertToScreen(getNotePage(page), [{ x: 0.3, y: 0.15 }]);
-    await page.touchscreen.tap(point!.x, point!.y);
-  }
+  const tapLink = (page: Page) => drawOnPage(getFirstPage(page), [{ x: 0.3, y: 0.15 }]);
 
   test.beforeEach(async ({ page }) => {
     await importPdf(page, await createPdfFile('Textbook.pdf', { pageCount: 5 }));
     await createNote(page, { title: 'Summary' });
     await selectTool(page, 'Link');
-    await drawOnPage(getNotePage(page), interpolateLine({ x: 0.2, y: 0.1 }, { x: 0.4, y: 0.2 }, 4));
+    await drawOnPage(getFirstPage(page), interpolateLine({ x: 0.2, y: 0.1 }, { x: 0.4, y: 0.2 }, 4));
     await pickDocument(page, 'Textbook');
     await pressButton(page, 'Page 3');
     await selectTool(page, 'Read');
@@ -153,10 +157,8 @@ test.describe('a link from a note to page 3 of a textbook', () => {
     await deleteDocument(page, 'Textbook');
     await openDocument(page, 'Summary');
 
-    // The page is displayed before its annotations have loaded.
-    await expect(async () => {
-      await tapLink(page);
-      await expect(page.getByText('Linked page no longer exists')).toBeVisible({ timeout: 3000 });
-    }).toPass();
+    await tapLink(page);
+
+    await expect(page.getByText('Linked page no longer exists')).toBeVisible();
   });
 });

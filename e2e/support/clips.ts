@@ -1,7 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { importPdf, openDocument } from './library';
 import { createPdfFile } from './pdfFiles';
-import { drawOnPage, drawWithPen, getDocumentPage, getPane, interpolateLine, type ScreenPoint } from './pen';
+import {
+  convertToScreen,
+  drawOnPage,
+  drawWithPen,
+  getDocumentPage,
+  getPane,
+  interpolateLine,
+  type ScreenPoint,
+} from './pen';
 import { pressButton } from './reader';
 import { selectTool } from './tools';
 
@@ -58,8 +66,13 @@ export async function sendToNote(page: Page, choice: string) {
   await expect(getSelectionFrame(page)).toBeHidden();
 }
 
+/** Returns the centre of `target` on the screen, once it has settled. */
+export async function getCenterPoint(target: Locator) {
+  const [center] = await convertToScreen(target, [{ x: 0.5, y: 0.5 }]);
+  return center!;
+}
+
 /** Drags with the pen from the centre of `source` to a point on the screen. */
 export async function dragWithPen(source: Locator, target: ScreenPoint) {
-  const { x, y, width, height } = (await source.boundingBox())!;
-  await drawWithPen(source.page(), interpolateLine({ x: x + width / 2, y: y + height / 2 }, target, 6));
+  await drawWithPen(source.page(), interpolateLine(await getCenterPoint(source), target, 6));
 }

@@ -1,5 +1,5 @@
 import { createTestPdfDocument } from '../../../test/fakePdfClient';
-import { buildClip, buildMask, createTestNote } from '../../../test/fixtures';
+import { buildClip, buildLink, createTestNote } from '../../../test/fixtures';
 import { createTestServices } from '../../../test/testServices';
 import { deleteDocuments, updateDocument } from '../../db/repositories/documentRepository';
 import { listPages } from '../../db/repositories/pageRepository';
@@ -20,7 +20,7 @@ async function createLinkFixture() {
   const services = await createTestServices();
   const page = getItemAt((await createTestNote(services)).pages, 0);
   const targetPage = getItemAt((await createTestNote(services, { pageCount: 3 })).pages, 1);
-  const link = { ...buildMask(page.id), ...LINK_RECT, targetDocId: targetPage.documentId, targetPageId: targetPage.id };
+  const link = { ...buildLink(page.id, targetPage), ...LINK_RECT };
   const tapPage = (point = POINT_IN_LINK) =>
     findTappedLink(services, { page, point, annotations: { links: [link], clips: [] } });
   return { services, page, targetPage, tapPage };
