@@ -1,5 +1,5 @@
 import type { Clip } from '../entities/clip';
-import type { Rect } from '../geometry';
+import { getUnionRect, type Rect } from '../geometry';
 import { AREA_LABEL_HEIGHT_PT, AREA_PADDING_PT, getSlotAreas, type TemplatePage } from './errorNoteLayout';
 import type { TemplateBox, TemplateLabels, TemplateLine, TemplateShapes, TemplateText } from './templateShapes';
 
@@ -76,7 +76,10 @@ export function describeErrorNoteSlot(
   const reviewedLeft = marksLeft - REVIEWED_LABEL_WIDTH_PT;
 
   const boxes = createFrameBoxes(frame, header);
-  const lines = [createRule({ ...frame, y: question.y }, 'top'), createRule(solution, isWide ? 'top' : 'left')];
+  const lines = [
+    createRule({ ...frame, y: question.y }, 'top'),
+    createRule(getUnionRect([solution, reason]), isWide ? 'top' : 'left'),
+  ];
   const texts = [createLabel(labels.source, { ...header, x: header.x + AREA_PADDING_PT, w: SOURCE_LABEL_WIDTH_PT })];
   if (clip) {
     const sourceRect = { ...header, x: sourceLeft, w: reviewedLeft - sourceLeft };

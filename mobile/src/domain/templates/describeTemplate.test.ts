@@ -3,6 +3,7 @@ import { templateLabels } from '../../i18n/strings/templateLabels';
 import { PAPER_DIMENSIONS, TEMPLATE_IDS } from '../entities/page';
 import { containsPoint } from '../geometry';
 import { describeTemplate } from './describeTemplate';
+import { getSlotFrames } from './errorNoteLayout';
 
 function describeB5(templateId, content = {}) {
   return describeTemplate({ templateId, ...PAPER_DIMENSIONS.B5 }, { labels: templateLabels.en, ...content });
@@ -22,6 +23,12 @@ test.each(TEMPLATE_IDS)('the lines of %s stay on the page', (templateId) => {
 
 test('an error-note page has two question slots', () => {
   expect(listTexts(describeB5('errorNote')).filter((text) => text === 'QUESTION')).toHaveLength(2);
+});
+
+test('the rule beside the question reaches the bottom of its slot', () => {
+  const [frame] = getSlotFrames({ templateId: 'errorNoteFull', ...PAPER_DIMENSIONS.B5 });
+  const rule = describeB5('errorNoteFull').lines.find(({ start, end }) => start.x === end.x);
+  expect(rule.end.y).toBeCloseTo(frame.y + frame.h);
 });
 
 test('a filled slot prints the source of its question', () => {
