@@ -27,6 +27,11 @@ test('keeps the image of an oversized page within 4,096 pixels', async () => {
   expect(renderImage.mock.calls[0][1].width).toBe(4096);
 });
 
+test('takes a scan of one point per pixel to be printed on A3', async () => {
+  const { capture } = await setUpPaper({ width: 2480, height: 3508 });
+  expect(await capture()).toMatchObject([{ parts: [{ width: expect.closeTo(421) }] }]);
+});
+
 test('labels a question with its title, page number and question number', async () => {
   const { capture } = await setUpPaper();
   expect(await capture()).toMatchObject([{ sourceLabel: 'Paper/2/2' }]);
