@@ -16,7 +16,7 @@ test('saves handwriting as one change', () => {
   expect(performGesture(penTool, buildCursivePoints({ x: 100, y: 130 }), { runs })).toHaveLength(1);
 });
 
-test('stamps a stroke with the OMR attempt', () => {
+test('assigns a stroke to the OMR attempt', () => {
   expect(drawStroke(underSecondLine, { omrSessionId: 'attempt' }).omrSessionId).toBe('attempt');
 });
 
@@ -48,11 +48,16 @@ describe('underline', () => {
     expect(stroke).toMatchObject({ tool: 'underline', bounds: { y: expect.closeTo(402, 0), h: 0 } });
   });
 
+  test('straightens a long stroke on a part of the page that has no text beside it', () => {
+    expect(drawStroke(buildLinePoints({ x: 330, y: 400 }, { x: 520, y: 401 })).tool).toBe('underline');
+  });
+
   test.each([
     ['the ㅡ of 으 between two lines', buildLinePoints({ x: 100, y: 133 }, { x: 114, y: 133 })],
     ['the ㅡ of 으 in a margin', buildLinePoints({ x: 400, y: 131 }, { x: 425, y: 131 })],
     ['a minus sign in a margin', buildLinePoints({ x: 400, y: 131 }, { x: 410, y: 131 })],
     ['a fraction bar in a margin', buildLinePoints({ x: 310, y: 131 }, { x: 380, y: 132 })],
+    ['a wide fraction bar in a margin, before its numerator', buildLinePoints({ x: 330, y: 131 }, { x: 520, y: 132 })],
     ['a line that strikes out text', buildLinePoints({ x: 100, y: 123.5 }, { x: 250, y: 123.5 })],
     ['a diagonal', buildLinePoints({ x: 100, y: 110 }, { x: 200, y: 150 })],
     ['a scribble back and forth', [...underSecondLine, ...[...underSecondLine].reverse()]],
@@ -76,7 +81,7 @@ describe('underline', () => {
     expect(bounds.y + width / 2).toBeLessThan(113.5);
   });
 
-  test('leaves a template page alone', () => {
+  test('does not snap on a template page', () => {
     expect(drawStroke(buildLinePoints({ x: 100, y: 400 }, { x: 400, y: 400 }), {}).tool).toBe('pen');
   });
 
@@ -120,7 +125,7 @@ describe('hold', () => {
     expect(drawStroke([...underSecondLine, 'hold', { x: 200, y: 170 }]).tool).toBe('pen');
   });
 
-  test('leaves paused handwriting alone', () => {
+  test('does not snap paused handwriting', () => {
     expect(drawStroke([...buildCursivePoints({ x: 100, y: 130 }), 'hold']).tool).toBe('pen');
   });
 });
