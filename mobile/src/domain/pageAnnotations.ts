@@ -1,3 +1,4 @@
+import { getItemAt } from './collections';
 import { type Annotations, type AnyAnnotation, buildAnnotations } from './documentContent';
 import type { DocumentEdit } from './documentEdit';
 import { canDecodePoints } from './ink/strokeCodec';
@@ -7,9 +8,16 @@ function compareStackingOrder(first: AnyAnnotation, second: AnyAnnotation): numb
   return first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
 }
 
+/** Uses a binary search, because each move of the partial eraser inserts all of its fragments again. */
 function insertInStackingOrder(records: AnyAnnotation[], record: AnyAnnotation): void {
-  const previousIndex = records.findLastIndex((other) => compareStackingOrder(other, record) < 0);
-  records.splice(previousIndex + 1, 0, record);
+  let low = 0;
+  let high = records.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (compareStackingOrder(getItemAt(records, middle), record) < 0) low = middle + 1;
+    else high = middle;
+  }
+  records.splice(low, 0, record);
 }
 
 /**
