@@ -23,7 +23,10 @@ export function clampValue(value: number, minimum: number, maximum: number): num
 
 export function getDistance(first: Point, second: Point): number {
   'worklet';
-  return Math.hypot(second.x - first.x, second.y - first.y);
+  const deltaX = second.x - first.x;
+  const deltaY = second.y - first.y;
+  // `Math.hypot` is slower, and this runs several times for each point of a stroke.
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 export function containsPoint(rect: Rect, point: Point): boolean {

@@ -46,12 +46,13 @@ function decodeVarints(bytes: Uint8Array, maxValueCount: number): number[] {
   const values: number[] = [];
   let zigzagValue = 0;
   let shift = 0;
-  for (let index = 0, byteCount = bytes.length; index < byteCount && values.length < maxValueCount; index++) {
+  for (let index = 0, byteCount = bytes.length; index < byteCount; index++) {
     const byte = bytes[index] ?? 0;
     zigzagValue |= (byte & 0x7f) << shift;
     shift += 7;
     if (byte <= 0x7f) {
-      values.push((zigzagValue >>> 1) ^ -(zigzagValue & 1));
+      values.push(zigzagValue & 1 ? ~(zigzagValue >>> 1) : zigzagValue >>> 1);
+      if (values.length === maxValueCount) break;
       zigzagValue = 0;
       shift = 0;
     }
@@ -84,14 +85,17 @@ export function encodePoints(points: readonly InkPoint[], pageSize: Size): Uint8
   const bounds = getBoundingRect(cells);
   const values = [FORMAT_VERSION, gridSize.width, gridSize.height, bounds.x, bounds.y, bounds.w, bounds.h];
   let previousCell = { x: bounds.x, y: bounds.y, p: 0 };
-  let previousVelocity = { x: 0, y: 0 };
+  let velocityX = 0;
+  let velocityY = 0;
   for (const cell of cells) {
-    const velocity = { x: cell.x - previousCell.x, y: cell.y - previousCell.y };
+    const accelerationX = cell.x - previousCell.x - velocityX;
+    const accelerationY = cell.y - previousCell.y - velocityY;
     const pressureDelta = cell.p - previousCell.p;
-    values.push((velocity.x - previousVelocity.x) * 2 + (pressureDelta === 0 ? 0 : 1), velocity.y - previousVelocity.y);
-    if (pressureDelta !== 0) values.push(pressureDelta);
+    if (pressureDelta === 0) values.push(accelerationX * 2, accelerationY);
+    else values.push(accelerationX * 2 + 1, accelerationY, pressureDelta);
     previousCell = cell;
-    previousVelocity = velocity;
+    velocityX += accelerationX;
+    velocityY += accelerationY;
   }
   return encodeVarints(values);
 }
@@ -104,10 +108,11 @@ export function canDecodePoints(bytes: Uint8Array): boolean {
 
 /** Decodes `Stroke.points` into page points. */
 export function decodePoints(bytes: Uint8Array, pageSize: Size): InkPoint[] {
-  const values = decodeVarints(bytes, Infinity);
-  const { cellWidth, cellHeight, ...bounds } = parseHeader(values, pageSize);
+  const values = decodeVarints(bytes, bytes.length);
+  const header = parseHeader(values, pageSize);
+  const { cellWidth, cellHeight } = header;
   const points: InkPoint[] = [];
-  let { x, y } = bounds;
+  let { x, y } = header;
   let velocityX = 0;
   let velocityY = 0;
   let pressureLevel = 0;

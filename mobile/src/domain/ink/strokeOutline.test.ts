@@ -28,6 +28,25 @@ test('keeps the corner of ㄱ', () => {
   expect(isInsidePolygon(corner, outlinePen(points))).toBe(true);
 });
 
+test('leaves no hole in a highlight that is drawn slowly with an unsteady hand', () => {
+  const points = Array.from({ length: 60 }, (_, index) => ({
+    x: 0.3 * index + 0.5 * Math.sin(index * index),
+    y: 0.5 * Math.cos(index * index),
+    p: 0.5,
+  }));
+  const outline = getInkOutline({ tool: 'highlighter', width: 13, points });
+  const innerPoints = [-5, -4, 4, 5].flatMap((y) => buildLinePoints({ x: 0, y }, { x: 17, y }, 100));
+  expect(innerPoints.filter((point) => !isInsidePolygon(point, outline))).toEqual([]);
+});
+
+test('rounds the point at which a stroke reverses', () => {
+  const outline = outlinePen(
+    [0, 10, 0].map((x) => ({ x, y: 0, p: 0.5 })),
+    2,
+  );
+  expect(getBoundingRect(outline).w).toBeCloseTo(12, 1);
+});
+
 test('widens a pen stroke with pressure', () => {
   const measureHeight = (p: number) =>
     getBoundingRect(
