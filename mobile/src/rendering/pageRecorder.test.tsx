@@ -1,5 +1,5 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import { buildClip, buildPage } from '../../test/fixtures';
+import { buildClip, buildMask, buildPage } from '../../test/fixtures';
 import { buildDrawing, renderPixels } from '../../test/skiaFixtures';
 import { buildLinePoints, buildStroke } from '../../test/strokeFixtures';
 import type { Stroke } from '../domain/entities/stroke';
@@ -15,6 +15,7 @@ import { STROKES_PER_BATCH } from './strokeBatches';
 
 const page = buildPage('document', 0);
 const INK_AREA = { x: 0, y: 0, w: 30, h: 420 };
+const MASK_PIXEL = [255, 185, 138, 255];
 const strokes = Array.from({ length: 100 }, (_, index) =>
   buildStroke(page.id, { points: buildLinePoints({ x: 5, y: 4 * index }, { x: 25, y: 4 * index }) }),
 );
@@ -52,6 +53,27 @@ function renderDirectly(pageStrokes: Stroke[]) {
 test('yields after one time slice while it records a full page', () => {
   createRecorder([]).setStrokes(strokes);
   expect(outlineSpy).toHaveBeenCalledTimes(STROKES_PER_BATCH);
+});
+
+test('displays a mask before the ink of its page has been recorded', () => {
+  const { recorder, renderLayers } = createRecorder([]);
+  const masks = [{ ...buildMask(page.id), x: 0, y: 0, w: 1, h: 1 }];
+  recorder.setDrawing(buildDrawing(page, { strokes, masks }));
+  expect(renderLayers().slice(-4)).toEqual(MASK_PIXEL);
+});
+
+test('displays more of a full page while it is recorded', () => {
+  const { setStrokes, renderLayers } = createRecorder([]);
+  setStrokes(strokes);
+  jest.runOnlyPendingTimers();
+  jest.runOnlyPendingTimers();
+  expect(renderLayers()).toEqual(renderDirectly(strokes.slice(0, 3 * STROKES_PER_BATCH)));
+});
+
+test('keeps the displayed ink until a change to all of it has been recorded', () => {
+  const { setStrokes, renderLayers } = createRecorder(strokes);
+  setStrokes(strokes.map((stroke) => ({ ...stroke, color: '#DC2626' })));
+  expect(renderLayers()).toEqual(renderDirectly(strokes));
 });
 
 test('displays a new pen stroke at once', () => {
@@ -95,6 +117,15 @@ test('records only one batch again when a stroke is erased', () => {
   createRecorder(strokes).setStrokes(strokes.filter((_, index) => index !== 20));
   jest.runAllTimers();
   expect(outlineSpy).toHaveBeenCalledTimes(STROKES_PER_BATCH - 1);
+});
+
+test('records nothing again when the neighbour of an erased stroke is erased', () => {
+  const { setStrokes } = createRecorder(strokes);
+  setStrokes(strokes.slice(1));
+  jest.runAllTimers();
+  outlineSpy.mockClear();
+  setStrokes(strokes.slice(2));
+  expect(outlineSpy).not.toHaveBeenCalled();
 });
 
 test('stops recording when it is disposed of', () => {

@@ -7,7 +7,7 @@ import { drawAboveInk, drawBelowInk, type PageDrawing } from './drawPage';
 import { drawStroke, isHighlight, orderStrokes } from './drawStroke';
 import { convertToSkiaRect } from './paints';
 import { recordPicture } from './recordPicture';
-import { reconcileBatches, recordBatches, type StrokeBatch } from './strokeBatches';
+import { countRecordedStrokes, reconcileBatches, recordBatches, type StrokeBatch } from './strokeBatches';
 
 /** A merge into the base picture redraws the page, so it waits for this many recent strokes and then for a pause. */
 export const MIN_MERGED_STROKE_COUNT = 12;
@@ -73,7 +73,7 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
   let highlightBatches: StrokeBatch[] = [];
   let recentPictures: SkPicture[] = [];
   let sliceTimer: ReturnType<typeof setTimeout> | undefined;
-  let hasBasePicture = false;
+  let publishedStrokeCount = 0;
 
   function publishBase(baseDrawing: PageDrawing): void {
     if (isPdfPage(baseDrawing.page)) {
@@ -87,7 +87,6 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
       drawBatches(canvas, batches);
       drawAboveInk(canvas, baseDrawing);
     });
-    hasBasePicture = true;
     onPicture('base', picture);
   }
 
@@ -100,13 +99,18 @@ export function createPageRecorder({ onPicture, waitUntilIdle }: PageRecorderOpt
 
   /** `mergedCount` is the number of recent strokes that `baseDrawing` includes. */
   function recordSlice(baseDrawing: PageDrawing, mergedCount: number): void {
-    if (!recordBatches([...highlightBatches, ...batches], baseDrawing.page, TIME_SLICE_MS)) {
+    const allBatches = [...highlightBatches, ...batches];
+    const isComplete = recordBatches(allBatches, baseDrawing.page, TIME_SLICE_MS);
+    const strokeCount = countRecordedStrokes(allBatches);
+    // Each picture redraws all the ink so far, so publishing every slice would cost quadratic time.
+    if (isComplete || strokeCount > 2 * publishedStrokeCount) {
+      publishedStrokeCount = strokeCount;
+      publishBase(baseDrawing);
+    }
+    if (!isComplete) {
       sliceTimer = setTimeout(() => recordSlice(baseDrawing, mergedCount));
-      // Each picture redraws all the ink so far, so publishing every slice would cost quadratic time.
-      if (!hasBasePicture) publishBase(baseDrawing);
       return;
     }
-    publishBase(baseDrawing);
     for (const picture of recentPictures.splice(0, mergedCount)) picture.dispose();
     if (mergedCount > 0) publishRecent(baseDrawing.page);
   }

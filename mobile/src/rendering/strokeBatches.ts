@@ -15,9 +15,13 @@ export interface StrokeBatch {
   picture: SkPicture | null;
 }
 
-/** Splits `strokes` into batches. It reuses each of `previousBatches` that is unchanged, and disposes of the others. */
+/**
+ * Splits `strokes` into batches. It reuses each of `previousBatches` that is unchanged, and disposes of the others. Their
+ * strokes get a batch each, so that an eraser does not record the same neighbours again on every move.
+ */
 export function reconcileBatches(previousBatches: readonly StrokeBatch[], strokes: readonly Stroke[]): StrokeBatch[] {
   const unusedBatches = new Map(previousBatches.map((batch) => [batch.strokes[0], batch]));
+  const batchSize = previousBatches.length === 0 ? STROKES_PER_BATCH : 1;
   const batches: StrokeBatch[] = [];
   let index = 0;
   while (index < strokes.length) {
@@ -30,7 +34,7 @@ export function reconcileBatches(previousBatches: readonly StrokeBatch[], stroke
       continue;
     }
     const lastBatch = batches.at(-1);
-    if (lastBatch?.picture === null && lastBatch.strokes.length < STROKES_PER_BATCH) lastBatch.strokes.push(stroke);
+    if (lastBatch?.picture === null && lastBatch.strokes.length < batchSize) lastBatch.strokes.push(stroke);
     else batches.push({ strokes: [stroke], picture: null });
     index += 1;
   }
@@ -51,4 +55,8 @@ export function recordBatches(batches: readonly StrokeBatch[], pageSize: Size, d
     if (performance.now() >= deadline) break;
   }
   return batches.every((batch) => batch.picture);
+}
+
+export function countRecordedStrokes(batches: readonly StrokeBatch[]): number {
+  return batches.reduce((count, batch) => count + (batch.picture ? batch.strokes.length : 0), 0);
 }

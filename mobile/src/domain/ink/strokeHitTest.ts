@@ -10,12 +10,12 @@ import {
   type Size,
 } from '../geometry';
 import { type InkPoint, interpolatePoint } from './inkPoint';
-import { getDistanceToSegment, getPolylineLength } from './polyline';
+import { getDistanceToSegment } from './polyline';
 import { decodePoints } from './strokeCodec';
 import { getStrokeBounds } from './strokeOutline';
 
-const CUT_PRECISION_PT = 0.25;
-/** A shorter remainder of a cut stroke would look like dirt. */
+const CUT_PRECISION_PT = 0.05;
+/** A shorter remainder of a cut stroke would be displayed as a stray dot. */
 const MIN_FRAGMENT_LENGTH_PT = 0.6;
 
 /** The area that a circle covers as it moves from `start` to `end`. */
@@ -38,18 +38,24 @@ function isSegmentOutside(start: Point, end: Point, { x, y, w, h }: Rect): boole
   );
 }
 
-/** Returns the fractions of a segment at which it enters and leaves `capsule`, or null when it stays outside. */
-function findCoveredRange(start: InkPoint, end: InkPoint, capsule: Capsule): { entry: number; exit: number } | null {
-  const stepCount = Math.ceil(getDistance(start, end) / CUT_PRECISION_PT) || 1;
-  let entry: number | undefined;
-  let exit = 0;
-  for (let step = 0; step <= stepCount; step++) {
-    const point = interpolatePoint(start, end, step / stepCount);
-    if (getDistanceToSegment(point, capsule.start, capsule.end) > capsule.radius) continue;
-    exit = step / stepCount;
-    entry ??= exit;
+/** Returns the first point of the segment from `start` to `end` that is inside `capsule`, or null when none is. */
+function findEntryPoint(start: InkPoint, end: InkPoint, capsule: Capsule): InkPoint | null {
+  const length = getDistance(start, end);
+  let point = start;
+  let offset = 0;
+  for (;;) {
+    const gap = getDistanceToSegment(point, capsule.start, capsule.end) - capsule.radius;
+    if (gap <= CUT_PRECISION_PT) return point;
+    // No point that is less than `gap` further on can be inside.
+    offset += gap;
+    if (offset > length) return null;
+    point = interpolatePoint(start, end, offset / length);
   }
-  return entry === undefined ? null : { entry, exit };
+}
+
+function isVisibleFragment(points: readonly Point[]): boolean {
+  const start = getItemAt(points, 0);
+  return points.some((point) => getDistance(start, point) >= MIN_FRAGMENT_LENGTH_PT);
 }
 
 /** Returns the fragments of a polyline that are outside `capsule`, or null when `capsule` does not touch it. */
@@ -59,16 +65,16 @@ export function cutPolyline(points: readonly InkPoint[], capsule: Capsule): InkP
   let fragment: InkPoint[] = [];
   let start = getItemAt(points, 0);
   for (const end of points) {
-    const range = isSegmentOutside(start, end, capsuleBounds) ? null : findCoveredRange(start, end, capsule);
-    if (range) {
-      fragments.push([...fragment, interpolatePoint(start, end, range.entry)]);
-      fragment = [interpolatePoint(start, end, range.exit)];
+    const entry = isSegmentOutside(start, end, capsuleBounds) ? null : findEntryPoint(start, end, capsule);
+    if (entry) {
+      fragment.push(entry);
+      fragments.push(fragment);
+      fragment = [findEntryPoint(end, start, capsule) ?? entry];
     }
     fragment.push(end);
     start = end;
   }
-  if (fragments.length === 0) return null;
-  return [...fragments, fragment].filter((remainder) => getPolylineLength(remainder) >= MIN_FRAGMENT_LENGTH_PT);
+  return fragments.length === 0 ? null : [...fragments, fragment].filter(isVisibleFragment);
 }
 
 export function isStrokeNearPoint(stroke: Stroke, pageSize: Size, point: Point, tolerance: number): boolean {

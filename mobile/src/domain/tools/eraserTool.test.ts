@@ -53,7 +53,7 @@ test('restores the original order when an erasure is undone', () => {
   expect(applyAnnotationEdit(erasedAnnotations, NOTE_PAGE.id, inverseChange)).toEqual(annotations);
 });
 
-test('spares writing when it erases only highlights', () => {
+test('keeps pen strokes when it erases only highlights', () => {
   const highlight: Stroke = { ...buildLine(100), tool: 'highlighter' };
   const [change] = eraseAlong([{ x: 200, y: 100 }], [buildLine(100), highlight], { erasesHighlighterOnly: true });
   expect(change!.before.strokes).toEqual([highlight]);

@@ -1,5 +1,6 @@
 import type { Stroke } from '../entities/stroke';
 import { intersectsRect, type Point, type Rect, type Size } from '../geometry';
+import type { InkPoint } from '../ink/inkPoint';
 import { decodePoints, encodePoints } from '../ink/strokeCodec';
 import { type Capsule, cutPolyline, getCapsuleBounds } from '../ink/strokeHitTest';
 import { getStrokeBounds } from '../ink/strokeOutline';
@@ -10,6 +11,8 @@ import { ERASER_DIAMETERS_DP } from './toolOptions';
 interface Target {
   stroke: Stroke;
   bounds: Rect;
+  /** Caches the stroke's curve from the first move that comes near it. */
+  curve: InkPoint[] | null;
 }
 
 interface EraserState {
@@ -20,21 +23,24 @@ interface EraserState {
   change?: { before: { strokes: Stroke[] }; after: { strokes: Stroke[] } };
 }
 
-function createTarget(stroke: Stroke, pageSize: Size): Target {
-  return { stroke, bounds: getStrokeBounds(stroke, pageSize) };
+function createTarget(stroke: Stroke, pageSize: Size, curve: InkPoint[] | null = null): Target {
+  return { stroke, bounds: getStrokeBounds(stroke, pageSize), curve };
 }
 
 function getRadius({ options, scale }: ToolContext): number {
   return ERASER_DIAMETERS_DP[options.eraserSize] / 2 / scale;
 }
 
-/** Returns what remains of `stroke`, or null when `capsule` misses it. Fragments keep its stacking position. */
-function eraseStroke(stroke: Stroke, capsule: Capsule, { page, options, createId }: ToolContext): Stroke[] | null {
-  const radius = capsule.radius + stroke.width / 2;
-  const fragments = cutPolyline(interpolateCurve(decodePoints(stroke.points, page)), { ...capsule, radius });
-  if (!fragments) return null;
+/** Returns what remains of `target`, or null when `capsule` misses it. Fragments keep its stacking position. */
+function eraseTarget(target: Target, capsule: Capsule, { page, options, createId }: ToolContext): Target[] | null {
+  const { stroke } = target;
+  target.curve ??= interpolateCurve(decodePoints(stroke.points, page));
+  const curves = cutPolyline(target.curve, { ...capsule, radius: capsule.radius + stroke.width / 2 });
+  if (!curves) return null;
   if (options.eraserMode === 'stroke') return [];
-  return fragments.map((points) => ({ ...stroke, id: createId(), points: encodePoints(points, page) }));
+  return curves.map((curve) =>
+    createTarget({ ...stroke, id: createId(), points: encodePoints(curve, page) }, page, curve),
+  );
 }
 
 /** Erases along the whole segment to `position`, so that a fast movement skips nothing. */
@@ -42,22 +48,25 @@ function sweepEraser(state: EraserState, position: Point, context: ToolContext):
   const capsule = { start: state.position, end: position, radius: getRadius(context) };
   const capsuleBounds = getCapsuleBounds(capsule);
   const touchedStrokes = new Set<Stroke>();
-  const newFragments: Stroke[] = [];
-  for (const { stroke, bounds } of state.targets) {
-    const fragments = intersectsRect(bounds, capsuleBounds) && eraseStroke(stroke, capsule, context);
-    if (!fragments) continue;
-    touchedStrokes.add(stroke);
-    newFragments.push(...fragments);
+  const untouchedTargets: Target[] = [];
+  const newTargets: Target[] = [];
+  for (const target of state.targets) {
+    const remainders = intersectsRect(target.bounds, capsuleBounds) && eraseTarget(target, capsule, context);
+    if (remainders) {
+      touchedStrokes.add(target.stroke);
+      newTargets.push(...remainders);
+    } else {
+      untouchedTargets.push(target);
+    }
   }
   if (touchedStrokes.size === 0) return { ...state, position };
 
   const oldFragments = state.change?.after.strokes ?? [];
+  const newFragments = newTargets.map((target) => target.stroke);
   const touchedStoredStrokes = [...touchedStrokes].filter((stroke) => !oldFragments.includes(stroke));
   return {
     position,
-    targets: state.targets
-      .filter(({ stroke }) => !touchedStrokes.has(stroke))
-      .concat(newFragments.map((fragment) => createTarget(fragment, context.page))),
+    targets: untouchedTargets.concat(newTargets),
     change: {
       before: { strokes: [...(state.change?.before.strokes ?? []), ...touchedStoredStrokes] },
       after: { strokes: [...oldFragments.filter((fragment) => !touchedStrokes.has(fragment)), ...newFragments] },
