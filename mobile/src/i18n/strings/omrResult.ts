@@ -101,7 +101,7 @@ export const omrResult = defineStrings({
       findFailed: '문제지를 읽지 못해 아무것도 담지 않았어요.',
       sectionTitle: '어느 과목이나 단원을 풀었나요?',
       sectionNotice: '문제지에 같은 번호가 여러 번 나와요.',
-      sectionNoticeAction: '고르기',
+      sectionNoticeAction: '선택',
       chooseSection: '과목·단원 선택',
       section: '{{position}}번째 과목·단원',
       sectionDetails: '{{numbers}}번 · {{pageNumber}}쪽부터',
