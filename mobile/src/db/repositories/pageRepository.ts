@@ -1,14 +1,36 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { groupByKey, splitIntoBatches } from '../../domain/collections';
 import { applyPageEdit, type DocumentEdit, getRemovedIds } from '../../domain/documentEdit';
 import type { Page } from '../../domain/entities/page';
-import { deleteRows, ROWS_PER_STATEMENT, selectTableRows, upsertRows } from '../batchStatements';
+import { deleteRows, ROWS_PER_STATEMENT, upsertRows } from '../batchStatements';
 import type { Queryable } from '../database';
 import { pages } from '../schema/library';
 
+type PageIdentity = [id: string, index: number, sourcePageIndex: number | null];
+
+interface PageGroup extends Omit<Page, 'id' | 'index' | 'sourcePageIndex'> {
+  /** An array of `PageIdentity`. */
+  identitiesJson: string;
+}
+
+function expandPageGroup({ identitiesJson, ...sharedFields }: PageGroup): Page[] {
+  const identities: PageIdentity[] = JSON.parse(identitiesJson);
+  return identities.map(([id, index, sourcePageIndex]) => ({ id, index, sourcePageIndex, ...sharedFields }));
+}
+
+/**
+ * Returns the pages in order. The driver converts each value separately, which is slow for thousands of rows, so pages
+ * that differ only in their `PageIdentity` are read as one row.
+ */
 export async function listPages(database: Queryable, documentId: string): Promise<Page[]> {
-  const query = database.select().from(pages).where(eq(pages.documentId, documentId)).orderBy(pages.index);
-  return selectTableRows(pages, query);
+  const { id, index, sourcePageIndex, ...sharedColumns } = getTableColumns(pages);
+  const identitiesJson = sql<string>`json_group_array(json_array(${id}, ${index}, ${sourcePageIndex}))`;
+  const groups = await database
+    .select({ ...sharedColumns, identitiesJson })
+    .from(pages)
+    .where(eq(pages.documentId, documentId))
+    .groupBy(...Object.values(sharedColumns));
+  return groups.flatMap(expandPageGroup).sort((first, second) => first.index - second.index);
 }
 
 export async function findPage(database: Queryable, id: string): Promise<Page | null> {
