@@ -27,7 +27,7 @@ export interface TextCoverage {
 const isTextOfPage = and(eq(pageTexts.filePath, pages.filePath), eq(pageTexts.sourcePageIndex, pages.sourcePageIndex));
 const isKeyOfText = eq(pageSearchKeys.pageTextId, pageTexts.id);
 
-/** Skips a page that already has text. */
+/** Skips a page that already has text: when Android recreates the activity, a second indexer starts beside the first. */
 export async function insertPageTexts(transaction: Queryable, texts: readonly PageText[]): Promise<void> {
   if (texts.length === 0) return;
   const rows = await transaction

@@ -1,10 +1,13 @@
+import { sql } from 'drizzle-orm';
 import { addMemo, createTextPdf } from '../../../test/libraryFixtures';
 import { createTestServices } from '../../../test/testServices';
+import { deleteDocuments } from '../../db/repositories/documentRepository';
 import { getTextCoverage } from '../../db/repositories/pageTextRepository';
 import { getItemAt } from '../../domain/collections';
 import { PdfError } from '../../domain/pdfError';
 import { savePassword } from '../../pdf/pdfPasswords';
 import { INPUT_IDLE_DELAY_MS } from '../inputActivity';
+import { searchPages } from './searchPages';
 import { createTextIndexer, type IndexProgress, PAGES_PER_COMMIT } from './textIndexer';
 
 async function createIndexer(pageCount: number, password?: string) {
@@ -80,6 +83,38 @@ test('stores a page that two indexers read at once without an error', async () =
   const { services, indexer } = await createIndexer(2);
   await Promise.all([indexer.indexPages(), createTextIndexer(services).indexPages()]);
   expect(services.reportError).not.toHaveBeenCalled();
+});
+
+test('reports no error when the document is deleted while its pages are read', async () => {
+  const { services, document, indexer, readText, getText } = await createIndexer(2);
+  getText.mockImplementationOnce(async (page) => {
+    await deleteDocuments(services.database, [document.id]);
+    return readText(page);
+  });
+  await indexer.indexPages();
+  expect(services.reportError).not.toHaveBeenCalled();
+});
+
+test('indexes the pages that a full disk refused once there is space', async () => {
+  const { services, indexer, countIndexedPages } = await createIndexer(PAGES_PER_COMMIT);
+  await services.database.run(sql`VACUUM`);
+  // SQLite raises this limit to the database's current size.
+  await services.database.run(sql`PRAGMA max_page_count = 1`);
+  await indexer.indexAddedPages();
+  expect(await countIndexedPages()).toBe(0);
+  await services.database.run(sql`PRAGMA max_page_count = 1000`);
+  await indexer.indexAddedPages();
+  expect(await countIndexedPages()).toBe(PAGES_PER_COMMIT);
+});
+
+test.each([
+  ['a null character', '\0'],
+  ['a lone surrogate', '\uD835'],
+])('indexes the text after %s', async (_, character) => {
+  const services = await createTestServices();
+  const { document } = await createTextPdf(services, [`substrate ${character} enzyme`]);
+  await createTextIndexer(services).indexPages();
+  expect(await searchPages(services, [document.id], 'enzyme')).toHaveLength(1);
 });
 
 test('continues with the other files when one cannot be read', async () => {

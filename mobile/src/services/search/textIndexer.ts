@@ -16,8 +16,8 @@ import type { Services } from '../services';
 /** The most text that is held in memory, and the most work that a restart repeats. */
 export const PAGES_PER_COMMIT = 16;
 
-/** Each announcement restarts the open searches, which need time to finish in between. */
-const ANNOUNCEMENT_INTERVAL_MS = 2000;
+/** Each `recordsChanged` event restarts the open searches, which need time to finish in between. */
+const CHANGE_EVENT_INTERVAL_MS = 2000;
 
 export interface IndexProgress {
   processedPageCount: number;
@@ -48,7 +48,7 @@ export function createTextIndexer(services: IndexerServices): TextIndexer {
   let isPassRequested = false;
   let priorityDocumentId: string | undefined;
   let newestPageId: string | null = null;
-  let announcedAt = 0;
+  let changeEmittedAt = 0;
 
   /** Returns null when the worker fails on the page. */
   async function extractText(page: PdfPageReference): Promise<string | null> {
@@ -66,8 +66,8 @@ export function createTextIndexer(services: IndexerServices): TextIndexer {
     }
   }
 
-  function announceTexts(): void {
-    announcedAt = clock.getTime();
+  function emitTextChange(): void {
+    changeEmittedAt = clock.getTime();
     events.emit('recordsChanged', ['pageText']);
   }
 
@@ -82,7 +82,7 @@ export function createTextIndexer(services: IndexerServices): TextIndexer {
     store.setState(({ progress }) => ({
       progress: progress && { ...progress, processedPageCount: progress.processedPageCount + pages.length },
     }));
-    if (clock.getTime() - announcedAt >= ANNOUNCEMENT_INTERVAL_MS) announceTexts();
+    if (clock.getTime() - changeEmittedAt >= CHANGE_EVENT_INTERVAL_MS) emitTextChange();
   }
 
   /** Leaves a missing, locked or unreadable file for a later pass. */
@@ -114,13 +114,15 @@ export function createTextIndexer(services: IndexerServices): TextIndexer {
       await indexFile(filePath);
       if (isPassRequested) break;
     }
-    announceTexts();
+    emitTextChange();
   }
 
   async function runRequestedPasses(): Promise<void> {
     try {
       while (isPassRequested) await runPass();
     } catch (error) {
+      // Pages remain unindexed, so the next `indexAddedPages` must start a pass although no page was added.
+      newestPageId = null;
       reportError(error);
     }
     activeRun = null;
