@@ -7,13 +7,10 @@ import { DocumentThumbnail } from '../../components/DocumentThumbnail';
 import { PageThumbnail } from '../../components/PageThumbnail';
 import { StatusTag } from '../../components/StatusTag';
 import { ROW_THUMBNAIL_SIZE, ThumbnailRow } from '../../components/ThumbnailRow';
-import { useServices } from '../../contexts/ServicesContext';
 import type { Document } from '../../domain/entities/document';
 import { createSnippet, type Snippet } from '../../domain/search/snippet';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { formatDocumentSummary } from '../../i18n/formatDocumentSummary';
 import type { SearchResult } from '../../services/search/searchLibrary';
-import { loadPagePreview } from '../../services/search/searchPages';
 import { createThemedStyles } from '../../theme/appTheme';
 import { radius, spacing } from '../../theme/tokens';
 import type { TextVariant } from '../../theme/typography';
@@ -43,16 +40,8 @@ function TitleResult({ document, searchKey }: { document: Document; searchKey: s
   );
 }
 
-type PageResultProps = Extract<SearchResult, { kind: 'page' }> & { searchKey: string };
-
-function PageResult({ document, pageId, pageIndex, searchKey }: PageResultProps): ReactNode {
+function PageResult({ document, pageIndex, preview }: Extract<SearchResult, { kind: 'page' }>): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const { data: preview } = useLocalQuery({
-    queryKey: ['pagePreview', pageId, searchKey],
-    queryFn: () => loadPagePreview(services, pageId, searchKey),
-    dependsOn: ['page'],
-  });
   return (
     <ThumbnailRow
       thumbnail={preview && <PageThumbnail page={preview.page} {...ROW_THUMBNAIL_SIZE} />}
@@ -85,7 +74,7 @@ export function SearchResultRow({ result, searchKey, searchText }: SearchResultR
   return (
     <Pressable role="button" onPress={openResult} style={({ pressed }) => pressed && styles.pressed}>
       {result.kind === 'title' && <TitleResult document={result.document} searchKey={searchKey} />}
-      {result.kind === 'page' && <PageResult {...result} searchKey={searchKey} />}
+      {result.kind === 'page' && <PageResult {...result} />}
       {result.kind === 'morePages' && (
         <AppText variant="captionStrong" color="link" style={styles.morePages}>
           {t('search.morePages', { count: result.pageCount })}

@@ -5,7 +5,7 @@ import { getItemAt } from '../../domain/collections';
 import { createSearchKey } from '../../domain/search/searchKey';
 import { moveToTrash } from '../library/trash';
 import type { Services } from '../services';
-import { searchLibrary } from './searchLibrary';
+import { MAX_DOCUMENTS_PER_RESULT_BATCH, searchLibrary } from './searchLibrary';
 import { createTextIndexer } from './textIndexer';
 
 async function listAllResults(services: Services, searchText: string) {
@@ -68,4 +68,33 @@ test('returns the first results without searching older documents', async () => 
     results: [{ kind: 'page' }],
     remainingDocuments: [{ title: 'Older' }],
   });
+});
+
+test('returns the snippet of a matching page', async () => {
+  const services = await createTestServices();
+  await createTextPdf(services, ['An Enzyme binds']);
+  expect(await listAllResults(services, 'enzyme')).toMatchObject([{ preview: { snippet: { match: 'Enzyme' } } }]);
+});
+
+test('continues past recent documents that have no match', async () => {
+  const services = await createTestServices();
+  await createTextPdf(services, ['enzyme']);
+  services.clock.advanceTime(1);
+  await createTestNote(services, { pageCount: 500 });
+  await createTextIndexer(services).indexPages();
+  expect(await searchLibrary(services, 'enzyme')).toMatchObject({
+    results: [{ kind: 'page' }],
+    remainingDocuments: [],
+  });
+});
+
+test('lists each matching document once and in order when they span several batches', async () => {
+  const services = await createTestServices();
+  const titles = Array.from({ length: MAX_DOCUMENTS_PER_RESULT_BATCH + 2 }, (_, index) => `Book ${index}`);
+  for (const title of titles) {
+    services.clock.advanceTime(1);
+    await createTextPdf(services, ['enzyme'], { title });
+  }
+  const results = await listAllResults(services, 'enzyme');
+  expect(results.map(({ document }) => document.title)).toEqual(titles.reverse());
 });
