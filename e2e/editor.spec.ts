@@ -6,6 +6,7 @@ import { createPdfFile } from './support/pdfFiles';
 import {
   convertToScreen,
   drawOnPage,
+  drawWithPen,
   getDocumentPage,
   getPane,
   interpolateLine,
@@ -37,10 +38,12 @@ test('saves a straight horizontal stroke on a PDF as an underline', async ({ pag
   await page.clock.install({ time: 0 });
   await openApp(page);
   await openWorkbook(page, 1);
+  const line = interpolateLine({ x: 0.11, y: 0.128 }, { x: 0.29, y: 0.131 });
+  const screenPoints = await convertToScreen(getDocumentPage(getPane(page), 1), line);
   // With the clock paused, a slow machine cannot turn the stroke into a hold.
   await page.clock.pauseAt(3_600_000);
 
-  await drawOnPage(getDocumentPage(getPane(page), 1), interpolateLine({ x: 0.11, y: 0.128 }, { x: 0.29, y: 0.131 }));
+  await drawWithPen(page, screenPoints);
   await page.clock.resume();
 
   await expectRows(page, 'SELECT tool FROM strokes').toEqual([{ tool: 'underline' }]);
@@ -50,6 +53,7 @@ test('merges a 3-page PDF into a 2-page note in order', async ({ page }) => {
   await importPdf(page, await createPdfFile('Workbook.pdf', { pageCount: 3 }));
   await createNote(page);
   await (await openSidebar(page)).getByRole('button', { name: 'Add page' }).click();
+  await expect(getPageIndicator(page)).toHaveText('2 / 2');
 
   await chooseMoreAction(page, 'Merge another document');
   await pickDocument(page, 'Workbook');
@@ -90,6 +94,7 @@ test('leaves only the exit button and the pen in focus mode', async ({ page }) =
   await createNote(page);
 
   await pressButton(page, 'Focus mode');
+  await expect(page.getByRole('button')).toHaveCount(1);
   await expect(page.getByRole('button')).toHaveAccessibleName('Exit focus mode');
   await drawOnPage(getDocumentPage(getPane(page), 1), interpolateLine({ x: 0.2, y: 0.1 }, { x: 0.4, y: 0.3 }, 4));
 
@@ -99,9 +104,9 @@ test('leaves only the exit button and the pen in focus mode', async ({ page }) =
 test('reorders a page by dragging its thumbnail', async ({ page }) => {
   await openWorkbook(page, 3);
   const sidebar = await openSidebar(page);
-  const getCentre = async (name: string) =>
+  const getCenter = async (name: string) =>
     (await convertToScreen(sidebar.getByRole('button', { name, exact: true }), [{ x: 0.5, y: 0.5 }]))[0]!;
-  const [start, end] = [await getCentre('Page 1'), await getCentre('Page 3')];
+  const [start, end] = [await getCenter('Page 1'), await getCenter('Page 3')];
 
   await pressPen(page, start);
   await expect(sidebar.getByRole('img', { name: 'Move page 1' })).toBeVisible();

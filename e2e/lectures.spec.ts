@@ -21,6 +21,15 @@ async function saveLecture(page: Page, address = LECTURE_URL) {
 
 const getLectureRow = (page: Page) => page.getByRole('button', { name: 'Enzymes lectures.example' });
 
+/** Resolves once the app has received the `offline` event. */
+async function disconnectNetwork(page: Page) {
+  const listener = await page.evaluateHandle(() => ({
+    offlineEvent: new Promise<void>((resolve) => addEventListener('offline', () => resolve())),
+  }));
+  await page.context().setOffline(true);
+  await listener.evaluate(({ offlineEvent }) => offlineEvent);
+}
+
 test.beforeEach(async ({ page, context }) => {
   await context.route(LECTURE_URL, serveLecture);
   await openApp(page);
@@ -66,7 +75,7 @@ test('offers the browser when the lecture fails to load', async ({ page }) => {
 
 test('waits while offline, and loads the lecture on reconnection', async ({ page, context }) => {
   await saveLecture(page);
-  await context.setOffline(true);
+  await disconnectNetwork(page);
 
   await getLectureRow(page).click();
   await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();

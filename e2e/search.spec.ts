@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { PageSizes } from 'pdf-lib';
 import { importPdf, openApp, openDocument } from './support/library';
 import { createPdfFile } from './support/pdfFiles';
-import { getDocumentPage, getPane } from './support/pen';
+import { getDocumentPage, getPane, waitForSettledBox } from './support/pen';
 
 const TEXT_X_PT = 72;
 const PAGE_TEXTS = [
@@ -42,8 +42,8 @@ test('a library result shows its snippet and opens at the marked match', async (
   await page.getByRole('button', { name: 'Biology Mitochondria hold enzymes. p. 4' }).click();
 
   await expect(getCurrentMark(page)).toBeInViewport();
-  const markBox = (await getCurrentMark(page).boundingBox())!;
-  const pageBox = (await getDocumentPage(getPane(page), 4).boundingBox())!;
+  const pageBox = await waitForSettledBox(getDocumentPage(getPane(page), 4));
+  const markBox = await waitForSettledBox(getCurrentMark(page));
   const markX = ((markBox.x - pageBox.x) / pageBox.width) * PageSizes.A4[0];
   expect(Math.abs(markX - TEXT_X_PT)).toBeLessThan(3);
 });
