@@ -22,7 +22,7 @@ export async function openSplitView(page: Page, title: string) {
   await expect(getPageIndicator(page, 1)).toBeVisible();
 }
 
-/** Locates the button whose text is like "3 / 10". */
+/** Locates the text that is like "3 / 10". */
 export function getPageIndicator(page: Page, paneIndex = 0) {
-  return getPane(page, paneIndex).getByRole('button', { name: /^Page [\d–]+ of \d+$/ });
+  return getPane(page, paneIndex).getByText(/^[\d–]+ \/ \d+$/);
 }

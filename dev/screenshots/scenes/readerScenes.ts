@@ -10,7 +10,10 @@ import {
   type Scene,
   type SceneContext,
   waitForImage,
+  waitForPages,
 } from '../scene';
+
+declare function seedDatabase(sqlScript: string): Promise<void>;
 
 /** Playwright answers every request for this URL, so none reaches the network. */
 const LECTURE_URL = 'https://lectures.example/enzymes';
@@ -44,6 +47,11 @@ async function captureReading(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
   await openDocument(context, 'Cell Biology');
   await captureState('one-page');
+  const pageIndicator = getControl(page, t('reader.goTo.indicator', { range: 4, pageCount: 7 }));
+  await pageIndicator.click();
+  await captureState('scrubber');
+  await pageIndicator.click();
+
   await pressControl(page, t('search.inDocument'));
   await page.getByRole('searchbox').last().fill('substrate');
   await page.getByLabel(t('search.currentMatch')).first().waitFor();
@@ -101,6 +109,35 @@ async function captureLectures(context: SceneContext): Promise<void> {
   await captureState('list');
   await pressControl(page, 'Lecture 12 lectures.example');
   await captureState('beside-note');
+
+  await page.route(LECTURE_URL, (route) => route.abort());
+  await pressControl(page, t('lectures.reload'));
+  await page.getByText(t('lectures.failedTitle')).waitFor();
+  await captureState('failed');
+}
+
+async function captureUnavailableDocuments(context: SceneContext): Promise<void> {
+  const { page, t, captureState } = context;
+  const runSql = (sqlScript: string): Promise<void> => page.evaluate((script) => seedDatabase(script), sqlScript);
+  const documentTile = getControl(page, 'Cell Biology,');
+  await waitForImage(documentTile);
+
+  await runSql('ALTER TABLE pages RENAME COLUMN source TO renamed_source');
+  await documentTile.click();
+  await getControl(page, t('common.retry')).waitFor();
+  await captureState('load-failure');
+
+  await runSql(
+    `ALTER TABLE pages RENAME COLUMN renamed_source TO source; DELETE FROM documents WHERE title = 'Cell Biology'`,
+  );
+  await pressControl(page, t('common.retry'));
+  await page.getByText(t('reader.missing.title')).waitFor();
+  await captureState('missing');
+
+  await pressControl(page, t('reader.split.action'));
+  await pressControl(page, 'Enzyme summary');
+  await waitForPages(page);
+  await captureState('missing-in-split');
 }
 
 async function captureTools(context: SceneContext): Promise<void> {
@@ -150,6 +187,7 @@ async function captureTools(context: SceneContext): Promise<void> {
 export const readerScenes: Scene[] = [
   { name: 'reading', library: 'sample', runSteps: captureReading },
   { name: 'reader-sheets', library: 'sample', runSteps: captureReaderSheets },
+  { name: 'reader-unavailable', library: 'sample', runSteps: captureUnavailableDocuments },
   { name: 'lectures', library: 'sample', runSteps: captureLectures },
   { name: 'tools', library: 'sample', runSteps: captureTools },
 ];

@@ -64,7 +64,7 @@ async function openNote(pageCount = 3) {
   const textbook = await createTestNote(services, { title: 'Textbook', pageCount: 5 });
   const { document, pages } = await createTestNote(services, { title: 'Summary', pageCount });
   await renderReader(services, document.id);
-  fireEvent(await screen.findByLabelText('Pages of Summary'), 'layout', PANE_LAYOUT);
+  await fireEventAsync(await screen.findByLabelText('Pages of Summary'), 'layout', PANE_LAYOUT);
   const listPageIds = async () => (await listPages(services.database, document.id)).map((page) => page.id);
   return { services, textbook, documentId: document.id, pages, pageIds: pages.map((page) => page.id), listPageIds };
 }
@@ -73,6 +73,41 @@ test('offers another document when the document is missing', async () => {
   await renderReader(await createTestServices(), 'deleted-document');
 
   expect(await screen.findByRole('button', { name: 'Open another document' })).toBeOnTheScreen();
+});
+
+test('disables the actions that need the pages of a missing document', async () => {
+  await renderReader(await createTestServices(), 'deleted-document');
+  await screen.findByText('This document is no longer here');
+
+  for (const name of ['Pages and outline', 'Search in document', 'Page layout', 'Focus mode', 'More']) {
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  }
+});
+
+test('loads the document on a retry after a failure', async () => {
+  const services = await createTestServices({ reportError: jest.fn() });
+  const { document } = await createTestNote(services, { title: 'Summary' });
+  jest.spyOn(services.database, 'runTransaction').mockRejectedValueOnce(new Error('disk I/O error'));
+  await renderReader(services, document.id);
+
+  await pressControl('button', 'Try again');
+
+  expect(await screen.findByLabelText('Pages of Summary')).toBeOnTheScreen();
+});
+
+test('shows the page number of a one-page document without a button', async () => {
+  await openNote(1);
+  await screen.findByText('1 / 1');
+
+  expect(screen.queryByRole('button', { name: 'Page 1 of 1' })).toBeNull();
+});
+
+test('bookmarks the current page', async () => {
+  const { services, pageIds } = await openNote();
+
+  await chooseFromMoreMenu('Bookmark page 1');
+
+  expect((await listAnnotations(services.database, pageIds)).bookmarks).toMatchObject([{ pageId: pageIds[0] }]);
 });
 
 test('appends a page with one press, and scrolls to it', async () => {

@@ -36,8 +36,18 @@ export function PageIndicator({ pane, bottomInset = 0, children }: PageIndicator
   const firstIndex = currentPages[0]?.index ?? 0;
   const range = formatPageRange({ firstIndex, lastIndex: currentPages.at(-1)?.index ?? 0 });
   const pageCount = pages.length;
+  const isArranged = currentPages.length > 0;
   const hasScrubber = isExpanded && pageCount > 1;
 
+  const pill = (
+    <View style={[styles.surface, styles.pill]}>
+      {isBookmarked && <AppIcon name="bookmark" size={16} color="link" />}
+      <AppText variant="captionStrong" color="secondaryLabel" style={styles.pageNumbers}>
+        {`${range} / ${pageCount}`}
+      </AppText>
+      {hasScrubber && <AppIcon name="chevron-down" size={16} color="secondaryLabel" />}
+    </View>
+  );
   return (
     <View style={[styles.container, { bottom: bottomInset + spacing.sm }]}>
       {hasScrubber && (
@@ -53,20 +63,15 @@ export function PageIndicator({ pane, bottomInset = 0, children }: PageIndicator
       )}
       <View style={styles.row}>
         {children}
-        {currentPages.length > 0 && (
+        {isArranged && pageCount === 1 && <View style={[styles.target, styles.inert]}>{pill}</View>}
+        {isArranged && pageCount > 1 && (
           <Touchable
             aria-label={t('reader.goTo.indicator', { range, pageCount })}
             aria-expanded={hasScrubber}
-            onPress={() => setIsExpanded(!hasScrubber && pageCount > 1)}
+            onPress={() => setIsExpanded(!isExpanded)}
             style={styles.target}
           >
-            <View style={[styles.surface, styles.pill]}>
-              {isBookmarked && <AppIcon name="bookmark" size={16} color="link" />}
-              <AppText variant="captionStrong" color="secondaryLabel" style={styles.pageNumbers}>
-                {`${range} / ${pageCount}`}
-              </AppText>
-              {hasScrubber && <AppIcon name="chevron-down" size={16} color="secondaryLabel" />}
-            </View>
+            {pill}
           </Touchable>
         )}
       </View>
@@ -79,6 +84,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg, gap: spacing.xs, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
   target: { minHeight: MIN_TOUCH_TARGET_DP, justifyContent: 'center', marginLeft: 'auto' },
+  inert: { pointerEvents: 'none' },
   surface: {
     flexDirection: 'row',
     alignItems: 'center',

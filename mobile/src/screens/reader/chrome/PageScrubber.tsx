@@ -31,11 +31,11 @@ export function PageScrubber({ pageIndex, pageCount, pageStep, onChange }: PageS
     if (nearestIndex !== pageIndex) onChange(nearestIndex);
   }
 
-  function followPointer({ x }: { x: number }): void {
+  function selectIndexAtPointer({ x }: { x: number }): void {
     selectIndex(((x - THUMB_SIZE_DP / 2) / thumbTravel) * lastIndex);
   }
 
-  const drag = Gesture.Pan().runOnJS(true).minDistance(1).onBegin(followPointer).onUpdate(followPointer);
+  const drag = Gesture.Pan().runOnJS(true).minDistance(1).onBegin(selectIndexAtPointer).onUpdate(selectIndexAtPointer);
   const sliderProps = createSliderProps({
     label: t('reader.goTo.scrubber'),
     value: pageIndex + 1,

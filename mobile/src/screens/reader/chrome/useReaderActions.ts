@@ -23,7 +23,9 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
   const { t } = useTranslation();
   const readerStore = useReaderStore();
   const settingsStore = useSettingsStore();
-  const isReady = useStore(documentStore, (state) => state.status === 'ready');
+  const status = useStore(documentStore, (state) => state.status);
+  const isReady = status === 'ready';
+  const isUnavailable = status === 'missing' || status === 'failed';
   const canUndo = useStore(documentStore, (state) => state.canUndo) && isReady;
   const canRedo = useStore(documentStore, (state) => state.canRedo) && isReady;
   const isSidebarOpen = useReaderState((state) => state.isSidebarOpen);
@@ -40,6 +42,7 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
     sidebar: {
       label: t('reader.sidebar.action'),
       icon: 'dock-left',
+      disabled: isUnavailable && !isSidebarOpen,
       isExpanded: isSidebarOpen,
       onPress: () => readerStore.setState({ isSidebarOpen: !isSidebarOpen }),
     },
@@ -48,12 +51,14 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
     search: {
       label: t('search.inDocument'),
       icon: 'magnify',
+      disabled: isUnavailable,
       isExpanded: isSearchOpen,
       onPress: () => readerStore.setSearch(readerStore.getState().activePaneId, isSearchOpen ? null : EMPTY_SEARCH),
     },
     layout: {
       label: t('reader.layout'),
       icon: 'book-open-outline',
+      disabled: isUnavailable,
       onPress: () => readerStore.openDialog({ kind: 'layout' }),
     },
     split: {
@@ -65,6 +70,7 @@ export function useReaderActions({ documentStore }: PaneController): Record<Acti
     focus: {
       label: t('reader.focusMode'),
       icon: 'fullscreen',
+      disabled: isUnavailable,
       onPress: () => settingsStore.setState({ focusMode: true }),
     },
     more: {

@@ -23,13 +23,13 @@ export function usePageActions({ documentStore, scrollToPage }: PaneController):
   const services = useServices();
   const showError = useErrorToast();
 
-  /** Applies an edit that adds one page, and returns false when the document is full. */
+  /** Applies an edit that adds one page, and returns false when it would exceed `MAX_PAGE_COUNT`. */
   function applyInsertion(insertion: ContentChange): boolean {
     const pageCount = documentStore.getState().pages.length + 1;
-    const hasRoom = pageCount <= MAX_PAGE_COUNT;
-    if (hasRoom) documentStore.applyEdit(insertion);
+    const isWithinLimit = pageCount <= MAX_PAGE_COUNT;
+    if (isWithinLimit) documentStore.applyEdit(insertion);
     else showToast({ tone: 'warning', message: t('reader.merge.pageLimit', { limit: MAX_PAGE_COUNT, pageCount }) });
-    return hasRoom;
+    return isWithinLimit;
   }
 
   function hasPage({ id }: Page): boolean {

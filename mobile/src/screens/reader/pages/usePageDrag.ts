@@ -27,7 +27,7 @@ interface PageDrag {
   pointer: SharedValue<Point>;
 }
 
-/** Lifts a page after a long press, and scrolls the grid while the page is held near its top or bottom edge. */
+/** Starts dragging a page after a long press, and scrolls the grid while the page is held near its top or bottom edge. */
 export function usePageDrag({ pages, grid, scrollOffset, scrollToOffset, onMovePage }: PageDragOptions): PageDrag {
   const [draggedPage, setDraggedPage] = useState<Page | null>(null);
   const [dropIndex, setDropIndex] = useState(0);
@@ -36,20 +36,20 @@ export function usePageDrag({ pages, grid, scrollOffset, scrollToOffset, onMoveP
   const getContentPoint = ({ x, y }: Point): Point => ({ x, y: y + scrollOffset.get() });
   const findIndexAt = (point: Point): number => findCellIndex(grid, getContentPoint(point), pages.length);
 
-  function followPointer({ x, y }: Point): void {
+  function updateDrag({ x, y }: Point): void {
     pointer.set({ x, y });
     setDropIndex(findIndexAt({ x, y }));
   }
 
-  function liftPage(point: Point): void {
+  function startDrag(point: Point): void {
     const index = findIndexAt(point);
     if (!containsPoint(getCellFrame(grid, index), getContentPoint(point))) return;
     playHapticTick();
-    followPointer(point);
+    updateDrag(point);
     setDraggedPage(getItemAt(pages, index));
   }
 
-  function dropPage(point: Point, isCompleted: boolean): void {
+  function endDrag(point: Point, isCompleted: boolean): void {
     if (draggedPage && isCompleted) onMovePage?.(draggedPage, findIndexAt(point));
     setDraggedPage(null);
   }
@@ -71,9 +71,9 @@ export function usePageDrag({ pages, grid, scrollOffset, scrollToOffset, onMoveP
     .enabled(onMovePage !== undefined)
     .runOnJS(true)
     .activateAfterLongPress(DRAG_HOLD_MS)
-    .onStart(liftPage)
-    .onUpdate(followPointer)
-    .onEnd(dropPage);
+    .onStart(startDrag)
+    .onUpdate(updateDrag)
+    .onEnd(endDrag);
 
   return { gesture, pointer, drag: draggedPage && { page: draggedPage, dropIndex } };
 }

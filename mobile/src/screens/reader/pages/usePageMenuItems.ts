@@ -19,7 +19,9 @@ export function usePageMenuItems(pane: PaneController): (page: Page) => PageMenu
 
   return (page) => ({
     bookmark: {
-      label: t(bookmarkedPageIds.has(page.id) ? 'reader.pages.removeBookmark' : 'reader.pages.addBookmark'),
+      label: bookmarkedPageIds.has(page.id)
+        ? t('reader.pages.removeBookmark')
+        : t('reader.pages.addBookmark', { pageNumber: page.index + 1 }),
       icon: bookmarkedPageIds.has(page.id) ? 'bookmark-remove-outline' : 'bookmark-outline',
       onPress: () => toggleBookmark(page.id),
     },
