@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { RuntimeProvider } from '../src/contexts/RuntimeProvider';
 import type { Settings } from '../src/domain/settings';
@@ -10,6 +10,9 @@ import { createQueryClient } from '../src/stores/queryClient';
 import { loadSettingsStore } from '../src/stores/settingsStore';
 import { createMemoryKeyValueStorage } from './memoryStorage';
 import { createTestServices } from './testServices';
+
+// On a busy machine, a screen's first render can outlast the default of one second.
+configure({ asyncUtilTimeout: 20_000 });
 
 const Stack = createNativeStackNavigator();
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { buildLink, buildMask, createTestNote } from '../../../test/fixtures';
 import { renderWithRuntime } from '../../../test/renderWithRuntime';
@@ -87,8 +88,10 @@ test('disables the actions that need the pages of a missing document', async () 
 test('loads the document on a retry after a failure', async () => {
   const services = await createTestServices({ reportError: jest.fn() });
   const { document } = await createTestNote(services, { title: 'Summary' });
-  jest.spyOn(services.database, 'runTransaction').mockRejectedValueOnce(new Error('disk I/O error'));
+  await services.database.run(sql`ALTER TABLE pages RENAME TO unreadable_pages`);
   await renderReader(services, document.id);
+  await screen.findByText('Try again');
+  await services.database.run(sql`ALTER TABLE unreadable_pages RENAME TO pages`);
 
   await pressControl('button', 'Try again');
 
