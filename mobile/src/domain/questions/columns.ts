@@ -10,6 +10,8 @@ const MIN_NUMBERED_INK_RATIO = 0.4;
 const MIN_UNNUMBERED_INK_RATIO = 0.8;
 /** The share of the page height that a right column without a question fills with ink. */
 const MIN_FILLED_HEIGHT_RATIO = 0.2;
+/** A title can cut a centre gutter to this share of the length of the blank strips beside it. */
+const MIN_CENTER_GUTTER_RATIO = 0.8;
 /** The centre of a title lies within this share of the page width from the centre of the page. */
 const MAX_TITLE_OFFSET_RATIO = 0.02;
 
@@ -104,12 +106,11 @@ function findThreeColumnGutters(page: PageContent): [Gutter, Gutter] | null {
 
 /** Decides between two and three columns, where short lines leave blank strips for both layouts. */
 function hasThirdColumn(page: PageContent, centerGutter: Gutter, lastGutter: Gutter): boolean {
-  const isLonger = measureInkRatio(page, lastGutter) > measureInkRatio(page, centerGutter);
-  const isSameStrip =
-    measureInkHeight(page.rows, getRightArea(centerGutter, lastGutter.x - GUTTER_HALF_WIDTH_PX)) === 0;
-  return (
-    isLonger || isSameStrip || hasNumberAtLeftEdge(findLinesInArea(page.runs, getRightArea(lastGutter, page.width)))
-  );
+  const { rows, runs, width } = page;
+  if (measureInkRatio(page, centerGutter) < MIN_CENTER_GUTTER_RATIO * measureInkRatio(page, lastGutter)) return true;
+  const areaBetweenGutters = getRightArea(centerGutter, lastGutter.x - GUTTER_HALF_WIDTH_PX);
+  const isSameStrip = !centerGutter.isRuled && measureInkHeight(rows, areaBetweenGutters) === 0;
+  return isSameStrip || hasNumberAtLeftEdge(findLinesInArea(runs, getRightArea(lastGutter, width)));
 }
 
 /** Returns the gutters of the page from left to right. They all have the same `top` and `bottom`. */

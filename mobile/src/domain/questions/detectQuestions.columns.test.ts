@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { detectOnPages, listNumbers, trimLines } from '../../../test/examDetection';
 import {
   COLUMN_RULE,
+  containsItem,
   createBox,
   createNumberedLines,
   createQuestionLines,
@@ -103,6 +104,16 @@ describe('three columns', () => {
   test('does not take choices that are set three to a line for columns', () => {
     const items = typesetThreeColumns(['1. Which one?', '① one', '④ four'], ['', '② two', '⑤ five'], ['', '③ three']);
     expect(detectOnPages(items)[0]?.regions).toHaveLength(1);
+  });
+
+  test.each([
+    ['short lines', ['3. 81 ÷ 9', '4. 15 − 6']],
+    ['no lines', []],
+  ])('does not take the rule beside a right column of %s for a middle column', (_, rightLines) => {
+    const header = createRun('Drill', LEFT_COLUMN_X, 40);
+    const items = [header, ...typesetColumns(['1. 12 + 30', '2. 7 × 8'], rightLines, 700), COLUMN_RULE];
+    const regions = detectOnPages(items).flatMap((question) => question.regions);
+    expect(regions.filter((region) => containsItem(region, { ...COLUMN_RULE, y: 705, h: 1 }))).toEqual([]);
   });
 
   test('does not split two columns of short stems between their choices', () => {
