@@ -36,6 +36,14 @@ async function commitNote(client, content: string, fields = {}) {
   });
 }
 
+/** Commits a winner and then a loser, and returns the loser's mutation id. */
+async function commitLosingNote(client) {
+  const mutationId = randomUUID();
+  await commitNote(client, 'winner', { updatedAt: 2000 });
+  await commitNote(client, 'loser', { mutationId });
+  return mutationId;
+}
+
 for (const backendName of BACKEND_NAMES) {
   test.describe(`${backendName} backup`, () => {
     test.use({ backendName });
@@ -67,6 +75,25 @@ for (const backendName of BACKEND_NAMES) {
         { metadata: { title: 'Note (conflict copy)', conflictSourceId: 'note' }, manifest: buildManifest('older') },
         { id: 'note', manifest: buildManifest('newer') },
       ]);
+    });
+
+    test('deletes the conflict copy of a superseded commit', async ({ student }) => {
+      const supersededMutationId = await commitLosingNote(student);
+      await commitNote(student, 'loser, continued', { supersededMutationId });
+      expect((await listChanges(student)).records).toMatchObject([
+        { id: 'note', manifest: buildManifest('winner') },
+        { metadata: null },
+        { metadata: { conflictSourceId: 'note' }, manifest: buildManifest('loser, continued') },
+      ]);
+    });
+
+    test('keeps a superseded copy that has been edited', async ({ student }) => {
+      const supersededMutationId = await commitLosingNote(student);
+      const { id, revision } = (await listChanges(student)).records.at(-1);
+      const metadata = { title: 'Edited', conflictSourceId: 'note' };
+      await commitRecord(student, 'documents', id, { metadata, baseRevision: revision });
+      await commitNote(student, 'loser, continued', { supersededMutationId });
+      expect((await listChanges(student)).records).toContainEqual(expect.objectContaining({ id, metadata }));
     });
 
     test('answers a replayed mutation with its first result', async ({ student }) => {
