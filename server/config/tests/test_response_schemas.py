@@ -1,4 +1,4 @@
-"""Validates against openapi.yaml the successes that need earlier requests, which Schemathesis rarely generates."""
+"""Validates against openapi.yaml the successes that need earlier requests, which Schemathesis does not reach."""
 
 import pytest
 import requests
