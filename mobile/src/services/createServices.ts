@@ -13,6 +13,8 @@ import type { Services } from './services';
 
 function reportError(error: unknown): void {
   console.error(error);
+  // The console omits `cause`, which holds SQLite's reason for a failed query.
+  if (error instanceof Error && error.cause) reportError(error.cause);
 }
 
 export async function createServices(platform: AppPlatform): Promise<Services> {
