@@ -122,14 +122,12 @@ async function captureUnavailableDocuments(context: SceneContext): Promise<void>
   const documentTile = getControl(page, 'Cell Biology,');
   await waitForImage(documentTile);
 
-  await runSql('ALTER TABLE pages RENAME COLUMN source TO renamed_source');
+  await runSql("UPDATE documents SET reading_position = 'invalid JSON' WHERE title = 'Cell Biology'");
   await documentTile.click();
   await getControl(page, t('common.retry')).waitFor();
   await captureState('load-failure');
 
-  await runSql(
-    `ALTER TABLE pages RENAME COLUMN renamed_source TO source; DELETE FROM documents WHERE title = 'Cell Biology'`,
-  );
+  await runSql("DELETE FROM documents WHERE title = 'Cell Biology'");
   await pressControl(page, t('common.retry'));
   await page.getByText(t('reader.missing.title')).waitFor();
   await captureState('missing');

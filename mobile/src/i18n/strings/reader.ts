@@ -7,6 +7,7 @@ export const reader = defineStrings({
     focusMode: 'Focus mode',
     exitFocusMode: 'Exit focus mode',
     layout: 'Page layout',
+    unavailableDocument: 'Unavailable document',
     missing: {
       title: 'This document is no longer here',
       message: 'It has been deleted. If it is still in Trash, you can restore it from Settings.',
@@ -80,6 +81,7 @@ export const reader = defineStrings({
     focusMode: '집중 모드',
     exitFocusMode: '집중 모드 끝내기',
     layout: '페이지 보기',
+    unavailableDocument: '열 수 없는 문서',
     missing: {
       title: '문서를 찾을 수 없어요',
       message: '삭제된 문서예요. 휴지통에 남아 있다면 설정에서 복원할 수 있어요.',

@@ -1,4 +1,5 @@
 import { type ReactNode, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext';
@@ -25,11 +26,13 @@ export function DocumentPane({
   bottomInset,
 }: DocumentPaneProps): ReactNode {
   const paneId = entry.id;
+  const { t } = useTranslation();
   const { inputActivity } = useServices();
   const { updatePane, activatePane, openDialog, setSearch } = useReaderStore();
   const pane = usePaneController(documentId, { initialPosition, omrSessionId });
   const status = useStore(pane.documentStore, (state) => state.status);
   const title = useDocumentTitle(pane.documentStore);
+  const fallbackTitle = status === 'loading' ? '' : t('reader.unavailableDocument');
 
   useLayoutEffect(() => updatePane(paneId, { controller: pane }), [updatePane, paneId, pane]);
 
@@ -43,7 +46,7 @@ export function DocumentPane({
   return (
     <View onStartShouldSetResponderCapture={activateOnTouch} style={styles.pane}>
       <JumpOrigins backStack={entry.backStack} />
-      <PaneHeader paneId={paneId} title={title} />
+      <PaneHeader paneId={paneId} title={title || fallbackTitle} />
       {status === 'ready' && search && (
         <DocumentSearchBar
           pane={pane}

@@ -106,11 +106,27 @@ test('shows the page number of a one-page document without a button', async () =
 });
 
 test('bookmarks the current page', async () => {
-  const { services, pageIds } = await openNote();
+  await openNote();
 
   await chooseFromMoreMenu('Bookmark page 1');
 
-  expect((await listAnnotations(services.database, pageIds)).bookmarks).toMatchObject([{ pageId: pageIds[0] }]);
+  await pressControl('button', 'More');
+  expect(await screen.findByRole('menuitem', { name: 'Remove bookmark' })).toBeOnTheScreen();
+});
+
+test('restores a deleted lecture from the toast', async () => {
+  const { services, documentId } = await openNote();
+  const lectureLinks = [
+    { id: 'lecture', documentId, title: 'Enzymes', url: 'https://lectures.example/', createdAt: 1 },
+  ];
+  await act(() => applyDocumentEdit(services, { documentId, before: {}, after: { lectureLinks } }));
+  await chooseFromMoreMenu('Lectures');
+  await pressControl('button', 'Edit Enzymes');
+  await pressControl('button', 'Delete');
+
+  await fireEventAsync.press(await screen.findByText('Undo'));
+
+  expect(await screen.findByRole('button', { name: 'Edit Enzymes' })).toBeOnTheScreen();
 });
 
 test('appends a page with one press, and scrolls to it', async () => {

@@ -7,6 +7,7 @@ import { NoticeBanner } from '../../../components/NoticeBanner';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import type { LectureLink } from '../../../domain/entities/document';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createThemedStyles } from '../../../theme/appTheme';
 import { spacing } from '../../../theme/tokens';
@@ -26,6 +27,7 @@ export function LecturePage({ lecture, onReload, onOpenInBrowser }: LecturePageP
   const { t } = useTranslation();
   const { WebPageView } = usePlatform();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
   const [status, setStatus] = useState<LoadStatus>(isOnline ? 'loading' : 'offline');
 
   useEffect(() => {
@@ -33,9 +35,11 @@ export function LecturePage({ lecture, onReload, onOpenInBrowser }: LecturePageP
   }, [status, isOnline, onReload]);
 
   if (status === 'offline' || status === 'failed') {
+    const icon = status === 'offline' ? 'wifi-off' : 'alert-circle-outline';
     return (
       <StatusMessage
-        icon={status === 'offline' ? 'wifi-off' : 'alert-circle-outline'}
+        // In half of a phone's height, the icon would push the buttons out of the pane.
+        icon={isCompact ? undefined : icon}
         title={t(`lectures.${status}Title`)}
         message={t(`lectures.${status}Message`)}
       >
