@@ -96,9 +96,10 @@ async function captureOmrWorkbook(context: SceneContext): Promise<void> {
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureState('timed-sheet');
   await submitWithBlanks(context);
-  await getControl(page, t('omrResult.clip.sectionNoticeAction')).waitFor();
-  const gridHeading = page.getByText(t('omrResult.allQuestions'));
-  await captureState('repeated-numbers', { setUp: () => gridHeading.scrollIntoViewIfNeeded() });
+  const noticeButton = getControl(page, t('omrResult.clip.sectionNoticeAction'));
+  await captureState('repeated-numbers', {
+    setUp: () => noticeButton.evaluate((element) => element.scrollIntoView({ block: 'center' })),
+  });
   await pressControl(page, t('omrResult.clip.action'));
   await pressControl(page, t('omrResult.clip.newNote'));
   const firstSection = page.getByRole('dialog').getByRole('radio').first();
