@@ -217,7 +217,7 @@ CREATE TABLE `omr_sessions` (
 	`flagged_indexes` text NOT NULL,
 	`manual_grades` text NOT NULL,
 	`section_key` text,
-	`section_page_ids` text NOT NULL,
+	`question_locations` text NOT NULL,
 	`started_at` integer NOT NULL,
 	`submitted_at` integer,
 	`submitted_by` text,

@@ -22,7 +22,7 @@ export const omrSessions = sqliteTable('omr_sessions', {
   flaggedIndexes: text({ mode: 'json' }).$type<number[]>().notNull(),
   manualGrades: text({ mode: 'json' }).$type<OmrSession['manualGrades']>().notNull(),
   sectionKey: text(),
-  questionLocations: text({ mode: 'json' }).$type<OmrSession['questionLocations']>().notNull().default([]),
+  questionLocations: text({ mode: 'json' }).$type<OmrSession['questionLocations']>().notNull(),
   startedAt: integer().notNull(),
   submittedAt: integer(),
   submittedBy: text({ enum: OMR_SUBMITTERS }),

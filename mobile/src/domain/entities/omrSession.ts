@@ -45,7 +45,7 @@ export const omrSessionSchema = omrSetupSchema.extend({
   /** The section that the student took, in a paper that repeats question numbers. */
   sectionKey: z.string().nullable(),
   /** The questions of the paper that the sheet is known to answer. A number alone can recur in every chapter. */
-  questionLocations: z.array(questionLocationSchema).default([]),
+  questionLocations: z.array(questionLocationSchema),
   startedAt: timestampSchema,
   submittedAt: timestampSchema.nullable(),
   /** In a backup conflict, a sheet that the user submitted beats any other. */
