@@ -122,6 +122,15 @@ test('names a page that exceeds the output limit alone', async () => {
   await expect(exportParts([pages.slice(1)])).rejects.toEqual(new PageTooLargeError(1));
 });
 
+test('stops after two attempts when no page fits the output limit', async () => {
+  const { pages } = await createTestNote(services, { pageCount: 64 });
+  limitOutputPageCount(0);
+  const writePdf = jest.spyOn(services.pdfClient, 'writePdf');
+
+  await expect(exportParts([pages])).rejects.toThrow(PageTooLargeError);
+  expect(writePdf).toHaveBeenCalledTimes(2);
+});
+
 test('deletes the earlier parts when the disk fills up', async () => {
   const { pages } = await createTestNote(services);
   const { writeBytes } = services.fileStorage;

@@ -75,6 +75,17 @@ export async function deleteExportedFiles(
   for (const { path } of files) await fileStorage.deleteFile(path);
 }
 
+/** Writes `page` alone and discards it, because only that shows how much of its file's shared resources it needs. */
+async function assertPageFits(services: Services, page: Page, signal: AbortSignal | undefined): Promise<void> {
+  const path = createTemporaryPath(services);
+  try {
+    await services.pdfClient.writePdf([getOutputPage(page)], path, { signal });
+  } catch (error) {
+    throw isPdfError(error, 'outputTooLarge') ? new PageTooLargeError(page.index) : error;
+  }
+  await services.fileStorage.deleteFile(path);
+}
+
 /** Writes the planned pages as one or more PDFs. After a failure or cancellation, no file is left. */
 export async function exportPages(
   services: Services,
@@ -107,7 +118,10 @@ export async function exportPages(
       writtenPageCount += pages.length;
     } catch (error) {
       if (!isPdfError(error, 'outputTooLarge')) throw error;
-      if (pages.length === 1) throw new PageTooLargeError(getItemAt(pages, 0).index);
+      const firstPage = getItemAt(pages, 0);
+      if (pages.length === 1) throw new PageTooLargeError(firstPage.index);
+      // When no page fits, this fails at once instead of after halving the part down to one page.
+      await assertPageFits(services, firstPage, options.signal);
       for (const half of splitIntoBatches(pages, Math.ceil(pages.length / 2))) await writePart(half);
     }
   }
