@@ -205,6 +205,36 @@ test('keeps one copy of an image that 50 pages share', async ({ pdfTools }) => {
   expect(await pdfTools.fileStorage.getSize(outputPath)).toBeLessThan(sourceBytes.length * 1.1);
 });
 
+test("keeps an image that a form draws from its page's resources", async ({ pdfTools }) => {
+  const pdf = await buildPdfWithContent('/Form Do');
+  const { context } = pdf;
+  const imageFields = { Subtype: 'Image', Width: 1, Height: 1, ColorSpace: 'DeviceGray', BitsPerComponent: 8 };
+  const form = context.stream('600 0 0 900 0 0 cm/Black#20pixel Do', { Subtype: 'Form', BBox: [0, 0, 600, 900] });
+  const { node } = pdf.getPage(0);
+  node.setXObject(PDFName.of('Black pixel'), context.register(context.stream(Uint8Array.of(0), imageFields)));
+  node.setXObject(PDFName.of('Form'), context.register(form));
+
+  const outputPath = await pdfTools.writeFile(selectPages(await pdfTools.addFile(await pdf.save()), [0]));
+
+  expect(getBrightness(await pdfTools.renderPage(outputPath), { x: 300, y: 300 })).toBe(0);
+});
+
+// This fails without patches/pdfjs-dist.
+test('copies only the images that a page uses from a resource dictionary that all pages share', async ({
+  pdfTools,
+}) => {
+  const pdf = await buildPdf({ pageCount: 5, drawPage: () => {} });
+  const sharedResources = pdf.context.register(pdf.context.obj({}));
+  for (const page of pdf.getPages()) {
+    page.node.set(PDFName.Resources, sharedResources);
+    drawImageObject(page, registerNoiseImage(pdf, 100_000));
+  }
+
+  const outputPath = await pdfTools.writeFile(selectPages(await pdfTools.addFile(await pdf.save()), [2]));
+
+  expect((await pdfTools.fileStorage.getSize(outputPath))! / 100_000).toBeCloseTo(1, 1);
+});
+
 // This fails without patches/pdfjs-dist.
 test('copies a page when the structure tree lies in a range that is not loaded', async ({ pdfTools }) => {
   const pdf = await buildPdf();
