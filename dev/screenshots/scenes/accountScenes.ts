@@ -12,28 +12,37 @@ import { closeSheet, getControl, pressControl, type Scene, type SceneContext } f
 const EMAIL = 'student@example.com';
 const RESTORED_TITLES = ['Cell Biology', '한국사 요약 노트', '생명과학 오답노트'];
 
+async function waitForToastExpiry({ page }: SceneContext, message: string): Promise<void> {
+  await page.getByRole('alert').filter({ hasText: message }).waitFor({ state: 'hidden' });
+}
+
 async function submitEmail({ page, t }: SceneContext): Promise<void> {
   await getControl(page, t('account.email'), 'textbox').fill(EMAIL);
   await pressControl(page, t('account.sendCode'));
   await getControl(page, t('account.code'), 'textbox').waitFor();
 }
 
-async function submitCode({ page, t, getSignInCode }: SceneContext): Promise<void> {
+async function submitCode(context: SceneContext): Promise<void> {
+  const { page, t, getSignInCode } = context;
   await getControl(page, t('account.code'), 'textbox').fill(getSignInCode());
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await waitForToastExpiry(context, EMAIL);
 }
 
-async function captureDownload({ page, t, captureState }: SceneContext): Promise<void> {
+async function captureDownload(context: SceneContext): Promise<void> {
+  const { page, t, captureState } = context;
   const getLabel = (action: 'download' | 'resume' | 'open'): string =>
     t('papers.actionLabel', { action: t(`papers.actions.${action}`), title: lifeScience.title });
   await page.route('**/files/*', (route) => route.abort());
   await pressControl(page, getLabel('download'));
   await captureState('downloading');
   await getControl(page, getLabel('resume')).waitFor();
+  await waitForToastExpiry(context, lifeScience.title);
   await captureState('download-paused');
   await page.unroute('**/files/*');
   await pressControl(page, getLabel('resume'));
   await getControl(page, getLabel('open')).waitFor();
+  await waitForToastExpiry(context, t('papers.saved'));
 }
 
 async function capturePapers(context: SceneContext): Promise<void> {

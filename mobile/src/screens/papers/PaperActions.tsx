@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import type { AppIconName } from '../../components/AppIcon';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +13,7 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePaperDownload } from '../../hooks/usePaperDownload';
 import type { DownloadProgress } from '../../stores/downloadStore';
+import { spacing } from '../../theme/tokens';
 
 const ACTION_ICONS = {
   download: 'tray-arrow-down',
@@ -36,24 +37,24 @@ function PaperButton({ action, title, onPress }: { action: PaperAction; title: s
   const label = t(`papers.actions.${action}`);
   const accessibilityLabel = t('papers.actionLabel', { action: label, title });
   const icon = ACTION_ICONS[action];
-  if (!isCompact)
-    return (
-      <ActionButton
-        variant={action === 'practise' ? 'plain' : 'secondary'}
-        icon={icon}
-        label={label}
-        aria-label={accessibilityLabel}
-        onPress={onPress}
-        style={styles.wideButton}
-      />
-    );
-  if (action === 'open') return <ActionButton label={label} aria-label={accessibilityLabel} onPress={onPress} />;
-  return <IconButton variant="muted" icon={icon} label={accessibilityLabel} onPress={onPress} />;
+  const isIconOnly = isCompact && action !== 'practise' && action !== 'open';
+  if (isIconOnly) return <IconButton variant="muted" icon={icon} label={accessibilityLabel} onPress={onPress} />;
+  return (
+    <ActionButton
+      variant={action === 'practise' && !isCompact ? 'plain' : 'secondary'}
+      icon={icon}
+      label={label}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={isCompact ? styles.compactButton : styles.wideButton}
+    />
+  );
 }
 
 export function PaperActions({ paper, copy, progress }: PaperActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const downloadStore = useDownloadStore();
   const downloadPaper = usePaperDownload();
   const showErrorToast = useErrorToast();
@@ -77,10 +78,10 @@ export function PaperActions({ paper, copy, progress }: PaperActionsProps): Reac
   if (copy) {
     const { documentId } = copy;
     return (
-      <>
+      <View style={[styles.copyActions, isCompact && styles.separateLine]}>
         <PaperButton action="practise" title={title} onPress={() => navigation.navigate('OmrSetup', { documentId })} />
         <PaperButton action="open" title={title} onPress={() => openDocument(documentId)} />
-      </>
+      </View>
     );
   }
   if (!progress) return <PaperButton action="download" title={title} onPress={savePaper} />;
@@ -97,5 +98,8 @@ export function PaperActions({ paper, copy, progress }: PaperActionsProps): Reac
 }
 
 const styles = StyleSheet.create({
+  copyActions: { flexDirection: 'row', gap: spacing.md },
+  separateLine: { width: '100%', flexWrap: 'wrap' },
+  compactButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
   wideButton: { minWidth: 128 },
 });

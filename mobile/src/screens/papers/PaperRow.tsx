@@ -76,7 +76,7 @@ export const PaperRow = memo(function PaperRow({ paper, copy, isFirst, isLast }:
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { flexWrap: 'wrap', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   iconTile: {
     width: MIN_TOUCH_TARGET_DP,
     aspectRatio: 1,
