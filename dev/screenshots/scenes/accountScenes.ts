@@ -13,7 +13,9 @@ const EMAIL = 'student@example.com';
 const RESTORED_TITLES = ['Cell Biology', '한국사 요약 노트', '생명과학 오답노트'];
 
 async function waitForToastExpiry({ page }: SceneContext, message: string): Promise<void> {
-  await page.getByRole('alert').filter({ hasText: message }).waitFor({ state: 'hidden' });
+  const toast = page.getByRole('alert').filter({ hasText: message });
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
 }
 
 async function submitEmail({ page, t }: SceneContext): Promise<void> {

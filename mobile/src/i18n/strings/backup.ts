@@ -34,9 +34,9 @@ export const backup = defineStrings({
     },
     conflict: {
       toast: 'Edited on two devices. The older version is kept as “{{title}}”.',
-      banner_one: 'A document was edited on two devices. The older version is kept as a conflict copy.',
-      banner_other: '{{count}} conflict copies keep the older versions of documents edited on two devices.',
-      open: 'Open copy',
+      banner_one: 'Edited on two devices. The older version is kept as a copy.',
+      banner_other: 'Edited on two devices. {{count}} older versions are kept as copies.',
+      open: 'Open',
     },
   },
   ko: {
@@ -73,7 +73,7 @@ export const backup = defineStrings({
     conflict: {
       toast: '두 기기에서 수정해서 이전 버전은 ‘{{title}}’ 문서로 남겨 두었어요.',
       banner_other: '두 기기에서 수정한 문서의 이전 버전 {{count}}개를 사본(conflict copy)으로 남겨 두었어요.',
-      open: '사본 열기',
+      open: '열기',
     },
   },
 });
