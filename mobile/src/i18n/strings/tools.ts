@@ -34,7 +34,7 @@ export const tools = defineStrings({
       white: 'White',
     },
     width: 'Width',
-    millimetres: '{{value}} mm',
+    millimetres: '{{value}}\nmm',
     eraser: {
       mode: 'What to erase',
       modes: { stroke: 'Whole stroke', partial: 'Part of a stroke' },
@@ -112,7 +112,7 @@ export const tools = defineStrings({
       white: '흰색',
     },
     width: '굵기',
-    millimetres: '{{value}}mm',
+    millimetres: '{{value}}\nmm',
     eraser: {
       mode: '지우는 방식',
       modes: { stroke: '획 지우개', partial: '부분 지우개' },
