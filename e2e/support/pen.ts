@@ -54,7 +54,7 @@ export async function drawWithPen(page: Page, points: readonly ScreenPoint[]) {
 /** `fingers` lists every finger that is down after the event, so it is empty for `touchEnd`. */
 export async function sendTouchEvent(
   page: Page,
-  type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+  type: 'touchStart' | 'touchMove' | 'touchEnd',
   fingers: readonly ScreenPoint[] = [],
 ) {
   const session = await getSession(page);

@@ -22,12 +22,7 @@ function createRouter(overrides: Partial<RouterOptions> = {}) {
     return function sendEvent(phase: PointerPhase, x = lastX, pressure = 0.5) {
       lastX = x;
       timestamp += EVENT_INTERVAL_MS;
-      const point = { x, y: 0 };
-      const result = routePointer(
-        state,
-        { ...point, id, kind, phase, windowPoint: point, pressure, timestamp },
-        options,
-      );
+      const result = routePointer(state, { x, y: 0, id, kind, phase, pressure, timestamp }, options);
       state = result.state;
       actions.push(...result.actions);
     };

@@ -9,7 +9,6 @@ export interface PointerSample extends Point {
   id: number;
   kind: PointerKind;
   phase: PointerPhase;
-  windowPoint: Point;
   pressure: number;
   timestamp: number;
 }

@@ -40,7 +40,7 @@ const MIN_FREE_HIGHLIGHT_LENGTH_PT = 14;
 
 const UNDER_LINE: LineOffsetRange = { minimum: 0.65, ideal: 1.1, maximum: 1.9 };
 const THROUGH_LINE: LineOffsetRange = { minimum: 0.38, ideal: 0.5, maximum: UNDER_LINE.minimum };
-export const ON_OR_UNDER_LINE: LineOffsetRange = { minimum: -0.1, ideal: 0.8, maximum: UNDER_LINE.maximum };
+const ON_OR_UNDER_LINE: LineOffsetRange = { minimum: -0.1, ideal: 0.8, maximum: UNDER_LINE.maximum };
 
 /** In line heights. A lower underline would touch the next line of tightly set text. */
 const UNDERLINE_OFFSET_RATIO = 1.04;

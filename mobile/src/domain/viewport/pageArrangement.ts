@@ -2,7 +2,7 @@ import { getItemAt, splitIntoBatches } from '../collections';
 import { clampValue, type Rect, type Size } from '../geometry';
 import type { PageLayout } from '../settings';
 
-export const FOUR_PAGE_MIN_WIDTH_DP = 900;
+const FOUR_PAGE_MIN_WIDTH_DP = 900;
 export const PAGE_GAP_DP = 12;
 
 const WIDE_PANE_MIN_WIDTH_DP = 500;

@@ -33,7 +33,6 @@ function createSample(touch: TouchData, phase: PointerPhase): PointerSample {
     phase,
     x: touch.x,
     y: touch.y,
-    windowPoint: { x: touch.absoluteX, y: touch.absoluteY },
     pressure: touch.pressure ?? NOMINAL_PRESSURE,
     timestamp: performance.now(),
   };

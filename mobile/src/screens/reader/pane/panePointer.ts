@@ -1,6 +1,5 @@
 import type { Page } from '../../../domain/entities/page';
 import type { Point, Rect } from '../../../domain/geometry';
-import type { PointerKind } from '../../../domain/input/pointerTypes';
 
 /** A position on a page. */
 export interface PageLocation {
@@ -15,13 +14,8 @@ export interface PageLocation {
 
 /** `page` is the page on which the pointer went down, so `pagePoint` can be outside it later in the gesture. */
 export interface PanePointerEvent extends PageLocation {
-  panePoint: Point;
-  windowPoint: Point;
-  pointerKind: PointerKind;
   /** From 0 to 1; 0.5 for a pointer that has no pressure sensor. */
   pressure: number;
-  /** Milliseconds on a monotonic clock. */
-  timestamp: number;
 }
 
 /** Receives one drawing pointer at a time. Each down is followed by exactly one up or cancel. */

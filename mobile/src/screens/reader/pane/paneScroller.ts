@@ -20,7 +20,7 @@ import type { DocumentStore } from '../../../stores/documentStore';
 import type { PaneState } from './paneState';
 import { type SharedViewport, writeViewport } from './sharedViewport';
 
-export const SETTLE_DELAY_MS = 120;
+const SETTLE_DELAY_MS = 120;
 
 /** Pages within this many pane heights of the pane are mounted. */
 const OVERSCAN_RATIO = 0.75;

@@ -9,8 +9,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] })
 afterEach(() => jest.useRealTimers());
 
 function buildSample(phase: PointerPhase, y = 100): PointerSample {
-  const point = { x: 300, y };
-  return { ...point, id: 0, kind: 'stylus', phase, windowPoint: point, pressure: 0.5, timestamp: 0 };
+  return { x: 300, y, id: 0, kind: 'stylus', phase, pressure: 0.5, timestamp: 0 };
 }
 
 /** Opens a pane on a page whose annotations load only when `loadPage` is called. */

@@ -41,17 +41,12 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
   function createEvent(sample: PointerSample, page = pane.findPageAt(sample)?.page): PanePointerEvent | null {
     const pageFrame = page && pane.getPageFrame(page.id);
     if (!pageFrame) return null;
-    const { x, y, windowPoint, kind, pressure, timestamp } = sample;
     return {
       page,
       pageFrame,
       pagePoint: convertPanePointToPage(sample, pageFrame, page),
       scale: getPageScale(pageFrame, page),
-      panePoint: { x, y },
-      windowPoint,
-      pointerKind: kind,
-      pressure,
-      timestamp,
+      pressure: sample.pressure,
     };
   }
 

@@ -30,8 +30,7 @@ async function renderHost() {
 
   function buildEvent(point: Point): PanePointerEvent {
     const pageFrame = { x: 0, y: 0, w: page.width, h: page.height };
-    const positions = { pagePoint: point, panePoint: point, windowPoint: point };
-    return { page, pageFrame, scale: 1, ...positions, pointerKind: 'stylus', pressure: 0.5, timestamp: 0 };
+    return { page, pageFrame, scale: 1, pagePoint: point, pressure: 0.5 };
   }
 
   await renderWithRuntime(
