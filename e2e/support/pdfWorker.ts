@@ -36,7 +36,9 @@ function createTabHost(browser: Browser, closeCallbacks: (() => Promise<void>)[]
         return page;
       });
       const dispatchMessage = (data: string) => document.dispatchEvent(new MessageEvent('message', { data }));
-      const closeTab = async () => (await tab).close();
+      // The fixture must await a close that `terminate` started, or the browser can exit during it and fail the run.
+      let tabClosed: Promise<void> | undefined;
+      const closeTab = () => (tabClosed ??= tab.then((page) => page.close()));
       closeCallbacks.push(closeTab);
       return {
         postMessage: (message) => void tab.then((page) => page.evaluate(dispatchMessage, message)).catch(onCrash),
