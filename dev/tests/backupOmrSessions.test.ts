@@ -1,4 +1,4 @@
-import { findOmrSession } from '@galpi/mobile/src/db/repositories/omrSessionRepository';
+import { findOmrSession, listOmrSessions } from '@galpi/mobile/src/db/repositories/omrSessionRepository';
 import { changeOmrSession } from '@galpi/mobile/src/services/omr/changeOmrSession';
 import { deleteOmrSession } from '@galpi/mobile/src/services/omr/deleteOmrSession';
 import { startOmrSession } from '@galpi/mobile/src/services/omr/startOmrSession';
@@ -30,7 +30,7 @@ async function setUpSharedSheet() {
   }
 
   const readSessions = () => Promise.all([tablet, phone].map(({ database }) => findOmrSession(database, session.id)));
-  return { backend, tablet, phone, session, expireOnPhone, readSessions };
+  return { backend, tablet, phone, tabletClock, phoneClock, session, expireOnPhone, readSessions };
 }
 
 test.each([
@@ -76,4 +76,47 @@ test('a deleted session is deleted on the other device', async () => {
   await syncInOrder(tablet, phone);
 
   expect(await readSessions()).toEqual([null, null]);
+});
+
+describe('question locations', () => {
+  const locations = [{ questionNumber: 1, pageId: 'first-page', x: 0.1, y: 0.2, w: 0.3, h: 0.4 }];
+
+  async function setUpSubmittedSheet() {
+    const sheet = await setUpSharedSheet();
+    await changeOmrSession(sheet.tablet, sheet.session.id, { kind: 'submit' });
+    await syncInOrder(sheet.tablet, sheet.phone);
+    return sheet;
+  }
+
+  test('reach the other device', async () => {
+    const { tablet, phone, session } = await setUpSubmittedSheet();
+    await changeOmrSession(tablet, session.id, { kind: 'locateQuestions', locations });
+
+    await syncInOrder(tablet, phone);
+
+    expect((await findOmrSession(phone.database, session.id))?.questionLocations).toEqual(locations);
+  });
+
+  test('leave one session when both devices store them', async () => {
+    const { tablet, phone, session } = await setUpSubmittedSheet();
+    const expectedSession = await changeOmrSession(tablet, session.id, { kind: 'locateQuestions', locations });
+    await changeOmrSession(phone, session.id, { kind: 'locateQuestions', locations });
+
+    await syncInOrder(tablet, phone, tablet);
+
+    expect(await listOmrSessions(tablet.database)).toEqual([expectedSession]);
+  });
+
+  test('do not outrank a key that was corrected earlier on the other device', async () => {
+    const { tablet, phone, tabletClock, phoneClock, session, readSessions } = await setUpSubmittedSheet();
+    const key = { answerKey: [[1], [120]], questionPoints: null };
+    tabletClock.advanceTime(1000);
+    await changeOmrSession(tablet, session.id, { kind: 'setKey', key });
+    phoneClock.advanceTime(120_000);
+    await changeOmrSession(phone, session.id, { kind: 'locateQuestions', locations });
+
+    await syncInOrder(tablet, phone, tablet);
+
+    expect(await readSessions()).toMatchObject([key, key]);
+  });
 });
