@@ -5,7 +5,7 @@ const MAX_CHART_ATTEMPT_COUNT = 5;
 type ScoredSession = OmrSession & { score: number };
 
 /** Identifies the questions that a sheet covers. Without a document, the title identifies the paper. */
-function getPaperKey({ documentId, title, pageRanges, firstQuestionNumber, questionCount }: OmrSession): string {
+export function getPaperKey({ documentId, title, pageRanges, firstQuestionNumber, questionCount }: OmrSession): string {
   return JSON.stringify([documentId ?? title, pageRanges, firstQuestionNumber, questionCount]);
 }
 

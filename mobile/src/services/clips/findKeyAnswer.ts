@@ -4,7 +4,7 @@ import { findPaperAnswer } from '../../domain/clips/clipSource';
 import type { Document } from '../../domain/entities/document';
 import type { Page } from '../../domain/entities/page';
 import { formatKeyAnswer } from '../../domain/omr/keyGrid';
-import { coversQuestion, type QuestionSource } from '../../domain/omr/sheetCoverage';
+import { coversQuestion, type QuestionSource, shareQuestionLocations } from '../../domain/omr/sheetCoverage';
 import type { Services } from '../services';
 
 /** Returns the answer to a question on `page` from its newest OMR sheet with a key, or else from its past paper. */
@@ -16,7 +16,7 @@ export async function findKeyAnswer(
 ): Promise<string | null> {
   if (questionNumber === null) return null;
   const source = { questionNumber, sourceRect, fromPageId: page.id };
-  const sessions = await listOmrSessions(database, page.documentId);
+  const sessions = shareQuestionLocations(await listOmrSessions(database, page.documentId));
   const sheet = sessions.find((session) => session.answerKey !== null && coversQuestion(session, source));
   if (sheet) return formatKeyAnswer(sheet, questionNumber);
   const paper = sourcePaperId === null ? null : await findPastPaper(database, sourcePaperId);

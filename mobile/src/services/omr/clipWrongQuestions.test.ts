@@ -5,10 +5,14 @@ import { createTestServices } from '../../../test/testServices';
 import { listDocumentClips } from '../../db/repositories/clipRepository';
 import { listDocumentSummaries } from '../../db/repositories/libraryRepository';
 import { findOmrSession, insertOmrSession } from '../../db/repositories/omrSessionRepository';
+import type { OmrSession } from '../../domain/entities/omrSession';
 import { createPageRanges } from '../../domain/omr/sheetPages';
 import { clipSheetQuestions, clipWrongQuestions, type NoteTarget } from './clipWrongQuestions';
 import { findSheetQuestions } from './findSheetQuestions';
 import { listSheetPages } from './sheetPaper';
+
+const NEW_NOTE = { newNoteTitle: 'Errors' };
+const OTHER_ANSWER_KEY = createAnswerKey([1, 1, 3, 3]);
 
 /** Creates a paper with the given question numbers on each page, and a sheet whose questions 2 and 4 are wrong. */
 async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
@@ -18,26 +22,32 @@ async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
   });
   const initialSession = buildOmrSession({
     documentId: document.id,
-    pageRanges: createPageRanges(pages.slice(firstPageIndex)),
+    pageRanges: firstPageIndex > 0 ? createPageRanges(pages.slice(firstPageIndex)) : [],
     answerKey: createAnswerKey([1, 2, 3, 4]),
     answers: [1, 5, 3, null],
   });
   await insertOmrSession(services.database, initialSession);
-  const readSession = async () => (await findOmrSession(services.database, initialSession.id))!;
+  let sessionId = initialSession.id;
+  const readSession = async () => (await findOmrSession(services.database, sessionId))!;
 
-  /** Clips an area of the first page as question 4 of the session `sessionId`, and returns the id of the new note. */
-  async function addManualClip(sessionId = initialSession.id) {
-    const region = { pageId: pages[0]!.id, x: 0.1, y: 0.8, w: 0.4, h: 0.1 };
-    const { noteId } = await clipSheetQuestions(services, {
-      session: { ...initialSession, id: sessionId },
-      target: { newNoteTitle: 'Errors' },
+  /** Makes the other functions use a new attempt with the same answers. */
+  async function startNextAttempt(fields: Partial<OmrSession> = {}) {
+    sessionId = services.createId();
+    await insertOmrSession(services.database, { ...initialSession, ...fields, id: sessionId });
+  }
+
+  /** Clips an area of the first page as question 4. */
+  async function addManualClip(target: NoteTarget = NEW_NOTE, y = 0.8) {
+    const region = { pageId: pages[0]!.id, x: 0.1, y, w: 0.4, h: 0.1 };
+    return clipSheetQuestions(services, {
+      session: await readSession(),
+      target,
       questions: [{ questionNumber: 4, regions: [region], passageRegions: [] }],
       formatLabel: () => '',
     });
-    return noteId;
   }
 
-  async function runClipping(target: NoteTarget = { newNoteTitle: 'Errors' }, signal?: AbortSignal) {
+  async function runClipping(target: NoteTarget = NEW_NOTE, signal?: AbortSignal) {
     const session = await readSession();
     const sections = await services.questionFinder.listSections(await listSheetPages(services.database, session));
     const sheetQuestions = findSheetQuestions(sections!, session);
@@ -49,7 +59,7 @@ async function setUpAttempt(numbersByPage: number[][], firstPageIndex = 0) {
     return { ...result, clips: await listDocumentClips(services.database, result.noteId) };
   }
 
-  return { services, pages, readSession, addManualClip, runClipping };
+  return { services, pages, readSession, startNextAttempt, addManualClip, runClipping };
 }
 
 test('clips each wrong question with its correct answer', async () => {
@@ -91,16 +101,36 @@ test('lists a question that the paper lacks instead of clipping another', async 
 
 test('does not ask again for a question that was clipped manually', async () => {
   const { addManualClip, runClipping } = await setUpAttempt([[1, 2, 3]]);
-  const noteId = await addManualClip();
+  const { noteId } = await addManualClip();
 
   expect((await runClipping({ noteId })).missingQuestions).toEqual([]);
 });
 
-test('asks for a question although another sheet clipped one with its number', async () => {
-  const { addManualClip, runClipping } = await setUpAttempt([[1, 2, 3]]);
-  const noteId = await addManualClip('other-session');
+test('does not ask for a question that an earlier attempt clipped manually', async () => {
+  const { addManualClip, startNextAttempt, runClipping } = await setUpAttempt([[1, 2, 3]]);
+  const { noteId } = await addManualClip();
+  await startNextAttempt();
 
-  expect((await runClipping({ noteId })).missingQuestions).toMatchObject([{ questionNumber: 4 }]);
+  expect((await runClipping({ noteId })).missingQuestions).toEqual([]);
+});
+
+test('a second manual clip of a question adds no duplicate although its frame differs', async () => {
+  const { addManualClip, startNextAttempt } = await setUpAttempt([[]]);
+  const { noteId } = await addManualClip();
+  await startNextAttempt({ answerKey: OTHER_ANSWER_KEY });
+
+  expect((await addManualClip({ noteId }, 0.75)).addedCount).toBe(0);
+});
+
+test('asks for a question although a sheet for another chapter clipped one with its number', async () => {
+  const { addManualClip, startNextAttempt, runClipping } = await setUpAttempt([[]]);
+  const { noteId } = await addManualClip();
+  await startNextAttempt({ answerKey: OTHER_ANSWER_KEY });
+
+  expect((await runClipping({ noteId })).missingQuestions).toMatchObject([
+    { questionNumber: 2 },
+    { questionNumber: 4 },
+  ]);
 });
 
 test('stores the locations of the correct questions too', async () => {

@@ -1,7 +1,8 @@
 import { listDocumentClips } from '../../db/repositories/clipRepository';
 import type { SourceLabelFormatter } from '../../domain/clips/clipSource';
 import { findExistingClip } from '../../domain/clips/planClips';
-import type { OmrSession } from '../../domain/entities/omrSession';
+import type { Clip } from '../../domain/entities/clip';
+import type { OmrSession, QuestionLocation } from '../../domain/entities/omrSession';
 import { listWrongQuestionNumbers } from '../../domain/omr/grading';
 import { formatKeyAnswer } from '../../domain/omr/keyGrid';
 import { coversQuestion } from '../../domain/omr/sheetCoverage';
@@ -11,6 +12,7 @@ import { createErrorNote } from '../documents/createDocument';
 import type { Services } from '../services';
 import { changeOmrSession } from './changeOmrSession';
 import { listLocations, type SheetQuestions } from './findSheetQuestions';
+import { listSharedLocations } from './locateSheetQuestions';
 import { listSheetPages } from './sheetPaper';
 
 export type NoteTarget = { noteId: string } | { newNoteTitle: string };
@@ -42,6 +44,10 @@ export interface ClipResult extends AddedClips {
   missingQuestions: MissingQuestion[];
 }
 
+function listClippedNumbers(clips: readonly Clip[], questionLocations: QuestionLocation[]): Clip['questionNumber'][] {
+  return clips.filter((clip) => coversQuestion({ questionLocations }, clip)).map((clip) => clip.questionNumber);
+}
+
 /** Adds those of `questions` that the note lacks. Nothing is created or changed until every image has been rendered. */
 export async function clipSheetQuestions(
   services: ClipServices,
@@ -66,9 +72,13 @@ export async function clipSheetQuestions(
       ? target.noteId
       : (await createErrorNote(services, { title: target.newNoteTitle, folderId: null })).id;
   const existingClips = await listDocumentClips(services.database, noteId);
-  const drafts = capturedDrafts.filter((draft) => !findExistingClip(existingClips, draft));
+  const locations = listLocations(questions);
+  const clippedNumbers = listClippedNumbers(existingClips, locations);
+  const drafts = capturedDrafts.filter(
+    (draft) => !clippedNumbers.includes(draft.questionNumber) && !findExistingClip(existingClips, draft),
+  );
   const clips = await addClipsToNote(services, { documentId: noteId, drafts });
-  await changeOmrSession(services, session.id, { kind: 'locateQuestions', locations: listLocations(questions) });
+  await changeOmrSession(services, session.id, { kind: 'locateQuestions', locations });
   await changeOmrSession(services, session.id, { kind: 'setReferences', fields: { errorNoteId: noteId } });
   return { documentId, noteId, addedCount: drafts.length, firstPageId: clips[0]?.pageId };
 }
@@ -85,9 +95,8 @@ export async function clipWrongQuestions(
   const locations = listLocations(questionsByNumber.values());
   const locatedSession = await changeOmrSession(services, session.id, { kind: 'locateQuestions', locations });
   const existingClips = 'noteId' in target ? await listDocumentClips(services.database, target.noteId) : [];
-  const clippedNumbers = existingClips
-    .filter((clip) => coversQuestion(locatedSession ?? session, clip))
-    .map((clip) => clip.questionNumber);
+  const sharedLocations = await listSharedLocations(services.database, locatedSession ?? session);
+  const clippedNumbers = listClippedNumbers(existingClips, sharedLocations);
   const newNumbers = listWrongQuestionNumbers(session).filter((number) => !clippedNumbers.includes(number));
 
   function describeMissingQuestion(questionNumber: number): MissingQuestion {

@@ -1,4 +1,8 @@
-import { findOmrSession } from '../../db/repositories/omrSessionRepository';
+import type { Queryable } from '../../db/database';
+import { findOmrSession, listOmrSessions } from '../../db/repositories/omrSessionRepository';
+import { getItemAt } from '../../domain/collections';
+import type { OmrSession, QuestionLocation } from '../../domain/entities/omrSession';
+import { shareQuestionLocations } from '../../domain/omr/sheetCoverage';
 import type { Services } from '../services';
 import { changeOmrSession } from './changeOmrSession';
 import { findSheetQuestions, listLocations } from './findSheetQuestions';
@@ -22,4 +26,11 @@ export async function locateSheetQuestions(
   if (isInferred) return;
   const locations = listLocations(questionsByNumber.values());
   await changeOmrSession(services, sessionId, { kind: 'locateQuestions', locations });
+}
+
+/** Returns the question locations of `session` and of the other stored attempts at its questions. */
+export async function listSharedLocations(database: Queryable, session: OmrSession): Promise<QuestionLocation[]> {
+  if (session.documentId === null) return [];
+  const otherSessions = (await listOmrSessions(database, session.documentId)).filter(({ id }) => id !== session.id);
+  return getItemAt(shareQuestionLocations([session, ...otherSessions]), 0).questionLocations;
 }

@@ -100,8 +100,14 @@ describe('an OMR sheet after a review', () => {
       ...fields,
     });
     await insertOmrSession(services.database, session);
-    return { services };
+    return { services, session, sheetFields };
   }
+
+  test('makes the card due when only an earlier attempt located its question', async () => {
+    const { services, session, sheetFields } = await submitSheet({ questionLocations: [] });
+    await insertOmrSession(services.database, { ...session, ...sheetFields, id: 'earlier-attempt', submittedAt: 0 });
+    expect(await isCardDue(services)).toBe(true);
+  });
 
   test.each<[string, Partial<OmrSession>]>([
     ['wrong', {}],

@@ -3,7 +3,7 @@ import { listOmrSessions } from '../../db/repositories/omrSessionRepository';
 import { groupByKey } from '../../domain/collections';
 import type { OmrSession } from '../../domain/entities/omrSession';
 import { getOutcome } from '../../domain/omr/grading';
-import { coversQuestion } from '../../domain/omr/sheetCoverage';
+import { coversQuestion, shareQuestionLocations } from '../../domain/omr/sheetCoverage';
 import type { CardClip } from '../../domain/review/reviewQueue';
 import type { ReviewEvent } from '../../domain/review/reviewSchedule';
 
@@ -31,7 +31,8 @@ export async function listSheetMisses(
   database: Queryable,
   cardClips: readonly CardClip[],
 ): Promise<Map<string, ReviewEvent[]>> {
-  const sessionsByDocumentId = groupByKey(await listOmrSessions(database), (session) => session.documentId);
+  const sessions = shareQuestionLocations(await listOmrSessions(database));
+  const sessionsByDocumentId = groupByKey(sessions, (session) => session.documentId);
   return new Map(
     cardClips.map((clip) => [clip.id, listClipMisses(sessionsByDocumentId.get(clip.fromDocId) ?? [], clip)]),
   );

@@ -44,7 +44,10 @@ export function SectionSheet({ paper, onChosen, onClose }: SectionSheetProps): R
           </View>
         }
         onPress={() => {
-          applyChange({ kind: 'setReferences', fields: describeSectionChoice(sections, section, session) });
+          // Saving the current section again would discard the locations of its manual clips.
+          if (sectionKey !== session.sectionKey) {
+            applyChange({ kind: 'setReferences', fields: describeSectionChoice(sections, section, session) });
+          }
           onChosen?.();
         }}
       />
