@@ -10,6 +10,8 @@ import { clips } from '../schema/annotations';
 import { documents, pages } from '../schema/library';
 import { reviewRatings } from '../schema/reviewRatings';
 
+const IS_CARD_CLIP = and(eq(clips.role, 'question'), isNull(clips.firstClipId), isNull(documents.deletedAt));
+
 /** Returns the first clip of each question in the documents that are not in Trash, originals before copies. */
 export async function listCardClips(database: Queryable): Promise<CardClip[]> {
   const { id, createdAt, imagePath, fromDocId, fromPageId, sourceRect, questionNumber, sourceLabel } = clips;
@@ -28,8 +30,19 @@ export async function listCardClips(database: Queryable): Promise<CardClip[]> {
     .from(clips)
     .innerJoin(pages, eq(pages.id, clips.pageId))
     .innerJoin(documents, eq(documents.id, pages.documentId))
-    .where(and(eq(clips.role, 'question'), isNull(clips.firstClipId), isNull(documents.deletedAt)))
+    .where(IS_CARD_CLIP)
     .orderBy(createdAt, documents.conflictSourceId, pages.sourceDocId, id);
+}
+
+export async function hasCardClips(database: Queryable): Promise<boolean> {
+  const rows = await database
+    .select({ id: clips.id })
+    .from(clips)
+    .innerJoin(pages, eq(pages.id, clips.pageId))
+    .innerJoin(documents, eq(documents.id, pages.documentId))
+    .where(IS_CARD_CLIP)
+    .limit(1);
+  return rows.length > 0;
 }
 
 /** Returns the clip `firstClipId` of a note and the clips that continue it, in reading order. */

@@ -4,6 +4,7 @@ export const library = defineStrings({
   en: {
     allDocuments: 'All documents',
     recent: 'Recent',
+    documents: 'Documents',
     folders: 'Folders',
     foldersHint: 'Make a folder for each subject or exam.',
     breadcrumb: 'Folder path',
@@ -78,6 +79,7 @@ export const library = defineStrings({
   ko: {
     allDocuments: '모든 문서',
     recent: '최근 문서',
+    documents: '문서',
     folders: '폴더',
     foldersHint: '과목이나 시험별로 폴더를 만들어 보세요.',
     breadcrumb: '폴더 경로',

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LoadFailure } from '../../components/LoadFailure';
 import type { LibraryOverview } from '../../services/library/loadLibraryOverview';
@@ -22,6 +23,7 @@ interface DocumentGridProps {
 
 /** The documents of the open scope, below its cards, folders and heading. */
 export function DocumentGrid({ state, overview }: DocumentGridProps): ReactNode {
+  const { t } = useTranslation();
   const { scope, folder, selectedIds } = state;
   const { hasSidebar, gutter, columnCount } = useLibraryLayout();
   const { query, loadMore } = useScopeDocuments(scope);
@@ -35,7 +37,7 @@ export function DocumentGrid({ state, overview }: DocumentGridProps): ReactNode 
   const hasFolderRows = isRoot ? !hasSidebar && folderTree.length > 0 : Boolean(folder?.subfolderCount);
   const header = (
     <>
-      {isRoot && <ShortcutCards readingProgress={readingProgress} />}
+      {isRoot && <ShortcutCards overview={overview} />}
       {isRoot && !hasSidebar && (
         <FolderRows state={state} folderTree={folderTree} hasRecentRow={readingProgress !== null} />
       )}
@@ -56,6 +58,8 @@ export function DocumentGrid({ state, overview }: DocumentGridProps): ReactNode 
   return (
     <>
       <FlashList
+        // Android keeps "busy" as the description of a view that has no label.
+        aria-label={t('library.documents')}
         aria-busy={query.isFetching}
         data={documents}
         numColumns={columnCount}

@@ -65,7 +65,7 @@ export function LibraryScreen(): ReactNode {
     >
       {!isWide && searchField}
       <BackupNotices gutter={gutter} />
-      <View aria-busy={query.isFetching} style={styles.content}>
+      <View aria-label={t('common.tabs.library')} aria-busy={query.isFetching} style={styles.content}>
         {renderContent()}
       </View>
       <LibraryDialogs state={state} folderTree={folderTree} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ReadingProgress } from '../../services/library/loadLibraryOverview';
+import type { LibraryOverview, ReadingProgress } from '../../services/library/loadLibraryOverview';
 import { spacing } from '../../theme/tokens';
 import { ReviewShortcut } from './ReviewShortcut';
 import { ShortcutCard } from './ShortcutCard';
@@ -21,10 +21,11 @@ function ContinueCard({ document, pageIndex }: ReadingProgress): ReactNode {
 }
 
 /** The row of cards above the documents. It has no height while no card applies. */
-export function ShortcutCards({ readingProgress }: { readingProgress: ReadingProgress | null }): ReactNode {
+export function ShortcutCards({ overview }: { overview: LibraryOverview }): ReactNode {
+  const { hasReviewCards, readingProgress } = overview;
   return (
     <View style={styles.row}>
-      <ReviewShortcut />
+      {hasReviewCards && <ReviewShortcut />}
       {readingProgress && <ContinueCard {...readingProgress} />}
     </View>
   );

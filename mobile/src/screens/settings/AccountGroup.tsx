@@ -25,6 +25,7 @@ function SyncNowRow(): ReactNode {
       icon="sync"
       label={t('backup.syncNow')}
       description={statusText}
+      aria-label={`${t('backup.syncNow')}, ${statusText}`}
       aria-busy={isSyncing}
       accessory={isSyncing ? <ActivityIndicator color={colors.secondaryLabel} /> : failureIcon}
       onPress={syncNow}

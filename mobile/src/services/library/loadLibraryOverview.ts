@@ -1,6 +1,7 @@
 import { listFolders } from '../../db/repositories/folderRepository';
 import { countDocumentsByFolder, listDocuments } from '../../db/repositories/libraryRepository';
 import { findPage } from '../../db/repositories/pageRepository';
+import { hasCardClips } from '../../db/repositories/reviewRepository';
 import type { Document } from '../../domain/entities/document';
 import { buildFolderTree, type FolderNode } from '../../domain/library/folderTree';
 import type { Services } from '../services';
@@ -15,6 +16,8 @@ export interface LibraryOverview {
   documentCount: number;
   /** The position in the document that was opened last. */
   readingProgress: ReadingProgress | null;
+  /** Known long before the review queue, so that the Review card does not move the list by appearing late. */
+  hasReviewCards: boolean;
 }
 
 async function findReadingProgress({ database }: Pick<Services, 'database'>): Promise<ReadingProgress | null> {
@@ -25,11 +28,12 @@ async function findReadingProgress({ database }: Pick<Services, 'database'>): Pr
 }
 
 export async function loadLibraryOverview(services: Pick<Services, 'database'>): Promise<LibraryOverview> {
-  const [folders, documentCounts, readingProgress] = await Promise.all([
+  const [folders, documentCounts, readingProgress, hasReviewCards] = await Promise.all([
     listFolders(services.database),
     countDocumentsByFolder(services.database),
     findReadingProgress(services),
+    hasCardClips(services.database),
   ]);
   const documentCount = [...documentCounts.values()].reduce((sum, count) => sum + count, 0);
-  return { folderTree: buildFolderTree(folders, documentCounts), documentCount, readingProgress };
+  return { folderTree: buildFolderTree(folders, documentCounts), documentCount, readingProgress, hasReviewCards };
 }
