@@ -14,6 +14,10 @@ test('inserts a space only between runs that are apart', () => {
   expect(joinTextRuns(runs).text).toBe('효소 반응 속도');
 });
 
+test('replaces a null character with a space', () => {
+  expect(joinTextRuns([buildRun('효소\0반응', 0, 0)]).text).toBe('효소 반응');
+});
+
 test('marks only the matching part of a run', () => {
   expect(findRects([buildRun('소화효소', 100, 50)], '효소')).toEqual([[{ x: 120, y: 50, w: 20, h: 10 }]]);
 });

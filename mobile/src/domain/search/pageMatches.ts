@@ -26,7 +26,7 @@ export function joinTextRuns(runs: readonly TextRun[]): JoinedText {
   const spans = runs.map((run, index) => {
     const previousRun = runs[index - 1];
     if (previousRun && !continuesWord(previousRun, run)) text += ' ';
-    // SQLite ends a string at a null character.
+    // On iOS, expo-sqlite truncates a string at a null character.
     text += run.text.replace(/\0/g, ' ');
     return { run, start: text.length - run.text.length, end: text.length };
   });
