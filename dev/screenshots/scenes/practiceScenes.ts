@@ -80,7 +80,7 @@ async function captureOmrResult(context: SceneContext): Promise<void> {
   await closeSheet(context);
   await pressControl(page, t('omrResult.clip.action'));
   await captureState('choose-note');
-  await pressControl(page, t('omrResult.clip.newNote'));
+  await pressControl(page, t('clips.newErrorNote'));
   await waitForPages(page);
   await captureState('new-error-note');
 }
@@ -101,7 +101,7 @@ async function captureOmrWorkbook(context: SceneContext): Promise<void> {
     setUp: () => noticeButton.evaluate((element) => element.scrollIntoView({ block: 'center' })),
   });
   await pressControl(page, t('omrResult.clip.action'));
-  await pressControl(page, t('omrResult.clip.newNote'));
+  await pressControl(page, t('clips.newErrorNote'));
   const firstSection = page.getByRole('dialog').getByRole('radio').first();
   await waitForImage(firstSection);
   await captureState('choose-section');

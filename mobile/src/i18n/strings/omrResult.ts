@@ -33,10 +33,8 @@ export const omrResult = defineStrings({
     clip: {
       action: 'Clip wrong questions',
       chooseNote: 'Choose an error note',
-      newNote: 'New error note',
       lastNote: 'Add to “{{title}}”',
       lastNoteHint: 'Questions that are already there are skipped',
-      noteTitle: '{{title}} error note',
       finding: 'Finding the questions in the paper',
       clipping: 'Making your error note',
       findFailed: 'The paper couldn’t be read. Nothing was added.',
@@ -92,10 +90,8 @@ export const omrResult = defineStrings({
     clip: {
       action: '틀린 문제 오답노트에 담기',
       chooseNote: '오답노트 선택',
-      newNote: '새 오답노트',
       lastNote: '‘{{title}}’에 담기',
       lastNoteHint: '이미 담은 문제는 건너뛰어요',
-      noteTitle: '{{title}} 오답노트',
       finding: '문제지에서 문제를 찾고 있어요',
       clipping: '오답노트를 만들고 있어요',
       findFailed: '문제지를 읽지 못해 아무것도 담지 않았어요.',

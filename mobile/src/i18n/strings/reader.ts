@@ -20,8 +20,6 @@ export const reader = defineStrings({
       replaceTitle: 'Change document',
       changeDocument: 'Change document: {{title}}',
       closePane: 'Close {{title}}',
-      newErrorNote: 'New error note',
-      errorNoteTitle: '{{title}} errors',
       divider: 'Split divider',
     },
     goTo: {
@@ -94,8 +92,6 @@ export const reader = defineStrings({
       replaceTitle: '문서 바꾸기',
       changeDocument: '문서 바꾸기: {{title}}',
       closePane: '{{title}} 닫기',
-      newErrorNote: '새 오답노트',
-      errorNoteTitle: '{{title}} 오답노트',
       divider: '분할선',
     },
     goTo: {

@@ -17,11 +17,11 @@ export function NotePickerSheet({ onSelect, onClose }: NotePickerSheetProps): Re
   const { data: lastNote, isPending } = useLiveDocument(errorNoteId);
   if (isPending) return null;
 
-  const newNoteTitle = t('omrResult.clip.noteTitle', { title });
+  const newNoteTitle = t('clips.errorNoteTitle', { title });
   const actions: MenuItem[] = [
     {
       icon: 'notebook-plus-outline',
-      label: t('omrResult.clip.newNote'),
+      label: t('clips.newErrorNote'),
       description: newNoteTitle,
       onPress: () => onSelect({ newNoteTitle }),
     },

@@ -40,7 +40,7 @@ export function SendClipSheet({ paneId, onSelect, onClose }: SendClipSheetProps)
 
   const suggestedNote = candidates?.find((candidate) => candidate && isNote(candidate));
   const actions: MenuItem[] = [
-    { label: t('reader.split.newErrorNote'), icon: 'notebook-plus-outline', onPress: () => onSelect(null) },
+    { label: t('clips.newErrorNote'), icon: 'notebook-plus-outline', onPress: () => onSelect(null) },
   ];
   if (suggestedNote) {
     const isInOtherPane = suggestedNote.id === otherDocumentId;

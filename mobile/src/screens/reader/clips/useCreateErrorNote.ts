@@ -10,7 +10,7 @@ export function useCreateErrorNote(sourcePane: PaneController | null): () => Pro
   const services = useServices();
   return () => {
     const source = sourcePane?.documentStore.getState().document;
-    const title = source ? t('reader.split.errorNoteTitle', { title: source.title }) : t('library.untitledNote');
+    const title = source ? t('clips.errorNoteTitle', { title: source.title }) : t('library.untitledNote');
     return createErrorNote(services, { title, folderId: source?.folderId ?? null });
   };
 }

@@ -30,7 +30,7 @@ export function PaneContentPicker({ paneId }: { paneId: number | null }): ReactN
   const creation = useMutation({ mutationFn: createErrorNote, onSuccess: showDocument, onError: useErrorToast() });
   const extraActions: MenuItem[] = [
     {
-      label: t('reader.split.newErrorNote'),
+      label: t('clips.newErrorNote'),
       icon: 'notebook-plus-outline',
       disabled: creation.isPending,
       onPress: () => creation.mutate(),
