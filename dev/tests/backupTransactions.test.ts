@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import type { ExecuteSql } from '@galpi/mobile/src/db/database';
 import { listClipsFromSource } from '@galpi/mobile/src/db/repositories/clipRepository';
 import { listDocumentSummaries } from '@galpi/mobile/src/db/repositories/libraryRepository';
@@ -27,6 +28,12 @@ const STROKE_INSERTION = 'insert into "strokes"';
 
 async function drawOnEveryPage(device: BackupDevice, pages: Page[]) {
   for (const page of pages) await drawStroke(device, page);
+}
+
+async function addClip(device: BackupDevice, { id, documentId }: Page) {
+  const clip = buildClip(id, { imagePath: await storeBytes(device, Uint8Array.of(1), 'png') });
+  await applyDocumentEdit(device, { documentId, before: {}, after: { clips: [clip] } });
+  return clip;
 }
 
 /** The server has a note with one stroke on each page. `onStatement` is called before each statement of the phone. */
@@ -75,9 +82,8 @@ test('a permanent deletion removes one batch of pages at a time', async () => {
 
 describe('a restore that is cancelled after its first page', () => {
   async function cancelRestore() {
-    const { tablet, phone, document, pages, onStatement } = await setUpBackedUpNote();
-    const clip = buildClip(pages[0].id, { imagePath: await storeBytes(tablet, Uint8Array.of(1), 'png') });
-    await applyDocumentEdit(tablet, { documentId: document.id, before: {}, after: { clips: [clip] } });
+    const { tablet, phone, pages, onStatement } = await setUpBackedUpNote();
+    const clip = await addClip(tablet, pages[0]);
     await tablet.syncNow();
 
     const { syncNow, cancelSync } = phone.createStore().getState();
@@ -142,4 +148,37 @@ describe('a stroke that begins while many pages are being replaced', () => {
     const { phone } = await drawDuringReplacement();
     expect(await countStrokesByTitle(phone)).toEqual({ Note: 2 * PAGE_COUNT, Other: 1 });
   });
+});
+
+// Android mounts the app again for a new font size, so a new store can start before the cancelled run has ended.
+test('a cancelled run does not delete the staged strokes of the next run', async () => {
+  const { tablet, phone, pages, onStatement } = await setUpBackedUpNote();
+  await phone.syncNow();
+  await drawStroke(tablet, pages[0]);
+  const { imagePath } = await addClip(tablet, pages[0]);
+  await tablet.syncNow();
+
+  const steps = new EventEmitter();
+  const { moveFile } = phone.fileStorage;
+  jest.spyOn(phone.fileStorage, 'moveFile').mockImplementation(async (sourcePath, destinationPath) => {
+    await moveFile(sourcePath, destinationPath);
+    if (destinationPath !== imagePath) return;
+    steps.emit('imageStored');
+    await once(steps, 'strokesStaged');
+  });
+  const { syncNow, cancelSync } = phone.createStore().getState();
+  const cancelledRun = syncNow();
+  await once(steps, 'imageStored');
+  cancelSync();
+
+  onStatement.mockImplementation((sql) => {
+    if (!sql.startsWith('insert into "staged_strokes"')) return;
+    jest.spyOn(phone.inputActivity, 'waitUntilIdle').mockImplementationOnce(() => {
+      steps.emit('strokesStaged');
+      return cancelledRun;
+    });
+  });
+  await phone.syncNow();
+
+  expect(await countStrokesByTitle(phone)).toEqual({ Note: PAGE_COUNT + 1 });
 });
