@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import type { AppPlatform } from '../platform/appPlatform';
+import { deletePartialRestore } from '../services/backup/deletePartialRestore';
 import { createServices } from '../services/createServices';
 import { deleteUnusedFiles } from '../services/deleteUnusedFiles';
 import type { Services } from '../services/services';
@@ -28,6 +29,8 @@ async function createAppRuntime(platform: AppPlatform): Promise<AppRuntime> {
   settingsStore.subscribe(({ appearance }, previousSettings) => {
     if (appearance !== previousSettings.appearance) platform.applyAppearance(appearance);
   });
+  const isBackupActive = settingsStore.getState().backupOn && services.sessionStore.getState().session !== null;
+  if (!isBackupActive) await deletePartialRestore(services).catch(services.reportError);
   await deleteUnusedFiles(services).catch(services.reportError);
   return { platform, services, settingsStore, queryClient: createQueryClient(services) };
 }
