@@ -20,7 +20,7 @@ export interface PanePointerEvent extends PageLocation {
 
 /** Receives one drawing pointer at a time. Each down is followed by exactly one up or cancel. */
 export interface PanePointerHandler {
-  /** Whether a gesture waits until the annotations of its page have loaded. */
+  /** Whether a gesture waits until the annotations of its page have loaded, and is cancelled if that page is deleted. */
   needsAnnotations: boolean;
   onPointerDown(event: PanePointerEvent): void;
   onPointerMove(event: PanePointerEvent): void;

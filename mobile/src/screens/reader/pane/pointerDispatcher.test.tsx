@@ -66,14 +66,26 @@ describe('a stroke in progress', () => {
     expect(pointerHandler.onPointerUp.mock.calls).toEqual(pointerHandler.onPointerDown.mock.calls);
   });
 
-  test('is cancelled when its page is deleted', async () => {
-    const { store, page, receivedEvents, sendStylus, updateArrangement } = await openPane();
+  test('continues when its page is deleted', async () => {
+    const { store, page, pointerHandler, sendStylus, updateArrangement } = await openPane();
     sendStylus('down');
     store.applyEdit({ before: { pages: [page] }, after: {} });
     updateArrangement();
     sendStylus('up');
-    expect(receivedEvents).toEqual(['down', 'cancel']);
+    expect(pointerHandler.onPointerUp.mock.calls).toEqual(pointerHandler.onPointerDown.mock.calls);
   });
+});
+
+test('a gesture that needs annotations is cancelled when its page is deleted', async () => {
+  const { store, page, receivedEvents, loadPage, sendStylus, updateArrangement } = await openPane({
+    needsAnnotations: true,
+  });
+  await loadPage();
+  sendStylus('down');
+  store.applyEdit({ before: { pages: [page] }, after: {} });
+  updateArrangement();
+  sendStylus('up');
+  expect(receivedEvents).toEqual(['down', 'cancel']);
 });
 
 describe('a page whose annotations are loading', () => {

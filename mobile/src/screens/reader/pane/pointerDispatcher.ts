@@ -1,4 +1,5 @@
 import type { Page } from '../../../domain/entities/page';
+import type { Rect } from '../../../domain/geometry';
 import type { PointerAction, PointerSample } from '../../../domain/input/pointerTypes';
 import { convertPanePointToPage, getPageScale } from '../../../domain/pageSpace';
 import type { PaneController } from './paneController';
@@ -21,7 +22,7 @@ export interface PointerDispatcher {
 export function createPointerDispatcher(pane: PaneController): PointerDispatcher {
   let listeners: PointerListeners = {};
   /** A gesture stays with the page and the handler that it began on. */
-  let target: { page: Page; handler: PanePointerHandler } | null = null;
+  let target: { page: Page; initialFrame: Rect; handler: PanePointerHandler } | null = null;
   let deferred: { pageId: string; deliveries: (() => void)[] } | null = null;
 
   function isPageLoading(pageId: string): boolean {
@@ -38,8 +39,12 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
     else delivery();
   }
 
-  function createEvent(sample: PointerSample, page = pane.findPageAt(sample)?.page): PanePointerEvent | null {
-    const pageFrame = page && pane.getPageFrame(page.id);
+  function createEvent(
+    sample: PointerSample,
+    page = pane.findPageAt(sample)?.page,
+    fallbackFrame?: Rect,
+  ): PanePointerEvent | null {
+    const pageFrame = page && (pane.getPageFrame(page.id) ?? fallbackFrame);
     if (!pageFrame) return null;
     return {
       page,
@@ -54,7 +59,7 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
     const event = createEvent(sample);
     const handler = listeners.pointerHandler;
     if (!event || !handler) return;
-    target = { page: event.page, handler };
+    target = { page: event.page, initialFrame: event.pageFrame, handler };
     if (handler.needsAnnotations) deferUntilLoaded(event.page);
     deliverEvent(() => handler.onPointerDown(event));
   }
@@ -65,9 +70,9 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
       if (sample.phase === 'down' || sample.phase === 'move') beginDrawing(sample);
       return;
     }
-    const { page, handler } = target;
-    // There is no event when the page has been deleted during the gesture.
-    const event = createEvent(sample, page);
+    const { page, initialFrame, handler } = target;
+    // When the page has been deleted, ink continues, and a gesture that needs its annotations is cancelled.
+    const event = createEvent(sample, page, handler.needsAnnotations ? undefined : initialFrame);
     if (event && sample.phase === 'move') {
       deliverEvent(() => handler.onPointerMove(event));
       return;

@@ -5,6 +5,7 @@ import { maskTool } from '../../../domain/tools/maskTool';
 import { memoTool } from '../../../domain/tools/memoTool';
 import type { AnnotationChange } from '../../../domain/tools/tool';
 import type { PaneController } from '../pane/paneController';
+import type { PageLocation } from '../pane/panePointer';
 import { bindTool, type ToolBindings } from './toolExtension';
 import { clearFocus, openMemoEditor, selectItems } from './toolFocus';
 
@@ -14,9 +15,16 @@ export function bindEditingTools({ documentStore }: PaneController): ToolBinding
     for (const change of changes) documentStore.applyEdit(change);
   }
 
+  /** Backup can delete `page` during the stroke, in which case the page is inserted again. */
+  function applyInk(changes: readonly AnnotationChange[], { page }: PageLocation): void {
+    const isPageDeleted = !documentStore.getState().pages.some(({ id }) => id === page.id);
+    if (isPageDeleted) documentStore.applyEdit({ before: {}, after: { pages: [page] } });
+    applyChanges(changes);
+  }
+
   return {
-    pen: bindTool(penTool, applyChanges),
-    highlighter: bindTool(highlighterTool, applyChanges),
+    pen: bindTool(penTool, applyInk),
+    highlighter: bindTool(highlighterTool, applyInk),
     eraser: bindTool(eraserTool, applyChanges),
     lasso: bindTool(lassoTool, (itemIds, { page, pagePoint }, focusStore) => {
       if (itemIds.length > 0) selectItems(focusStore, page, itemIds);

@@ -6,6 +6,7 @@ import { renderWithRuntime } from '../../../../test/renderWithRuntime';
 import { buildCursivePoints } from '../../../../test/strokeFixtures';
 import { ToolProvider } from '../../../contexts/ToolProvider';
 import type { Point } from '../../../domain/geometry';
+import { writeDocumentEdit } from '../../../services/documents/applyDocumentEdit';
 import { createPaneController } from '../pane/paneController';
 import type { PanePointerEvent } from '../pane/panePointer';
 import { ToolButtons } from './toolbar/ToolButtons';
@@ -71,6 +72,16 @@ test('finishes a stroke with the tool that started it', async () => {
   await selectTool('Lasso');
   sendPointer('Up');
   expect(getDisplayedStrokes()).toHaveLength(1);
+});
+
+test('saves a stroke whose page backup has deleted meanwhile', async () => {
+  const { services, store, page, sendPointer, readStoredStrokes } = await renderHost();
+  sendPointer('Down');
+  await writeDocumentEdit(services.database, { documentId: store.documentId, before: { pages: [page] }, after: {} }, 1);
+  await act(store.loadDocument);
+  sendPointer('Up');
+  await act(store.flushEdits);
+  expect(await readStoredStrokes()).toHaveLength(1);
 });
 
 test('restores the ink when an erasure is cancelled', async () => {
