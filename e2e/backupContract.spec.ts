@@ -77,12 +77,12 @@ for (const backendName of BACKEND_NAMES) {
       ]);
     });
 
-    test('deletes the conflict copy of a superseded commit', async ({ student }) => {
+    test('moves the conflict copy of a superseded commit to Trash', async ({ student }) => {
       const supersededMutationId = await commitLosingNote(student);
       await commitNote(student, 'loser, continued', { supersededMutationId });
       expect((await listChanges(student)).records).toMatchObject([
         { id: 'note', manifest: buildManifest('winner') },
-        { metadata: null },
+        { metadata: { deletedAt: expect.any(Number) }, manifest: buildManifest('loser') },
         { metadata: { conflictSourceId: 'note' }, manifest: buildManifest('loser, continued') },
       ]);
     });

@@ -852,8 +852,8 @@ components:
         supersededMutationId:
           type: string
           format: uuid
-          description: The losing commit that this version was edited from. Its conflict
-            copy is deleted, unless edited.
+          description: The losing commit that this version was edited from. Its unedited
+            conflict copy moves to Trash.
         baseRevision:
           type: integer
           maximum: 9007199254740991

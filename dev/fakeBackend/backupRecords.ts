@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { EMPTY_MANIFEST, type PendingMutation } from '@galpi/mobile/src/domain/backup/backupRecord';
+import type { PendingMutation } from '@galpi/mobile/src/domain/backup/backupRecord';
 import type { Schemas } from './responses';
 
 type BackupRecord = Schemas['BackupRecord'];
@@ -61,11 +61,11 @@ function saveConflictCopy(
   saveVersion(backup, { ...loser, id: randomUUID(), metadata });
 }
 
-function deleteConflictCopy(backup: AccountBackup, sourceId: string, mutationId: string): void {
+function trashConflictCopy(backup: AccountBackup, sourceId: string, mutationId: string, deletedAt: number): void {
   const copy = [...backup.recordsByKey.values()].find(
     ({ metadata }) => metadata?.conflictSourceId === sourceId && metadata.conflictMutationId === mutationId,
   );
-  if (copy) saveVersion(backup, { ...copy, metadata: null, manifest: EMPTY_MANIFEST });
+  if (copy) saveVersion(backup, { ...copy, updatedAt: deletedAt, metadata: { ...copy.metadata, deletedAt } });
 }
 
 /** Applies the commit rules of docs/backup.md. */
@@ -73,8 +73,9 @@ export function commitVersion(
   backup: AccountBackup,
   version: RecordVersion,
   { baseRevision, mutationId, supersededMutationId }: CommitFields,
+  serverTime: number,
 ): Schemas['BackupCommitResult'] {
-  if (supersededMutationId) deleteConflictCopy(backup, version.id, supersededMutationId);
+  if (supersededMutationId) trashConflictCopy(backup, version.id, supersededMutationId, serverTime);
   const stored = backup.recordsByKey.get(`${version.kind}/${version.id}`);
   if (
     stored &&

@@ -85,9 +85,10 @@ export function createBackupRoutes(state: BackendState): Hono {
       const hashes = Object.values(manifest.entries).flat();
       if (!hashes.every((hash) => backup.chunksByHash.has(hash))) throw createHttpError(409, 'missing_chunks');
 
-      const updatedAt = Math.min(commit.updatedAt, state.clock.getTime());
+      const serverTime = state.clock.getTime();
+      const updatedAt = Math.min(commit.updatedAt, serverTime);
       const id = parseInput(z.string(), context.req.param('id'));
-      const result = commitVersion(backup, { kind, id, updatedAt, metadata, manifest }, commit);
+      const result = commitVersion(backup, { kind, id, updatedAt, metadata, manifest }, commit, serverTime);
       backup.resultsByMutationId.set(mutationId, result);
       state.revisionEvents.emit(account.id, backup.revision);
       return context.json(result);

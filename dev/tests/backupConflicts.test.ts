@@ -103,6 +103,14 @@ describe('a device with a slow clock that keeps writing after it has lost', () =
     expect(await countStrokesOfCopies(tablet)).toEqual([2]);
   });
 
+  test('finds a page that it then deleted in the earlier copy, in Trash', async () => {
+    const { tablet, document, pages } = await loseConflict();
+    await applyDocumentEdit(tablet, { documentId: document.id, before: { pages: [pages[0]] }, after: {} });
+    await tablet.syncNow();
+    const { documents } = await readLibrary(tablet);
+    expect(documents.filter(({ deletedAt }) => deletedAt !== null)).toMatchObject([{ strokes: [{}] }]);
+  });
+
   test('keeps an earlier copy that another device has edited', async () => {
     const { tablet, phone } = await loseConflict();
     await phone.syncNow();

@@ -13,7 +13,6 @@ from backup.storage_usage import change_used_bytes, lock_backup
 from backup.versions import (
     RecordVersion,
     build_conflict_copy,
-    build_tombstone,
     list_chunk_hashes,
     needs_conflict_copy,
     rank_version,
@@ -37,10 +36,10 @@ def commit_record(user: User, kind: RecordKind, record_id: str, commit: Commit) 
     if known_mutation := backup.mutations.filter(mutation_id=commit.mutation_id).first():
         return known_mutation
     _require_chunks(backup, list_chunk_hashes(commit.version.manifest))
-    if commit.superseded_mutation_id:
-        _delete_superseded_copy(backup, kind, record_id, commit.superseded_mutation_id)
 
     server_time_ms = int(timezone.now().timestamp() * 1000)
+    if commit.superseded_mutation_id:
+        _trash_superseded_copy(backup, record_id, commit.superseded_mutation_id, deleted_at=server_time_ms)
     version = replace(commit.version, updated_at=min(commit.version.updated_at, server_time_ms))
     record = backup.records.filter(kind=kind, record_id=record_id).first()
     if record is None:
@@ -71,11 +70,12 @@ def _require_chunks(backup: Backup, hashes: set[str]) -> None:
         raise MissingChunksError(f"{missing_count} of the manifest's {len(hashes)} chunks have not been uploaded.")
 
 
-def _delete_superseded_copy(backup: Backup, kind: RecordKind, record_id: str, mutation_id: uuid.UUID) -> None:
-    """Deletes the conflict copy of the losing commit `mutation_id`. An edited copy has no conflictMutationId."""
+def _trash_superseded_copy(backup: Backup, record_id: str, mutation_id: uuid.UUID, deleted_at: int) -> None:
+    """Moves the conflict copy of the losing commit `mutation_id` to Trash. An edited copy has no conflictMutationId."""
     marker = {"conflictSourceId": record_id, "conflictMutationId": str(mutation_id)}
-    if copy_record := backup.records.filter(kind=kind, metadata__contains=marker).first():
-        _save_version(backup, copy_record, build_tombstone(copy_record.updated_at))
+    if copy_record := backup.records.filter(kind=RecordKind.DOCUMENT, metadata__contains=marker).first():
+        copy_version = RecordVersion(deleted_at, copy_record.metadata, copy_record.manifest)
+        _save_version(backup, copy_record, copy_version.replace_fields(deletedAt=deleted_at))
 
 
 def _create_record(backup: Backup, record: Record, version: RecordVersion) -> bool:

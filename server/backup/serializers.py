@@ -44,7 +44,7 @@ class BackupCommitSerializer(serializers.Serializer[Commit]):
     mutationId = serializers.UUIDField()
     supersededMutationId = serializers.UUIDField(
         required=False,
-        help_text="The losing commit that this version was edited from. Its conflict copy is deleted, unless edited.",
+        help_text="The losing commit that this version was edited from. Its unedited conflict copy moves to Trash.",
     )
     baseRevision = serializers.IntegerField(
         min_value=0, max_value=MAX_SAFE_INTEGER, help_text="The revision that was edited, or 0 for a new record."

@@ -51,7 +51,3 @@ def build_conflict_copy(document_id: str, loser: RecordVersion) -> RecordVersion
     return loser.replace_fields(
         title=f"{loser.get_field('title')}{CONFLICT_COPY_SUFFIX}", conflictSourceId=document_id, sourcePaperId=None
     )
-
-
-def build_tombstone(updated_at: int) -> RecordVersion:
-    return RecordVersion(updated_at, metadata=None, manifest={"version": 1, "entries": {}})

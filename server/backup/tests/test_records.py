@@ -19,6 +19,10 @@ def put_losing_document(client):
     return mutation_id
 
 
+def list_trashed_manifests(client):
+    return [record["manifest"] for record in get_changes(client)["records"] if record["metadata"].get("deletedAt")]
+
+
 def test_a_matching_base_revision_applies_whatever_the_clock_says(api_client):
     put_document(api_client, b"first", updatedAt=2000)
     put_document(api_client, b"second", updatedAt=1000, baseRevision=1)
@@ -40,11 +44,10 @@ def test_the_older_concurrent_version_becomes_a_conflict_copy(api_client, commit
     }
 
 
-def test_deletes_the_conflict_copy_of_a_superseded_commit(api_client):
+def test_moves_the_conflict_copy_of_a_superseded_commit_to_trash(api_client):
     mutation_id = put_losing_document(api_client)
     put_document(api_client, b"loser, continued", supersededMutationId=mutation_id)
-    manifests = [record["manifest"] for record in get_changes(api_client)["records"] if record["metadata"]]
-    assert manifests == [build_manifest(b"winner"), build_manifest(b"loser, continued")]
+    assert list_trashed_manifests(api_client) == [build_manifest(b"loser")]
 
 
 def test_keeps_a_superseded_copy_that_has_been_edited(api_client):
@@ -52,7 +55,7 @@ def test_keeps_a_superseded_copy_that_has_been_edited(api_client):
     copy_id = get_changes(api_client, since=1)["records"][0]["id"]
     put_record(api_client, f"documents/{copy_id}", {"title": "Edited", "conflictSourceId": "note"}, baseRevision=2)
     put_document(api_client, b"loser, continued", supersededMutationId=mutation_id)
-    assert "Edited" in get_manifests_by_title(api_client)
+    assert list_trashed_manifests(api_client) == []
 
 
 def test_superseding_a_winning_commit_keeps_the_copy_of_the_other_version(api_client):
@@ -60,7 +63,7 @@ def test_superseding_a_winning_commit_keeps_the_copy_of_the_other_version(api_cl
     put_document(api_client, b"loser")
     put_document(api_client, b"winner", updatedAt=2000, mutationId=mutation_id)
     put_document(api_client, b"winner, continued", baseRevision=3, supersededMutationId=mutation_id)
-    assert get_manifests_by_title(api_client)["Note (conflict copy)"] == build_manifest(b"loser")
+    assert list_trashed_manifests(api_client) == []
 
 
 def test_a_future_timestamp_is_clamped_to_server_time(api_client):

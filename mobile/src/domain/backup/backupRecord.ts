@@ -67,7 +67,7 @@ export type RemoteRecord = z.infer<typeof remoteRecordSchema>;
 export interface PendingMutation {
   mutationId: string;
   baseRevision: number;
-  /** The losing commit that `content` was edited from. The server deletes the conflict copy of that commit. */
+  /** The losing commit that `content` was edited from. The server moves that commit's conflict copy to Trash. */
   supersededMutationId?: string;
   /** The local version that `content` was read at. */
   localVersion: number;
