@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 
 export interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   label: string;
+  /** 1 truncates a label that has no space to wrap at, such as an e-mail address. */
+  maxLabelLines?: number;
   description?: string;
   icon?: AppIconName;
   /** The current value of a setting. */
@@ -18,6 +20,7 @@ export interface ListRowProps extends Omit<PressableProps, 'children' | 'style'>
 
 export function ListRow({
   label,
+  maxLabelLines = 2,
   description,
   icon,
   value,
@@ -39,7 +42,7 @@ export function ListRow({
     >
       {icon && <AppIcon name={icon} color={isDestructive ? 'danger' : 'secondaryLabel'} />}
       <View style={styles.labels}>
-        <AppText color={isDestructive ? 'danger' : 'label'} numberOfLines={2}>
+        <AppText color={isDestructive ? 'danger' : 'label'} numberOfLines={maxLabelLines}>
           {label}
         </AppText>
         {description !== undefined && (

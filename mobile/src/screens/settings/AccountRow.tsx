@@ -47,6 +47,7 @@ export function AccountRow(): ReactNode {
       <ListRow
         icon="account-outline"
         label={account?.email ?? t('account.signIn')}
+        maxLabelLines={1}
         description={t(account ? 'account.signedIn' : 'account.signInBenefit')}
         onPress={() => setOpenSheet(account ? 'menu' : 'signIn')}
       />
