@@ -7,6 +7,20 @@ export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number
   return batches;
 }
 
+/** Splits `items` between each pair of neighbours for which `isBoundary` is true. */
+export function splitAtBoundaries<Item>(
+  items: readonly Item[],
+  isBoundary: (previous: Item, next: Item) => boolean,
+): Item[][] {
+  const groups: Item[][] = [];
+  for (const [index, item] of items.entries()) {
+    const group = groups.at(-1);
+    if (group && !isBoundary(getItemAt(items, index - 1), item)) group.push(item);
+    else groups.push([item]);
+  }
+  return groups;
+}
+
 /** Groups `items` by key, keeping their order within each group. */
 export function groupByKey<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();

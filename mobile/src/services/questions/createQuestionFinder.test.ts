@@ -24,6 +24,18 @@ async function createFixture(pageRuns: TextRun[][]) {
   return { services, pages, finder: services.questionFinder, getText: jest.spyOn(services.pdfClient, 'getText') };
 }
 
+/** Questions 2 and 4 start at the foot of a page and have their choices on the next. The middle page is omitted. */
+async function createFixtureWithGap() {
+  const createStem = (questionNumber: number) => createRun(`${questionNumber}. Which one is correct?`, 60, 700);
+  const choiceLines = createNumberedLines(1).slice(1);
+  const { finder, pages } = await createFixture([
+    [...typesetLines(createNumberedLines(1)), createStem(2)],
+    [...typesetLines([...choiceLines, ...createNumberedLines(3)]), createStem(4)],
+    typesetLines([...choiceLines, ...createNumberedLines(5, 6)]),
+  ]);
+  return { finder, pages: pages.filter((page) => page.index !== 1) };
+}
+
 /** The fake PDF client uses no timer, so its pending work is done before the next task. */
 function waitForPrefetch() {
   return new Promise((resolve) => setImmediate(resolve));
@@ -78,6 +90,13 @@ describe('findSwipeSelection', () => {
     const documentPages = [...pages.slice(0, 1), buildPage('note', 1), ...pages.slice(1)];
     expect(await finder.findSwipeSelection(documentPages, 2, createSwipe(0))).toMatchObject({
       passageRegions: [{ pageId: pages[0]?.id }],
+    });
+  });
+
+  test('ends a question where the next page of its file is omitted', async () => {
+    const { finder, pages } = await createFixtureWithGap();
+    expect(await finder.findSwipeSelection(pages, 0, createSwipe(38))).toMatchObject({
+      regions: [{ pageId: pages[0]?.id }],
     });
   });
 
@@ -156,6 +175,18 @@ describe('listSections', () => {
       { sectionIndex: 0 },
       { sectionIndex: 1, questions: [{ sectionIndex: 1, regions: [{ pageId: other.pages[0]?.id }] }] },
     ]);
+  });
+
+  test('ends a question where the next page of its file is omitted', async () => {
+    const { finder, pages } = await createFixtureWithGap();
+    const sections = await finder.listSections(pages);
+    expect(sections?.[0]?.questions[1]).toMatchObject({ questionNumber: 2, regions: [{ pageId: pages[0]?.id }] });
+  });
+
+  test('continues a section across an omitted page', async () => {
+    const { finder, pages } = await createFixtureWithGap();
+    const questions = [1, 2, 5, 6].map((questionNumber) => ({ questionNumber }));
+    expect(await finder.listSections(pages)).toMatchObject([{ questions }]);
   });
 
   test('reports progress after each page', async () => {

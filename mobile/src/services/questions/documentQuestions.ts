@@ -1,10 +1,11 @@
-import { getItemAt, groupByKey } from '../../domain/collections';
-import type { Page } from '../../domain/entities/page';
+import { getItemAt, splitAtBoundaries } from '../../domain/collections';
+import type { Page, PdfPage } from '../../domain/entities/page';
 import type { DetectedQuestion, QuestionRegion } from '../../domain/questions/detectedQuestion';
 import { detectQuestionsInLayouts } from '../../domain/questions/detectQuestions';
 import type { PageLayout } from '../../domain/questions/pageLayout';
 import { findSectionTitle } from '../../domain/questions/sectionTitle';
 import type { SwipeTarget } from '../../domain/questions/swipeTarget';
+import { splitIntoConsecutiveRuns } from './pageSequences';
 import type { PageRegion, QuestionSection, QuestionSelection, SwipeSelection } from './questionFinder';
 
 function toPageRegions(regions: readonly QuestionRegion[], pages: readonly Page[]): PageRegion[] {
@@ -26,14 +27,33 @@ export function toSwipeSelection(target: SwipeTarget, pages: readonly Page[]): S
   return { kind: 'passage', regions: toPageRegions(target.regions, pages) };
 }
 
-/** Returns the sections of `pages`, whose layouts are `layouts`, numbered from `firstSectionIndex`. */
+/** Detects each consecutive run of `pages` separately, so that no question or passage continues across a gap. */
+function detectQuestionsInRuns(pages: readonly PdfPage[], layouts: readonly PageLayout[]): DetectedQuestion[] {
+  return splitIntoConsecutiveRuns(pages).flatMap((run) => {
+    const startIndex = pages.indexOf(getItemAt(run, 0));
+    const offsetRegion = (region: QuestionRegion): QuestionRegion => ({
+      ...region,
+      pageIndex: startIndex + region.pageIndex,
+    });
+    return detectQuestionsInLayouts(layouts.slice(startIndex, startIndex + run.length)).map((question) => ({
+      ...question,
+      regions: question.regions.map(offsetRegion),
+      passageRegions: question.passageRegions.map(offsetRegion),
+    }));
+  });
+}
+
+/** Returns the sections of `pages` from one file, whose layouts are `layouts`, numbered from `firstSectionIndex`. */
 export function detectSections(
-  pages: readonly Page[],
+  pages: readonly PdfPage[],
   layouts: readonly PageLayout[],
   firstSectionIndex: number,
 ): QuestionSection[] {
-  const questionsBySection = groupByKey(detectQuestionsInLayouts(layouts), (question) => question.sectionIndex);
-  return [...questionsBySection.values()].map((questions, index) => {
+  const questionsBySection = splitAtBoundaries(
+    detectQuestionsInRuns(pages, layouts),
+    (previous, next) => next.questionNumber <= previous.questionNumber,
+  );
+  return questionsBySection.map((questions, index) => {
     const sectionIndex = firstSectionIndex + index;
     const { passageRegions, regions } = getItemAt(questions, 0);
     const firstRegion = passageRegions[0] ?? getItemAt(regions, 0);
