@@ -1,4 +1,4 @@
-// pdf.js uses these without polyfilling them, and iOS 16.4 lacks them. Both the page and its thread import this file.
+// pdf.js uses these without polyfilling them, and iOS 16.6 lacks them. Both the page and its thread import this file.
 
 function defineMissingMethod(target: object, name: string, method: (...parameters: never[]) => unknown): void {
   if (!(name in target)) Object.defineProperty(target, name, { value: method, writable: true, configurable: true });

@@ -24,7 +24,7 @@ function bundleScript(entryPoint: string, define?: Record<string, string>): stri
     minify: true,
     write: false,
     format: 'iife',
-    target: ['safari16.4', 'chrome110'],
+    target: ['safari16.6', 'chrome110'],
     define,
     // pdf.js reads `import.meta` only under Node.
     logOverride: { 'empty-import-meta': 'silent' },
