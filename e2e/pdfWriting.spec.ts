@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { degrees, PDFHexString, PDFName } from 'pdf-lib';
-import { encodeBase64 } from '../mobile/src/domain/base64';
+import { decodeBase64, encodeBase64 } from '../mobile/src/domain/base64';
 import { PAPER_DIMENSIONS } from '../mobile/src/domain/entities/page';
 import type { InkShape, TextLine } from '../mobile/src/domain/export/pageGraphics';
 import { getDistance, type Point, type Size } from '../mobile/src/domain/geometry';
@@ -107,6 +107,20 @@ test('shows the page around a character that is drawn as an image', async ({ pdf
   const outputPath = await pdfTools.writeFile([A4], [{ pageSize: A4, memoLines: [buildTextLine('א')] }]);
 
   expect(getBrightness(await pdfTools.renderPage(outputPath), { x: 10, y: 26 })).toBe(255);
+});
+
+test('blends a PNG clip with its page by the alpha of each pixel', async ({ pdfTools }) => {
+  // One row of three #404040 pixels, whose alpha is 0, 128 and 255.
+  const pngBytes = decodeBase64(
+    'iVBORw0KGgoAAAANSUhEUgAAAAMAAAABCAYAAAAb4BS0AAAAEklEQVR42mNwcHBgAOIGIP4PABNMA8BIMmI2AAAAAElFTkSuQmCC',
+  );
+  const image = { imagePath: await pdfTools.addFile(pngBytes), x: 0, y: 0, w: 300, h: 100 };
+
+  const outputPath = await pdfTools.writeFile([A4], [{ pageSize: A4, backgroundColor: '#C0C0C0', images: [image] }]);
+
+  const raster = await pdfTools.renderPage(outputPath);
+  const expected = [0xc0, 0x80, 0x40].map((brightness) => expect.closeTo(brightness, -1));
+  expect([50, 150, 250].map((x) => getBrightness(raster, { x, y: 50 }))).toEqual(expected);
 });
 
 test('orders repeated, blank and encrypted pages from several files as requested', async ({ pdfTools }) => {
