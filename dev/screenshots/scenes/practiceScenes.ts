@@ -1,6 +1,7 @@
 import { createWorkbookFile } from '../../../e2e/support/omr';
 import { pickFiles } from '../../../e2e/support/pdfFiles';
 import { drawOnPage, interpolateLine } from '../../../e2e/support/pen';
+import { createScannedPaperFile, SCANNED_QUESTION_COUNT } from '../scannedPaper';
 import {
   closeSheet,
   getControl,
@@ -75,6 +76,11 @@ async function captureOmrResult(context: SceneContext): Promise<void> {
   await page.getByLabel(t('omr.list.score', { score: 75 })).click();
   await waitForImage(page.getByRole('button').filter({ hasText: t('omr.question', { questionNumber: 18 }) }));
   await captureState('score');
+  await pressControl(page, t('omr.options', { title: 'Practice paper 3' }));
+  await captureState('menu');
+  await pressControl(page, t('omr.deletion.action'), 'menuitem');
+  await captureState('confirm-delete');
+  await closeSheet(context);
   await pressControl(page, t('omrResult.explanations'));
   await captureState('explanations');
   await closeSheet(context);
@@ -113,6 +119,20 @@ async function captureOmrWorkbook(context: SceneContext): Promise<void> {
   await captureState('guided-selection');
 }
 
+async function captureOmrScan(context: SceneContext): Promise<void> {
+  const { page, t, captureState } = context;
+  await pickFiles(getControl(page, t('library.importPdf')), [await createScannedPaperFile('Scan.pdf')]);
+  await pressControl(page, t('library.itemOptions', { name: 'Scan' }));
+  await pressControl(page, t('omr.practise'), 'menuitem');
+  await getControl(page, t('omrSetup.questionCount'), 'textbox').fill(String(SCANNED_QUESTION_COUNT));
+  await pressControl(page, t('omrSetup.start'));
+  await submitWithBlanks(context);
+  await pressControl(page, t('omrResult.clip.action'));
+  await pressControl(page, t('clips.newErrorNote'));
+  await waitForImage(page.getByRole('dialog', { name: t('omrResult.clip.previewTitle') }));
+  await captureState('confirm-numbers');
+}
+
 async function captureDeletedPaper({ page, t, captureState }: SceneContext): Promise<void> {
   const banner = page.getByText(t('omr.paperDeleted'));
   await pressControl(page, t('library.itemOptions', { name: 'Practice paper 3' }));
@@ -132,7 +152,8 @@ async function captureDeletedPaper({ page, t, captureState }: SceneContext): Pro
   await captureState('submitted-sheet');
 }
 
-async function captureReview({ page, t, captureState }: SceneContext): Promise<void> {
+async function captureReview(context: SceneContext): Promise<void> {
+  const { page, t, captureState } = context;
   await pressControl(page, t('review.dueToday', { count: SAMPLE_CARD_COUNT }));
   await page.getByRole('region', { name: t('review.scratchPage') }).waitFor();
   await captureState('question');
@@ -145,6 +166,9 @@ async function captureReview({ page, t, captureState }: SceneContext): Promise<v
         .first()
         .waitFor();
       await captureState('answer');
+      await pressControl(page, t('review.editAnswer'));
+      await captureState('edit-answer');
+      await closeSheet(context);
     }
     await pressControl(page, `${t('review.grades.good')},`);
   }
@@ -174,6 +198,7 @@ export const practiceScenes: Scene[] = [
   { name: 'omr-sheet', library: 'sample', runSteps: captureOmrSheet },
   { name: 'omr-result', library: 'sample', runSteps: captureOmrResult },
   { name: 'omr-workbook', library: 'empty', runSteps: captureOmrWorkbook },
+  { name: 'omr-scan', library: 'empty', runSteps: captureOmrScan },
   { name: 'omr-deleted-paper', library: 'sample', runSteps: captureDeletedPaper },
   { name: 'review', library: 'sample', runSteps: captureReview },
   { name: 'review-deleted-cards', library: 'sample', runSteps: captureDeletedCards },

@@ -159,6 +159,10 @@ async function captureTools(context: SceneContext): Promise<void> {
     { x: 0.05, y: 0.11 },
   ]);
   await captureState('selection');
+  await pressControl(page, t('tools.selection.copy'));
+  await drawOnPage(notePage, [{ x: 0.7, y: 0.25 }]);
+  await getControl(page, t('tools.selection.paste')).waitFor();
+  await captureState('paste');
 
   await selectTool(t('tools.names.memo'));
   await drawOnPage(notePage, [{ x: 0.6, y: 0.12 }]);
@@ -177,6 +181,9 @@ async function captureTools(context: SceneContext): Promise<void> {
   await waitForImage(getControl(page, t('reader.pages.page', { pageNumber: 6 })));
   await captureState('link-page');
   await pressControl(page, t('reader.pages.page', { pageNumber: 2 }));
+  await drawOnPage(notePage, [{ x: 0.3, y: 0.22 }]);
+  await captureState('link-menu');
+  await closeSheet(context);
   await selectTool(t('tools.names.read'));
   await drawOnPage(notePage, [{ x: 0.3, y: 0.22 }]);
   await captureState('link-followed');
