@@ -1,3 +1,4 @@
+import { executeSql } from '../../../e2e/support/database';
 import { createWorkbookFile } from '../../../e2e/support/omr';
 import { pickFiles } from '../../../e2e/support/pdfFiles';
 import { drawOnPage, interpolateLine } from '../../../e2e/support/pen';
@@ -13,8 +14,6 @@ import {
   waitForImage,
   waitForPages,
 } from '../scene';
-
-declare function seedDatabase(sqlScript: string): Promise<void>;
 
 const SAMPLE_CARD_COUNT = 5;
 
@@ -180,7 +179,7 @@ async function captureDeletedCards({ page, t, captureState }: SceneContext): Pro
   await pressControl(page, t('review.dueToday', { count: SAMPLE_CARD_COUNT }));
   await pressControl(page, t('review.reveal'));
   // Backup can delete questions during a review.
-  await page.evaluate(() => seedDatabase('DELETE FROM clips'));
+  await executeSql(page, 'DELETE FROM clips');
   await pressControl(page, `${t('review.grades.good')},`);
   await page.getByText(t('review.deletedTitle')).waitFor();
   await captureState('deleted-card');

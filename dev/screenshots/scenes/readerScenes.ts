@@ -1,4 +1,5 @@
 import { SIDEBAR_TABS, type SidebarTab } from '@galpi/mobile/src/screens/reader/sidebar/sidebarTab';
+import { executeSql } from '../../../e2e/support/database';
 import { drawOnPage } from '../../../e2e/support/pen';
 import { pressButton } from '../../../e2e/support/reader';
 import {
@@ -12,8 +13,6 @@ import {
   waitForImage,
   waitForPages,
 } from '../scene';
-
-declare function seedDatabase(sqlScript: string): Promise<void>;
 
 /** Playwright answers every request for this URL, so none reaches the network. */
 const LECTURE_URL = 'https://lectures.example/enzymes';
@@ -118,16 +117,15 @@ async function captureLectures(context: SceneContext): Promise<void> {
 
 async function captureUnavailableDocuments(context: SceneContext): Promise<void> {
   const { page, t, captureState } = context;
-  const runSql = (sqlScript: string): Promise<void> => page.evaluate((script) => seedDatabase(script), sqlScript);
   const documentTile = getControl(page, 'Cell Biology,');
   await waitForImage(documentTile);
 
-  await runSql("UPDATE documents SET reading_position = 'invalid JSON' WHERE title = 'Cell Biology'");
+  await executeSql(page, "UPDATE documents SET reading_position = 'invalid JSON' WHERE title = 'Cell Biology'");
   await documentTile.click();
   await getControl(page, t('common.retry')).waitFor();
   await captureState('load-failure');
 
-  await runSql("DELETE FROM documents WHERE title = 'Cell Biology'");
+  await executeSql(page, "DELETE FROM documents WHERE title = 'Cell Biology'");
   await pressControl(page, t('common.retry'));
   await page.getByText(t('reader.missing.title')).waitFor();
   await captureState('missing');

@@ -1,8 +1,7 @@
+import { executeSql } from '../../../e2e/support/database';
 import { openApp } from '../../../e2e/support/library';
 import { createPdfFile, pickFiles } from '../../../e2e/support/pdfFiles';
 import { getControl, pressControl, type Scene, type SceneContext } from '../scene';
-
-declare function seedDatabase(sqlScript: string): Promise<void>;
 
 async function captureProgress({ page, t, captureState }: SceneContext): Promise<void> {
   // The PDF worker's page never loads, so its requests stay in progress.
@@ -37,7 +36,7 @@ async function captureSkeletons({ page, t, captureState }: SceneContext): Promis
 }
 
 async function captureLaunchFailure({ page, t, captureState }: SceneContext): Promise<void> {
-  await page.evaluate(() => seedDatabase('PRAGMA user_version = 999'));
+  await executeSql(page, 'PRAGMA user_version = 999');
   await page.reload();
   await page.getByText(t('common.updateRequired')).waitFor();
   await captureState('update-required');
