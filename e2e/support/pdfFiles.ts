@@ -5,6 +5,7 @@ import {
   drawObject,
   PDFDocument,
   type PDFFont,
+  PDFName,
   type PDFPage,
   PageSizes,
   type PDFRef,
@@ -35,6 +36,12 @@ export async function buildPdf({ pageCount = 1, drawPage = drawPageNumber }: Pdf
   const font = await pdf.embedFont(StandardFonts.Helvetica);
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) drawPage(pdf.addPage(PageSizes.A4), pageIndex, font);
   return pdf;
+}
+
+export async function buildPdfWithContent(operators: string) {
+  return buildPdf({
+    drawPage: ({ node }) => node.set(PDFName.Contents, node.context.register(node.context.stream(operators))),
+  });
 }
 
 /** Registers an image that does not compress. `byteCount` is a multiple of 1,000. */

@@ -115,3 +115,7 @@ export function findInkCenter(raster: GrayscaleRaster) {
   const { x, y, w, h } = getBoundingRect(listDarkPoints(raster));
   return { x: x + w / 2, y: y + h / 2 };
 }
+
+export function selectPages(filePath: string, indexes: number[]) {
+  return indexes.map((sourcePageIndex) => ({ filePath, sourcePageIndex }));
+}
