@@ -88,12 +88,6 @@ function isFractionBar({ left, right, y }: HorizontalSpan, { page, annotations }
   });
 }
 
-/** Returns whether the page has text at about the height of `span`, and all of it is to one side. */
-function isInMargin(span: HorizontalSpan, { page, textLineSource }: ToolContext): boolean {
-  const pageWideSpan = { left: 0, right: page.width, y: span.y };
-  return findTextLines(textLineSource, span).length === 0 && findTextLines(textLineSource, pageWideSpan).length > 0;
-}
-
 /** Returns the underline that a straight pen stroke becomes, or null when it stays handwriting. */
 export function snapUnderline(span: HorizontalSpan, context: ToolContext): Ink | null {
   const { page, textLineSource, options } = context;
@@ -105,8 +99,7 @@ export function snapUnderline(span: HorizontalSpan, context: ToolContext): Ink |
   if (isStrikethrough) return null;
   const line = findNearestLine(lines, span.y, UNDER_LINE);
   if (!line) {
-    const isHandwriting =
-      length < page.width * MIN_FREE_UNDERLINE_PAGE_RATIO || isFractionBar(span, context) || isInMargin(span, context);
+    const isHandwriting = length < page.width * MIN_FREE_UNDERLINE_PAGE_RATIO || isFractionBar(span, context);
     return isHandwriting ? null : createRuledInk(style, span);
   }
   if (length < line.h * MIN_UNDERLINE_LENGTH_RATIO) return null;
