@@ -10,6 +10,15 @@ const ARC_TOLERANCE_PT = 0.025;
 const MITER_TOLERANCE_PT = 0.05;
 /** Keeps the dot of a very thin pen round. */
 const MAX_ARC_STEP_RAD = Math.PI / 4;
+/** The largest change of radius per unit of length. A steeper one gives a dot or the end of a stroke a pointed shape. */
+const MAX_RADIUS_SLOPE = 0.25;
+
+/** A point of a centre line, with the stroke's radius there. */
+interface Circle extends Point {
+  radius: number;
+  distanceToPrevious: number;
+  distanceToNext: number;
+}
 
 /** The vertices on each side of a centre line, both from its start to its end. */
 interface Sides {
@@ -43,15 +52,9 @@ function getLeftOffset(direction: Point, radius: number): Point {
   return { x: direction.y * radius, y: -direction.x * radius };
 }
 
-/** The inner side passes through `center`, which leaves no hole where the stroke is wider than its segments are long. */
-function appendRoundJoin(
-  { left, right }: Sides,
-  center: Point,
-  radius: number,
-  incoming: Point,
-  outgoing: Point,
-): void {
-  const { x, y } = center;
+/** The inner side passes through the centre, which leaves no hole where the stroke is wider than its segments are long. */
+function appendRoundJoin({ left, right }: Sides, circle: Circle, incoming: Point, outgoing: Point): void {
+  const { x, y, radius } = circle;
   const turnAngle = Math.atan2(
     incoming.x * outgoing.y - incoming.y * outgoing.x,
     incoming.x * outgoing.x + incoming.y * outgoing.y,
@@ -60,29 +63,51 @@ function appendRoundJoin(
   const startOffset = getLeftOffset(incoming, isRightTurn ? radius : -radius);
   const endOffset = getLeftOffset(outgoing, isRightTurn ? radius : -radius);
   const innerSide = isRightTurn ? right : left;
-  appendArc(isRightTurn ? left : right, center, startOffset, turnAngle);
+  appendArc(isRightTurn ? left : right, circle, startOffset, turnAngle);
   innerSide.push({ x: x - startOffset.x, y: y - startOffset.y }, { x, y }, { x: x - endOffset.x, y: y - endOffset.y });
 }
 
 /** Appends the vertices at which the unit direction of the centre line changes from `incoming` to `outgoing`. */
-function appendJoin(sides: Sides, center: Point, radius: number, incoming: Point, outgoing: Point): void {
+function appendJoin(sides: Sides, circle: Circle, incoming: Point, outgoing: Point): void {
+  const { x, y, radius, distanceToPrevious, distanceToNext } = circle;
   const turnCosine = incoming.x * outgoing.x + incoming.y * outgoing.y;
+  const turnSine = incoming.x * outgoing.y - incoming.y * outgoing.x;
   // A mitre exceeds the radius by about radius × tan²(turn / 2) / 2.
-  if (radius * (1 - turnCosine) > 2 * MITER_TOLERANCE_PT * (1 + turnCosine)) {
-    appendRoundJoin(sides, center, radius, incoming, outgoing);
+  const isPointed = radius * (1 - turnCosine) > 2 * MITER_TOLERANCE_PT * (1 + turnCosine);
+  // On a shorter segment, the inner vertices of two mitres can pass each other, which leaves a hole.
+  const minSegmentLength = (2 * radius * Math.abs(turnSine)) / (1 + turnCosine);
+  if (isPointed || distanceToPrevious < minSegmentLength || distanceToNext < minSegmentLength) {
+    appendRoundJoin(sides, circle, incoming, outgoing);
     return;
   }
   const miterScale = radius / (1 + turnCosine);
   const miterX = (incoming.y + outgoing.y) * miterScale;
   const miterY = -(incoming.x + outgoing.x) * miterScale;
-  sides.left.push({ x: center.x + miterX, y: center.y + miterY });
-  sides.right.push({ x: center.x - miterX, y: center.y - miterY });
+  sides.left.push({ x: x + miterX, y: y + miterY });
+  sides.right.push({ x: x - miterX, y: y - miterY });
 }
 
-/** Returns the unit vector from `start` to `end`, or null when they coincide. */
-function findDirection(start: Point, end: Point): Point | null {
-  const length = getDistance(start, end);
-  return length > 0 ? { x: (end.x - start.x) / length, y: (end.y - start.y) / length } : null;
+/** Returns a circle for each point of the centre line. Small ones are enlarged to stay within `MAX_RADIUS_SLOPE`. */
+function getCircles({ tool, width, points }: Omit<Ink, 'color'>): Circle[] {
+  let radius = 0;
+  let distanceToNext = 0;
+  const circles = smoothPoints(points).map((point, index, centerLine) => {
+    const distanceToPrevious = distanceToNext;
+    const pressureScale = tool === 'pen' ? 1 + point.p - NOMINAL_PRESSURE : 1;
+    radius = Math.max((width / 2) * pressureScale, radius - MAX_RADIUS_SLOPE * distanceToPrevious);
+    distanceToNext = getDistance(point, centerLine[index + 1] ?? point);
+    return { x: point.x, y: point.y, radius, distanceToPrevious, distanceToNext };
+  });
+  for (const circle of [...circles].reverse()) {
+    radius = Math.max(circle.radius, radius - MAX_RADIUS_SLOPE * circle.distanceToNext);
+    circle.radius = radius;
+  }
+  return circles;
+}
+
+/** Returns the unit vector from `circle` to `next`, or null when they coincide. */
+function findDirection({ x, y, distanceToNext }: Circle, next: Point): Point | null {
+  return distanceToNext > 0 ? { x: (next.x - x) / distanceToNext, y: (next.y - y) / distanceToNext } : null;
 }
 
 /**
@@ -90,19 +115,18 @@ function findDirection(start: Point, end: Point): Point | null {
  * stored stroke and the export all use it. Its vertices are dense enough to be joined by straight lines.
  */
 export function getInkOutline(ink: Omit<Ink, 'color'>): Point[] {
-  const centerLine = smoothPoints(ink.points);
-  const nominalRadius = ink.width / 2;
-  const hasRoundCaps = centerLine.length === 1 || !hasSquareEnds(ink);
+  const circles = getCircles(ink);
+  const hasRoundCaps = circles.length === 1 || !hasSquareEnds(ink);
   const sides: Sides = { left: [], right: [] };
   // A dot keeps this direction.
   let incoming = { x: 1, y: 0 };
-  centerLine.forEach((point, index) => {
-    const radius = ink.tool === 'pen' ? nominalRadius * (1 + point.p - NOMINAL_PRESSURE) : nominalRadius;
-    const next = centerLine[index + 1];
-    const outgoing = (next && findDirection(point, next)) ?? incoming;
-    if (index === 0 && hasRoundCaps) appendArc(sides.left, point, getLeftOffset(outgoing, -radius), Math.PI);
-    appendJoin(sides, point, radius, index === 0 ? outgoing : incoming, outgoing);
-    if (!next && hasRoundCaps) appendArc(sides.left, point, getLeftOffset(outgoing, radius), Math.PI);
+  circles.forEach((circle, index) => {
+    const { radius } = circle;
+    const next = circles[index + 1];
+    const outgoing = (next && findDirection(circle, next)) ?? incoming;
+    if (index === 0 && hasRoundCaps) appendArc(sides.left, circle, getLeftOffset(outgoing, -radius), Math.PI);
+    appendJoin(sides, circle, index === 0 ? outgoing : incoming, outgoing);
+    if (!next && hasRoundCaps) appendArc(sides.left, circle, getLeftOffset(outgoing, radius), Math.PI);
     incoming = outgoing;
   });
   return sides.left.concat(sides.right.reverse());
