@@ -41,16 +41,15 @@ function isSegmentOutside(start: Point, end: Point, { x, y, w, h }: Rect): boole
 /** Returns the first point of the segment from `start` to `end` that is inside `capsule`, or null when none is. */
 function findEntryPoint(start: InkPoint, end: InkPoint, capsule: Capsule): InkPoint | null {
   const length = getDistance(start, end);
-  let point = start;
   let offset = 0;
-  for (;;) {
+  while (offset <= length) {
+    const point = offset === 0 ? start : interpolatePoint(start, end, offset / length);
     const gap = getDistanceToSegment(point, capsule.start, capsule.end) - capsule.radius;
     if (gap <= CUT_PRECISION_PT) return point;
     // No point that is less than `gap` further on can be inside.
     offset += gap;
-    if (offset > length) return null;
-    point = interpolatePoint(start, end, offset / length);
   }
+  return null;
 }
 
 function isVisibleFragment(points: readonly Point[]): boolean {
