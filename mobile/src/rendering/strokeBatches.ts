@@ -21,7 +21,6 @@ export interface StrokeBatch {
  */
 export function reconcileBatches(previousBatches: readonly StrokeBatch[], strokes: readonly Stroke[]): StrokeBatch[] {
   const unusedBatches = new Map(previousBatches.map((batch) => [batch.strokes[0], batch]));
-  const batchSize = previousBatches.length === 0 ? STROKES_PER_BATCH : 1;
   const batches: StrokeBatch[] = [];
   let index = 0;
   while (index < strokes.length) {
@@ -34,6 +33,7 @@ export function reconcileBatches(previousBatches: readonly StrokeBatch[], stroke
       continue;
     }
     const lastBatch = batches.at(-1);
+    const batchSize = unusedBatches.size === 0 ? STROKES_PER_BATCH : 1;
     if (lastBatch?.picture === null && lastBatch.strokes.length < batchSize) lastBatch.strokes.push(stroke);
     else batches.push({ strokes: [stroke], picture: null });
     index += 1;
