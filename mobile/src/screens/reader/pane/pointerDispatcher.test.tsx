@@ -4,6 +4,7 @@ import { createPaneController } from './paneController';
 import { createPointerDispatcher } from './pointerDispatcher';
 
 const PANE_SIZE = { width: 1194, height: 778 };
+const NEXT_PAGE_Y = 1300;
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 afterEach(() => jest.useRealTimers());
@@ -36,12 +37,13 @@ async function openPane({ needsAnnotations = false } = {}) {
   return {
     store,
     page,
+    dispatcher,
     pointerHandler,
     receivedEvents,
     updateArrangement,
     sendStylus: (phase: PointerPhase, y?: number) =>
       dispatcher.dispatchAction({ type: 'draw', sample: buildSample(phase, y) }),
-    sendTap: () => dispatcher.dispatchAction({ type: 'tap', sample: buildSample('up') }),
+    sendTap: (y?: number) => dispatcher.dispatchAction({ type: 'tap', sample: buildSample('up', y) }),
     loadPage() {
       store.retainPages([page.id]);
       return waitForDatabase();
@@ -53,7 +55,7 @@ describe('a stroke in progress', () => {
   test('stays on the page that it began on', async () => {
     const { page, pointerHandler, sendStylus } = await openPane();
     sendStylus('down');
-    sendStylus('up', 1300);
+    sendStylus('up', NEXT_PAGE_Y);
     expect(pointerHandler.onPointerUp).toHaveBeenCalledWith(expect.objectContaining({ page }));
   });
 
@@ -111,5 +113,40 @@ describe('a page whose annotations are loading', () => {
     await loadPage();
     sendStylus('up');
     expect(receivedEvents).toEqual(['down', 'move', 'up']);
+  });
+
+  test('does not release a tap on another page that is still loading', async () => {
+    const { receivedEvents, sendTap, loadPage } = await openPane();
+    sendTap();
+    sendTap(NEXT_PAGE_Y);
+    await loadPage();
+    expect(receivedEvents).toEqual([]);
+  });
+
+  test('gives a deferred tap to the tool that it was made with', async () => {
+    const { dispatcher, receivedEvents, sendTap, loadPage } = await openPane();
+    sendTap();
+    dispatcher.setListeners({ onTap: jest.fn() });
+    await loadPage();
+    expect(receivedEvents).toEqual(['tap']);
+  });
+
+  test('applies a two-finger undo after the deferred gesture before it', async () => {
+    const { store, dispatcher, receivedEvents, sendStylus, loadPage } = await openPane({ needsAnnotations: true });
+    jest.spyOn(store, 'undoEdit').mockImplementation(() => receivedEvents.push('undo'));
+    sendStylus('down');
+    sendStylus('up');
+    dispatcher.dispatchAction({ type: 'twoFingerTap' });
+    await loadPage();
+    expect(receivedEvents).toEqual(['down', 'up', 'undo']);
+  });
+
+  test('keeps a pen stroke that waits behind a tap when the pane closes', async () => {
+    const { dispatcher, receivedEvents, sendTap, sendStylus } = await openPane();
+    sendTap();
+    sendStylus('down');
+    sendStylus('up');
+    dispatcher.flushDeferredInk();
+    expect(receivedEvents).toEqual(['down', 'up']);
   });
 });

@@ -15,15 +15,23 @@ export type PointerListeners = Pick<ReaderPaneProps, 'pointerHandler' | 'isReadO
 export interface PointerDispatcher {
   setListeners(listeners: PointerListeners): void;
   dispatchAction(action: PointerAction): void;
-  /** Delivers the deferred events if their page has loaded. Call it on each change of the document store. */
+  /** Delivers the deferred events if their pages have loaded. Call it on each change of the document store. */
   flushDeferredEvents(): void;
+  /** Delivers the deferred handwriting and discards the other events. Call it when the pane closes. */
+  flushDeferredInk(): void;
+}
+
+interface DeferredEvent {
+  deliver(): void;
+  isInk: boolean;
 }
 
 export function createPointerDispatcher(pane: PaneController): PointerDispatcher {
   let listeners: PointerListeners = {};
   /** A gesture stays with the page and the handler that it began on. */
   let target: { page: Page; initialFrame: Rect; handler: PanePointerHandler } | null = null;
-  let deferred: { pageId: string; deliveries: (() => void)[] } | null = null;
+  const awaitedPageIds = new Set<string>();
+  const deferredEvents: DeferredEvent[] = [];
 
   function isPageLoading(pageId: string): boolean {
     const isMounted = pane.store.getState().mountedPages.some((page) => page.id === pageId);
@@ -31,12 +39,17 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
   }
 
   function deferUntilLoaded({ id: pageId }: Page): void {
-    if (isPageLoading(pageId)) deferred ??= { pageId, deliveries: [] };
+    if (isPageLoading(pageId)) awaitedPageIds.add(pageId);
   }
 
-  function deliverEvent(delivery: () => void): void {
-    if (deferred) deferred.deliveries.push(delivery);
-    else delivery();
+  function deliverEvent(deliver: () => void, handler?: PanePointerHandler): void {
+    if (awaitedPageIds.size === 0) deliver();
+    else deferredEvents.push({ deliver, isInk: handler?.needsAnnotations === false });
+  }
+
+  function takeDeferredEvents(): DeferredEvent[] {
+    awaitedPageIds.clear();
+    return deferredEvents.splice(0);
   }
 
   function createEvent(
@@ -61,7 +74,7 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
     if (!event || !handler) return;
     target = { page: event.page, initialFrame: event.pageFrame, handler };
     if (handler.needsAnnotations) deferUntilLoaded(event.page);
-    deliverEvent(() => handler.onPointerDown(event));
+    deliverEvent(() => handler.onPointerDown(event), handler);
   }
 
   function dispatchDrawing(sample: PointerSample): void {
@@ -74,19 +87,21 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
     // When the page has been deleted, ink continues, and a gesture that needs its annotations is cancelled.
     const event = createEvent(sample, page, handler.needsAnnotations ? undefined : initialFrame);
     if (event && sample.phase === 'move') {
-      deliverEvent(() => handler.onPointerMove(event));
+      deliverEvent(() => handler.onPointerMove(event), handler);
       return;
     }
     target = null;
-    if (event && sample.phase === 'up') deliverEvent(() => handler.onPointerUp(event));
-    else deliverEvent(() => handler.onPointerCancel());
+    if (event && sample.phase === 'up') deliverEvent(() => handler.onPointerUp(event), handler);
+    else deliverEvent(() => handler.onPointerCancel(), handler);
   }
 
   function dispatchTap(sample: PointerSample): void {
     const event = createEvent(sample);
     if (!event) return;
     deferUntilLoaded(event.page);
-    deliverEvent(() => listeners.onTap?.(event));
+    // A deferred tap stays with the tool that it was made with.
+    const { onTap } = listeners;
+    deliverEvent(() => onTap?.(event));
   }
 
   return {
@@ -100,10 +115,11 @@ export function createPointerDispatcher(pane: PaneController): PointerDispatcher
       if (action.type === 'twoFingerTap' && !listeners.isReadOnly) deliverEvent(pane.documentStore.undoEdit);
     },
     flushDeferredEvents() {
-      if (!deferred || isPageLoading(deferred.pageId)) return;
-      const { deliveries } = deferred;
-      deferred = null;
-      for (const delivery of deliveries) delivery();
+      if ([...awaitedPageIds].some(isPageLoading)) return;
+      for (const event of takeDeferredEvents()) event.deliver();
+    },
+    flushDeferredInk() {
+      for (const event of takeDeferredEvents()) if (event.isInk) event.deliver();
     },
   };
 }

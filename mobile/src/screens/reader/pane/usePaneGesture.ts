@@ -21,6 +21,7 @@ export function usePaneGesture(pane: PaneController, listeners: PointerListeners
 
   useLayoutEffect(() => dispatcher.setListeners(listeners), [dispatcher, listeners]);
   useLayoutEffect(() => pane.documentStore.subscribe(dispatcher.flushDeferredEvents), [pane, dispatcher]);
+  useLayoutEffect(() => dispatcher.flushDeferredInk, [dispatcher]);
 
   useLayoutEffect(
     () => drawingOptions.set({ hasDrawingTool, isFingerDrawingEnabled: canFingerDraw }),
