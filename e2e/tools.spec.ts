@@ -33,10 +33,21 @@ test('a held stroke becomes a highlight, and one undo restores the pen stroke', 
   await expectRows(page, 'SELECT tool FROM strokes').toEqual([{ tool: 'pen' }]);
 });
 
+test('the first stroke after a choice from the palette is drawn', async ({ page }) => {
+  const notePage = await openBlankNote(page);
+  await selectTool(page, 'Pen');
+  await page.getByRole('radio', { name: 'Purple' }).click();
+
+  await drawOnPage(notePage, DIAGONAL);
+
+  await expectRows(page, 'SELECT color FROM strokes').toEqual([{ color: '#7C3AED' }]);
+});
+
 test('the pen keeps its colour and width after a restart', async ({ page }) => {
   const notePage = await openBlankNote(page);
   await selectTool(page, 'Pen');
   await page.getByRole('radio', { name: '0.7 mm' }).click();
+  await selectTool(page, 'Pen');
   await page.getByRole('radio', { name: 'Purple' }).click();
 
   await openApp(page);
@@ -52,7 +63,6 @@ test('the partial eraser splits a stroke', async ({ page }) => {
   await selectTool(page, 'Eraser');
   await selectTool(page, 'Eraser');
   await page.getByRole('radio', { name: 'Part of a stroke' }).click();
-  await page.getByRole('button', { name: 'Close' }).click();
 
   await drawOnPage(notePage, [
     { x: 0.3, y: 0.2 },

@@ -7,7 +7,13 @@ import { IconButton } from '../../../../components/IconButton';
 import { ListRow } from '../../../../components/ListRow';
 import { useActiveToolId, useToolOptions, useToolStore } from '../../../../contexts/ToolProvider';
 import type { Rect } from '../../../../domain/geometry';
-import { getInkStyle, selectInkColor, TOOL_IDS, type ToolId } from '../../../../domain/tools/toolOptions';
+import {
+  getInkStyle,
+  selectInkColor,
+  TOOL_IDS,
+  type ToolId,
+  type ToolOptions,
+} from '../../../../domain/tools/toolOptions';
 import { createThemedStyles } from '../../../../theme/appTheme';
 import { MIN_TOUCH_TARGET_DP, spacing } from '../../../../theme/tokens';
 import { InkSwatch } from '../InkPalette';
@@ -75,6 +81,12 @@ export function ToolButtons({ toolIds = TOOL_IDS }: ToolButtonsProps): ReactNode
     if (color === inkColor && (activeToolId === inkToolId || !showsAllQuickColors)) openPopover('options');
   }
 
+  /** The popover is a modal, which would take the next stroke if it stayed open. */
+  function selectOption(changes: Partial<ToolOptions>): void {
+    updateOptions(changes);
+    setPopover(null);
+  }
+
   return (
     <View
       role="toolbar"
@@ -118,7 +130,11 @@ export function ToolButtons({ toolIds = TOOL_IDS }: ToolButtonsProps): ReactNode
           anchorFrame={popover.anchorFrame}
           onClose={() => setPopover(null)}
         >
-          {activeToolId === 'eraser' ? <EraserOptions /> : <InkOptions toolId={inkToolId} />}
+          {activeToolId === 'eraser' ? (
+            <EraserOptions onSelect={selectOption} />
+          ) : (
+            <InkOptions toolId={inkToolId} onSelect={selectOption} />
+          )}
         </ToolPopover>
       )}
       {popover?.kind === 'overflow' && (

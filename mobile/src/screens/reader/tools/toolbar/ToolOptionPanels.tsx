@@ -15,6 +15,7 @@ import {
   INK_WIDTHS_PT,
   type InkToolId,
   selectInkColor,
+  type ToolOptions,
 } from '../../../../domain/tools/toolOptions';
 import { HIGHLIGHTER_OPACITY } from '../../../../rendering/inkStyle';
 import { createThemedStyles } from '../../../../theme/appTheme';
@@ -57,10 +58,14 @@ function SizeOption({ label, markSize, isSelected, onPress }: SizeOptionProps): 
   );
 }
 
-export function InkOptions({ toolId }: { toolId: InkToolId }): ReactNode {
+interface OptionPanelProps {
+  onSelect(changes: Partial<ToolOptions>): void;
+}
+
+export function InkOptions({ toolId, onSelect }: OptionPanelProps & { toolId: InkToolId }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [options, updateOptions] = useToolOptions();
+  const [options] = useToolOptions();
   const inkStyle = getInkStyle(options, toolId);
   return (
     <>
@@ -83,20 +88,20 @@ export function InkOptions({ toolId }: { toolId: InkToolId }): ReactNode {
             label={t('tools.millimetres', { value: (width * MILLIMETRES_PER_POINT).toFixed(1) })}
             markSize={{ width: 28, height: toolId === 'pen' ? width * SAMPLE_SCALE : width }}
             isSelected={width === inkStyle.width}
-            onPress={() => updateOptions({ [toolId]: { ...options[toolId], width } })}
+            onPress={() => onSelect({ [toolId]: { ...options[toolId], width } })}
           />
         ))}
       </View>
       <InkPalette
         toolId={toolId}
         selectedColor={inkStyle.color}
-        onSelect={(color) => updateOptions({ [toolId]: selectInkColor(options[toolId], color) })}
+        onSelect={(color) => onSelect({ [toolId]: selectInkColor(options[toolId], color) })}
       />
     </>
   );
 }
 
-export function EraserOptions(): ReactNode {
+export function EraserOptions({ onSelect }: OptionPanelProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const [options, updateOptions] = useToolOptions();
@@ -108,7 +113,7 @@ export function EraserOptions(): ReactNode {
             key={eraserMode}
             label={t(`tools.eraser.modes.${eraserMode}`)}
             isSelected={eraserMode === options.eraserMode}
-            onPress={() => updateOptions({ eraserMode })}
+            onPress={() => onSelect({ eraserMode })}
           />
         ))}
       </View>
@@ -119,7 +124,7 @@ export function EraserOptions(): ReactNode {
             label={t(`tools.eraser.sizes.${eraserSize}`)}
             markSize={{ width: ERASER_DIAMETERS_DP[eraserSize], height: ERASER_DIAMETERS_DP[eraserSize] }}
             isSelected={eraserSize === options.eraserSize}
-            onPress={() => updateOptions({ eraserSize })}
+            onPress={() => onSelect({ eraserSize })}
           />
         ))}
       </View>
