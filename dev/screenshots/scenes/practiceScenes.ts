@@ -33,7 +33,7 @@ async function captureClips(context: SceneContext): Promise<void> {
   await pressControl(page, 'Life Science errors');
   await pressControl(page, t('tools.names.clip'), 'radio');
   await captureState('split-view');
-  await drawOnPage(getDocumentPage(context, 1, 4), interpolateLine({ x: 0.6, y: 0.15 }, { x: 0.8, y: 0.2 }, 4));
+  await drawOnPage(getDocumentPage(context, 1, 4), interpolateLine({ x: 0.2, y: 0.43 }, { x: 0.4, y: 0.47 }, 4));
   await getControl(page, t('clips.send')).waitFor();
   await captureState('selected-question');
   await pressControl(page, t('clips.send'));
