@@ -11,7 +11,7 @@ export interface MailMessage {
 }
 
 /** Returns the messages that the mail sink has received for `address`, oldest first. */
-export function readMessages(config: BackendConfig, address: string): MailMessage[] {
+function readMessages(config: BackendConfig, address: string): MailMessage[] {
   // The text after the last newline is empty, or a message that is still being written.
   const lines = readFileSync(getMailboxPath(config), 'utf8').split('\n').slice(0, -1);
   return lines.map((line) => JSON.parse(line) as MailMessage).filter((message) => message.to === address);

@@ -18,7 +18,7 @@ export interface CaptureSteps {
 }
 
 /** Waits until every PDF page, stroke and image has been rendered, and the DOM has stopped changing. */
-export async function waitUntilStable(page: Page): Promise<void> {
+async function waitUntilStable(page: Page): Promise<void> {
   await page.locator('[data-sharp="false"]').first().waitFor({ state: 'detached' });
   await page.evaluate(
     async ({ frameCount, idlePeriodMs, timeout }) => {

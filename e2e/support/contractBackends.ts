@@ -24,7 +24,7 @@ const DJANGO_BACKEND: ContractBackend = {
   receiveCode: (email, sendRequest) => receiveSignInCode(BACKEND_CONFIG, email, sendRequest),
 };
 
-export function createGuestClient(backend: ContractBackend) {
+function createGuestClient(backend: ContractBackend) {
   return createClient<paths>({ baseUrl: backend.url });
 }
 

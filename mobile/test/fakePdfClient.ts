@@ -36,7 +36,7 @@ export function encodeFakePdf(pdf: FakePdf) {
   return new Uint8Array(Buffer.from(HEADER + JSON.stringify(pdf) + TRAILER));
 }
 
-export function decodeFakePdf(bytes: Uint8Array): FakePdf {
+function decodeFakePdf(bytes: Uint8Array): FakePdf {
   try {
     return JSON.parse(Buffer.from(bytes).toString().slice(HEADER.length, -TRAILER.length));
   } catch (error) {

@@ -33,7 +33,7 @@ export function convertPanePointToPage({ x, y }: Point, pageFrame: Rect, pageSiz
   return { x: (x - pageFrame.x) / scale, y: (y - pageFrame.y) / scale };
 }
 
-export function convertPagePointToPane({ x, y }: Point, pageFrame: Rect, pageSize: Size): Point {
+function convertPagePointToPane({ x, y }: Point, pageFrame: Rect, pageSize: Size): Point {
   const scale = getPageScale(pageFrame, pageSize);
   return { x: pageFrame.x + x * scale, y: pageFrame.y + y * scale };
 }
